@@ -1,0 +1,64 @@
+const ESM_PACKAGES = [
+    '@cantoo',
+    '@exodus',
+    '@expo',
+    '@formatjs',
+    '@gorhom',
+    '@noble',
+    '@react-native',
+    '@react-navigation',
+    '@rneui',
+    '@sentry',
+    '@shopify',
+    'd3-',
+    'expo',
+    'internmap',
+    'path-data-parser',
+    'points-on-',
+    'react-native',
+    'standard-navigation',
+];
+
+const commonConfig = {
+    transformIgnorePatterns: [
+        `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+    ],
+    modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
+};
+
+function createNativeProject(platform, testMatch) {
+    return {
+        ...commonConfig,
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch,
+        resolver: 'react-native-worklets/jest/resolver',
+        setupFilesAfterEnv: [
+            '<rootDir>/test/setup/hermesBuiltIns.ts',
+            '<rootDir>/test/setup/nativeModules.tsx',
+        ],
+    };
+}
+
+const DEVICE_SERVICE_TESTS = '<rootDir>/src/services/device/__tests__/*.test.{ts,tsx}';
+
+module.exports = {
+    testTimeout: 120_000,
+    workerIdleMemoryLimit: '1500MB',
+    projects: [
+        {
+            ...commonConfig,
+            displayName: 'logic',
+            testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
+            testPathIgnorePatterns: ['/node_modules/', '/src/services/device/'],
+            setupFilesAfterEnv: ['<rootDir>/test/setup/hermesBuiltIns.ts'],
+        },
+        createNativeProject('ios', ['<rootDir>/**/__tests__/*.test.tsx', DEVICE_SERVICE_TESTS]),
+        createNativeProject('android', [
+            '<rootDir>/**/__tests__/*.acceptance.test.tsx',
+            DEVICE_SERVICE_TESTS,
+        ]),
+    ],
+};
