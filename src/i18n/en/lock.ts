@@ -1,0 +1,26 @@
+export const lock = {
+    enterPasscode: 'Enter your passcode',
+    confirmIdentity: 'Enter your passcode to continue',
+    biometricPrompt: 'Confirm that it’s you',
+    useBiometrics: 'Use face or fingerprint',
+    deleteDigit: 'Delete digit',
+    enteredDigits_one: '{{count}} digit entered',
+    enteredDigits_other: '{{count}} digits entered',
+    wrongPasscode: 'Wrong passcode. Try again.',
+    lockedOut: 'Too many tries. Try again in {{remainingTime}}.',
+    checkFailed: 'Couldn’t check that. Try again.',
+    forgotPasscode: 'Forgot passcode?',
+    mismatch: 'Those didn’t match. Start again.',
+    saveFailed: 'Couldn’t save your passcode. Try again.',
+    passcodeChanged: 'Passcode changed',
+    choose: {
+        title: 'Choose a',
+        emphasis: 'passcode',
+        description: 'Use 4 to 8 digits. It keeps your records private.',
+    },
+    repeat: {
+        title: 'Enter it',
+        emphasis: 'once more',
+        description: 'Type the same digits, to be sure of them.',
+    },
+} as const;

@@ -1,0 +1,33 @@
+import {
+    aesDecryptAsync,
+    aesEncryptAsync,
+    AESEncryptionKey,
+    AESSealedData,
+    CryptoDigestAlgorithm,
+    digestStringAsync,
+    getRandomValues,
+    randomUUID,
+} from 'expo-crypto';
+
+import type { Cryptography } from '../cryptography';
+
+export const cryptography: Cryptography = {
+    createUuid: () => randomUUID(),
+    // expo-crypto's getRandomBytes falls back to Math.random in development builds.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+
+    async encryptBytes(plaintext, key) {
+        const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key));
+        return sealedData.combined();
+    },
+    async decryptBytes(ciphertext, key) {
+        const sealedData = AESSealedData.fromCombined(ciphertext);
+        return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+    },
+};
+
+/** Hermes has no global `crypto`, which the noble and PDF libraries read. */
+export function installGlobalCrypto(): void {
+    Object.assign(globalThis, { crypto: { getRandomValues } });
+}

@@ -1,0 +1,5 @@
+import type { DocumentServices } from '../documentServices';
+
+export function createDeviceDocumentServices(): DocumentServices {
+    return {};
+}

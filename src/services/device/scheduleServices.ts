@@ -1,0 +1,5 @@
+import type { ScheduleServices } from '../scheduleServices';
+
+export function createDeviceScheduleServices(): ScheduleServices {
+    return {};
+}

@@ -1,0 +1,16 @@
+import { curveCatmullRom, line } from 'd3-shape';
+
+export interface Point {
+    x: number;
+    y: number;
+}
+
+const generateCurve = line<Point>()
+    .x((point) => point.x)
+    .y((point) => point.y)
+    .curve(curveCatmullRom);
+
+/** Returns SVG path data for a smooth curve through `points`. One point gives a dot. */
+export function buildStrokePath(points: readonly Point[]): string {
+    return generateCurve(points) ?? '';
+}
