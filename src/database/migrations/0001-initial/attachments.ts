@@ -1,0 +1,1 @@
+export const ATTACHMENT_STATEMENTS: readonly string[] = [];

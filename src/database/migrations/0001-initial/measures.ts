@@ -1,0 +1,1 @@
+export const MEASURE_STATEMENTS: readonly string[] = [];

@@ -1,0 +1,39 @@
+export const NOTE_STATEMENTS: readonly string[] = [
+    `CREATE TABLE note (
+        id TEXT PRIMARY KEY,
+        client_id TEXT NOT NULL REFERENCES client (id) ON DELETE CASCADE,
+        appointment_id TEXT REFERENCES appointment (id),
+        visit_date TEXT NOT NULL,
+        treatment_minutes INTEGER,
+        format TEXT NOT NULL,
+        pain_before INTEGER CHECK (pain_before BETWEEN 0 AND 10),
+        pain_after INTEGER CHECK (pain_after BETWEEN 0 AND 10),
+        status TEXT NOT NULL CHECK (status IN ('draft', 'signed')),
+        created_at TEXT NOT NULL,
+        updated_at TEXT NOT NULL,
+        signed_at TEXT,
+        content_hash TEXT,
+        techniques TEXT NOT NULL,
+        areas TEXT NOT NULL,
+        home_care TEXT NOT NULL,
+        sections TEXT NOT NULL,
+        signed_content TEXT,
+        CHECK (
+            (status = 'signed') =
+            (signed_at IS NOT NULL AND signed_content IS NOT NULL AND content_hash IS NOT NULL)
+        )
+    ) STRICT`,
+    'CREATE INDEX note_by_client ON note (client_id, visit_date, created_at, status)',
+    'CREATE INDEX note_by_appointment ON note (appointment_id)',
+
+    `CREATE TABLE addendum (
+        id TEXT PRIMARY KEY,
+        note_id TEXT NOT NULL REFERENCES note (id) ON DELETE CASCADE,
+        client_id TEXT NOT NULL REFERENCES client (id) ON DELETE CASCADE,
+        kind TEXT NOT NULL CHECK (kind IN ('addition', 'enteredInError')),
+        text TEXT NOT NULL,
+        created_at TEXT NOT NULL
+    ) STRICT`,
+    'CREATE INDEX addendum_by_note ON addendum (note_id, kind)',
+    'CREATE INDEX addendum_by_client ON addendum (client_id)',
+];

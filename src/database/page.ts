@@ -1,0 +1,8 @@
+export interface Page {
+    offset: number;
+    limit: number;
+}
+
+export const PAGE_SIZE = 50;
+
+export const FIRST_PAGE: Page = { offset: 0, limit: PAGE_SIZE };

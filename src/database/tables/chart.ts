@@ -1,0 +1,5 @@
+import type { ImmutabilityRule } from '../immutabilityRule';
+
+export type ChartTables = Record<never, never>;
+
+export const CHART_IMMUTABILITY_RULES: ImmutabilityRule[] = [];
