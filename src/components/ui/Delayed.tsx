@@ -1,0 +1,13 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+
+const DELAY_MS = 200;
+
+/** Renders `children` after a delay, so that a loading indicator does not flash. */
+export function Delayed({ children }: PropsWithChildren): ReactNode {
+    const [hasElapsed, setHasElapsed] = useState(false);
+    useEffect(() => {
+        const timeoutId = setTimeout(() => setHasElapsed(true), DELAY_MS);
+        return () => clearTimeout(timeoutId);
+    }, []);
+    return hasElapsed && children;
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Typography, type TypographyProps } from './Typography';
+
+const MAX_HEADLINE_FONT_SCALE = 1.4;
+
+interface HeadlineProps extends Pick<TypographyProps, 'align' | 'numberOfLines'> {
+    text: string;
+    /** The end of the headline, set in the italic serif. */
+    emphasis?: string;
+}
+
+export function Headline({ text, emphasis, ...textProps }: HeadlineProps): ReactNode {
+    return (
+        <Typography
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            {...textProps}
+        >
+            {text && emphasis ? `${text} ` : text}
+            <Typography variant="headlineEmphasis" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+                {emphasis}
+            </Typography>
+        </Typography>
+    );
+}

@@ -1,0 +1,61 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { radii, spacing } from '../../../designs/tokens';
+import { getErrorMessage } from '../../utils/errorMessage';
+import { Button } from './Button';
+import { Delayed } from './Delayed';
+import { EmptyState } from './EmptyState';
+import { Column } from './Flex';
+import { createStyleHook } from './useTheme';
+
+const SKELETON_HEIGHTS = [56, 120, 120];
+
+export type QueryState<Data> = Pick<UseQueryResult<Data>, 'error'> & {
+    data: Data | undefined;
+    refetch: () => Promise<unknown>;
+};
+
+export interface QueryViewProps<Data> {
+    query: QueryState<Data>;
+    children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data, its failure with a retry button, or a skeleton. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+
+    // Data takes precedence, so that a failed refetch does not unmount a form.
+    if (query.data !== undefined) {
+        return children(query.data);
+    }
+    if (query.error !== null) {
+        return (
+            <EmptyState
+                icon="alert-circle-outline"
+                iconColor="dangerText"
+                title={t('loadFailedTitle')}
+                message={getErrorMessage(query.error, t('loadFailedMessage'))}
+            >
+                <Button variant="raised" label={t('retry')} onPress={() => void query.refetch()} />
+            </EmptyState>
+        );
+    }
+    return (
+        <Delayed>
+            <Column role="progressbar" aria-label={t('loading')} gap="md" style={styles.container}>
+                {SKELETON_HEIGHTS.map((height, index) => (
+                    <View key={index} style={[styles.skeleton, { height }]} />
+                ))}
+            </Column>
+        </Delayed>
+    );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+    container: { padding: spacing.sm },
+    skeleton: { borderRadius: radii.lg, backgroundColor: colors.chip },
+}));

@@ -1,0 +1,127 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, radii, spacing } from '../../../designs/tokens';
+import { UnsavedInputContext, useDiscardConfirmation } from '../../hooks/useUnsavedInput';
+import { Row } from './Flex';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { Typography } from './Typography';
+import { createStyleHook, useTheme } from './useTheme';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: 200 };
+
+interface SheetProps extends PropsWithChildren {
+    title: string;
+    onClose: () => void;
+    /** For content that scrolls itself, such as a VirtualList. It gets no padding. */
+    isFullHeight?: boolean;
+}
+
+function SheetBackground(): ReactNode {
+    const styles = useStyles();
+    const { gradients } = useTheme();
+    return (
+        <View style={styles.background}>
+            <LinearGradient colors={gradients.top} style={styles.gradient} />
+        </View>
+    );
+}
+
+function SheetHandle(): ReactNode {
+    return <View style={useStyles().handle} />;
+}
+
+/**
+ * Open while mounted. `children` render in a portal: they have no navigation context and receive
+ * new props one render late, so keep a text field's state in a component inside the sheet.
+ */
+export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width } = useWindowDimensions();
+    const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+    const runAfterConfirmation = useDiscardConfirmation(hasUnsavedInput);
+
+    function requestClose(): void {
+        runAfterConfirmation(onClose);
+    }
+
+    const content = (
+        <UnsavedInputContext value={setHasUnsavedInput}>
+            <Row justify="space-between" gap="sm" style={styles.header}>
+                <Typography role="heading" variant="heading">
+                    {title}
+                </Typography>
+                <IconButton
+                    variant="plain"
+                    icon="close"
+                    accessibilityLabel={t('close')}
+                    onPress={requestClose}
+                />
+            </Row>
+            <View style={isFullHeight ? styles.fullHeightBody : styles.body}>{children}</View>
+        </UnsavedInputContext>
+    );
+
+    return (
+        <ModalLayer accessibilityLabel={title} onClose={requestClose}>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={ANIMATION_CONFIG}
+                backgroundComponent={SheetBackground}
+                handleComponent={SheetHandle}
+                enableContentPanningGesture={!isFullHeight}
+                enableDynamicSizing={!isFullHeight}
+                enableOverDrag={false}
+                enablePanDownToClose={!hasUnsavedInput}
+                snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+                topInset={insets.top + spacing.xl}
+                onClose={onClose}
+                style={{ marginHorizontal: Math.max(0, (width - layout.formMaxWidth) / 2) }}
+            >
+                {isFullHeight ? (
+                    content
+                ) : (
+                    <BottomSheetScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={{ paddingBottom: insets.bottom }}
+                    >
+                        {content}
+                    </BottomSheetScrollView>
+                )}
+            </BottomSheet>
+        </ModalLayer>
+    );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+    background: {
+        ...StyleSheet.absoluteFill,
+        overflow: 'hidden',
+        borderTopLeftRadius: radii.lg,
+        borderTopRightRadius: radii.lg,
+        backgroundColor: colors.background,
+    },
+    gradient: { height: 160 },
+    handle: {
+        width: 40,
+        height: 4,
+        alignSelf: 'center',
+        marginTop: spacing.sm,
+        marginBottom: spacing.xs,
+        borderRadius: radii.full,
+        backgroundColor: colors.track,
+    },
+    header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+    body: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingBottom: spacing.xl },
+    fullHeightBody: { flex: 1 },
+}));

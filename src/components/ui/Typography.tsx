@@ -1,0 +1,39 @@
+import { Text } from '@rneui/base';
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorName } from '../../../designs/theme';
+import { textStyles, type TextVariant } from '../../../designs/typography';
+import { useTheme } from './useTheme';
+
+export const MAX_FONT_SCALE = 2;
+
+export interface TypographyProps extends TextProps {
+    variant?: TextVariant;
+    color?: ColorName;
+    align?: TextStyle['textAlign'];
+}
+
+export function Typography({
+    variant = 'body',
+    color = 'text',
+    align,
+    style,
+    ...textProps
+}: TypographyProps): ReactNode {
+    const { colors } = useTheme();
+    return (
+        <Text
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            {...textProps}
+            style={[
+                styles.text,
+                styles[variant],
+                { color: colors[color], textAlign: align },
+                style,
+            ]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 }, ...textStyles });

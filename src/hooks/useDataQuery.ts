@@ -1,0 +1,31 @@
+import {
+    keepPreviousData,
+    useQuery,
+    type QueryKey,
+    type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { DataContext } from '../database/dataContext';
+import { useDataContext } from './useDataContext';
+import { useIsVisible } from './useIsVisible';
+
+interface DataQueryOptions {
+    /** Keeps the result of the previous `queryKey` while the next one loads. */
+    keepsPreviousData?: boolean;
+}
+
+/** Reads from the database. A hidden screen defers its refetch until it is visible again. */
+export function useDataQuery<Data>(
+    queryKey: QueryKey,
+    readData: (context: DataContext) => Promise<Data>,
+    { keepsPreviousData = false }: DataQueryOptions = {},
+): UseQueryResult<Data> {
+    const context = useDataContext();
+    const isVisible = useIsVisible();
+    return useQuery({
+        queryKey,
+        queryFn: () => readData(context),
+        enabled: isVisible,
+        placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    });
+}

@@ -1,0 +1,35 @@
+import { createContext, use, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useConfirmation } from '../components/ui/overlayContexts';
+
+/** Provided by containers that can be dismissed without navigation: sheets and detail panes. */
+export const UnsavedInputContext = createContext<((hasUnsavedInput: boolean) => void) | null>(null);
+
+/** Makes the enclosing sheet or detail pane ask for confirmation before it is dismissed. */
+export function useUnsavedInput(hasUnsavedInput: boolean): void {
+    const setHasUnsavedInput = use(UnsavedInputContext);
+    useEffect(() => {
+        setHasUnsavedInput?.(hasUnsavedInput);
+        return () => setHasUnsavedInput?.(false);
+    }, [hasUnsavedInput, setHasUnsavedInput]);
+}
+
+/** The returned function runs `action` at once, or after confirmation if there is unsaved input. */
+export function useDiscardConfirmation(hasUnsavedInput: boolean): (action: () => void) => void {
+    const { t } = useTranslation();
+    const requestConfirmation = useConfirmation();
+    return (action) => {
+        if (!hasUnsavedInput) {
+            action();
+            return;
+        }
+        void requestConfirmation({
+            title: t('discard.title'),
+            message: t('discard.message'),
+            confirmLabel: t('discard.confirm'),
+            cancelLabel: t('discard.cancel'),
+            isDestructive: true,
+        }).then((isConfirmed) => isConfirmed && action());
+    };
+}
