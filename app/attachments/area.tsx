@@ -1,0 +1,3 @@
+import type { AppArea } from '../navigation/appArea';
+
+export const attachmentsArea: AppArea = {};

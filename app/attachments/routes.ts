@@ -1,0 +1,1 @@
+export type AttachmentRoutes = Record<never, never>;

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../src/components/ui/Banner';
+import { Column } from '../../src/components/ui/Flex';
+import { LargeHeader } from '../../src/components/ui/LargeHeader';
+import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
+import { useToday } from '../../src/hooks/useCurrentTime';
+import { calculateAge } from '../../src/utils/dates';
+import type { ClientProps } from '../navigation/appArea';
+import { ClientAlerts } from './ClientAlerts';
+
+export function ClientSummary({ client }: ClientProps): ReactNode {
+    const { t } = useTranslation('clients');
+    const today = useToday();
+    const toggleArchived = useArchiveToggle(client);
+
+    const descriptionParts = [
+        client.dob && t('file.age', { count: calculateAge(client.dob, today) }),
+        client.rebookDays && t('file.interval', { count: client.rebookDays }),
+    ];
+
+    return (
+        <Column gap="md">
+            <LargeHeader
+                title={client.firstName}
+                emphasis={client.lastName}
+                description={descriptionParts.filter(Boolean).join(' · ')}
+            />
+            {client.isArchived && (
+                <Banner
+                    tone="neutral"
+                    icon="archive-outline"
+                    message={t('file.archivedBanner')}
+                    action={{ label: t('archive.unarchive'), onPress: toggleArchived }}
+                />
+            )}
+            <ClientAlerts clientId={client.id} alert={client.alert} />
+        </Column>
+    );
+}

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { findClient } from '../../../src/features/clients/clientRepository';
+import { createTestContext } from '../../../test/createTestContext';
+import { createTestClient } from '../../../test/factories/clients';
+import { rejectWrites } from '../../../test/rejectWrites';
+import { renderUnlockedApp } from '../../../test/renderApp';
+import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
+
+async function renderWithClient() {
+    const context = await createTestContext();
+    const client = await createTestClient(context);
+    await renderUnlockedApp(context);
+    return { context, client };
+}
+
+describe('client form', () => {
+    async function openNewClientForm() {
+        const { context } = await renderWithClient();
+        await pressControl('tab', 'Clients');
+        await pressButton('Add client');
+        return context;
+    }
+
+    it('opens the file of a client saved with one name', async () => {
+        await openNewClientForm();
+
+        await fillField('First name', 'Cher');
+        await pressButton('Save client');
+
+        expect(await screen.findByRole('heading', { name: 'Cher' })).toBeOnTheScreen();
+    });
+
+    it('points out a client with the same name', async () => {
+        await openNewClientForm();
+
+        await fillField('First name', 'maya');
+        await fillField('Last name', 'OKAFOR');
+
+        expect(
+            await screen.findByText('You already have a client named Maya Okafor.'),
+        ).toBeOnTheScreen();
+    });
+
+    it('keeps the input and shows an error when the save fails', async () => {
+        await rejectWrites(await openNewClientForm(), 'client');
+
+        await fillField('First name', 'Cher');
+        await pressButton('Save client');
+
+        expect(await screen.findByText('Couldn’t save this client. Try again.')).toBeOnTheScreen();
+        expect(screen.getByLabelText('First name')).toHaveDisplayValue('Cher');
+    });
+
+    it('asks for confirmation before discarding input', async () => {
+        await openNewClientForm();
+        await fillField('First name', 'Cher');
+
+        await pressButton('Back');
+
+        expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    it('rejects text past the limit with a message', async () => {
+        await openNewClientForm();
+
+        await fillField('First name', 'x'.repeat(201));
+
+        expect(screen.getByText(/This field holds up to 200 characters/)).toBeOnTheScreen();
+    });
+});
+
+describe('client deletion', () => {
+    async function openDeletionScreen() {
+        const fixture = await renderWithClient();
+        await openClientFile('Maya Okafor');
+        await pressButton('More actions');
+        await pressButton('Delete client');
+        return fixture;
+    }
+
+    it('is disabled until the full name is typed', async () => {
+        await openDeletionScreen();
+
+        await fillField('Type “Maya Okafor” to confirm', 'Maya');
+
+        expect(screen.getByRole('button', { name: 'Delete permanently' })).toBeDisabled();
+    });
+
+    it('removes the client from the list', async () => {
+        await openDeletionScreen();
+
+        await fillField('Type “Maya Okafor” to confirm', 'maya okafor ');
+        await pressButton('Delete permanently');
+
+        expect(await screen.findByText(/^No clients yet/)).toBeOnTheScreen();
+    });
+
+    it('offers to archive the client instead', async () => {
+        const { context, client } = await openDeletionScreen();
+
+        await pressButton(/^Archive instead/);
+
+        expect(await findClient(context, client.id)).toMatchObject({ isArchived: true });
+    });
+});

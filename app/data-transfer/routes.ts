@@ -1,0 +1,1 @@
+export type DataTransferRoutes = Record<never, never>;

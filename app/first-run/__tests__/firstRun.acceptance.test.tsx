@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/createTestServices';
+import { launchApp } from '../../../test/renderApp';
+import { enterPasscode, fillField, pressButton, pressControl } from '../../../test/userActions';
+
+async function completeProfileSteps() {
+    await pressButton('Set up my practice');
+    await fillField('Practice name', 'Harbour Massage Studio');
+    await fillField('Your name', 'Dana Whitfield');
+    await pressButton('Continue');
+    await pressControl('radio', 'Chiropractor');
+    await pressButton('Continue');
+    await pressControl('radio', 'DAP');
+    await pressButton('Continue');
+}
+
+async function submitPasscode(passcode: string) {
+    await enterPasscode(passcode);
+    await pressButton('Continue');
+}
+
+it('acceptance 1: shows the empty client list after first run', async () => {
+    await launchApp(await createTestServices());
+
+    await completeProfileSteps();
+    await submitPasscode('0012');
+    await submitPasscode('0012');
+    await pressButton('Agree and start');
+    await pressControl('tab', 'Clients');
+
+    expect(await screen.findByText('No clients yet — add your first client.')).toBeOnTheScreen();
+});
+
+it('requires a practice name', async () => {
+    await launchApp(await createTestServices());
+    await pressButton('Set up my practice');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Enter the name of your practice.')).toBeOnTheScreen();
+});
+
+it('rejects a repeated passcode that differs by a leading zero', async () => {
+    await launchApp(await createTestServices());
+    await completeProfileSteps();
+    await submitPasscode('01234');
+
+    await submitPasscode('1234');
+
+    expect(screen.getByText('Those didn’t match. Start again.')).toBeOnTheScreen();
+});
+
+it('stores the choice to use biometrics', async () => {
+    const services = await createTestServices();
+    services.biometrics.isEnrolled = true;
+    await launchApp(services);
+    await completeProfileSteps();
+    await submitPasscode('0012');
+    await submitPasscode('0012');
+
+    await pressButton('Use face or fingerprint');
+    await pressButton('Agree and start');
+
+    expect(await services.secretStore.getSecret('passcode')).toContain('"allowsBiometrics":true');
+});

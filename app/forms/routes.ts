@@ -1,0 +1,4 @@
+export type FormRoutes = {
+    SendForms: { clientId: string };
+    FormResponse: { responseId: string };
+};

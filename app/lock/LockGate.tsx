@@ -1,0 +1,56 @@
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+
+import { OverlayProvider } from '../../src/components/ui/OverlayProvider';
+import { watchIdleTimeout } from '../../src/features/app-lock/idleTimeout';
+import { useLock } from '../../src/features/app-lock/useLock';
+import { usePreference } from '../../src/features/preferences/usePreferences';
+import { useHardwareBack } from '../../src/hooks/useHardwareBack';
+import { VisibilityContext } from '../../src/hooks/useIsVisible';
+import { useServices } from '../../src/services/ServicesContext';
+import { AuthenticationScreen } from './AuthenticationScreen';
+
+/** Mounts `children` at the first unlock. A later lock hides them and keeps their state. */
+export function LockGate({ children }: PropsWithChildren): ReactNode {
+    const { t } = useTranslation('lock');
+    const services = useServices();
+    const { isLocked, lockApp, unlockApp } = useLock();
+    const idleTimeoutSeconds = usePreference('idleTimeoutSeconds');
+    const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
+
+    useEffect(
+        () =>
+            watchIdleTimeout(services, idleTimeoutSeconds * 1000, () => {
+                Keyboard.dismiss();
+                lockApp();
+            }),
+        [services, idleTimeoutSeconds, lockApp],
+    );
+
+    // Otherwise the hidden navigator would receive the event and pop a screen.
+    useHardwareBack(() => BackHandler.exitApp(), isLocked);
+
+    return (
+        <>
+            <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
+                <VisibilityContext value={!isLocked}>
+                    {hasBeenUnlocked && children}
+                </VisibilityContext>
+            </View>
+            {isLocked && (
+                <OverlayProvider>
+                    <AuthenticationScreen
+                        prompt={t('enterPasscode')}
+                        onAuthenticated={() => {
+                            setHasBeenUnlocked(true);
+                            unlockApp();
+                        }}
+                    />
+                </OverlayProvider>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, spacing } from '../../designs/tokens';
+import { Icon } from '../../src/components/ui/Icon';
+import { Touchable } from '../../src/components/ui/Touchable';
+import { Typography } from '../../src/components/ui/Typography';
+import { createStyleHook } from '../../src/components/ui/useTheme';
+import type { MainTabName } from './routes';
+import { useMainTabs } from './useMainTabs';
+
+const TAB_ICONS = {
+    Today: 'today',
+    Clients: 'people',
+    Schedule: 'calendar-clear',
+    Search: 'search',
+    Settings: 'settings',
+} as const;
+
+interface TabBarProps {
+    orientation: 'horizontal' | 'vertical';
+    selectedIndex: number;
+    onSelect: (name: MainTabName) => void;
+}
+
+export function TabBar({ orientation, selectedIndex, onSelect }: TabBarProps): ReactNode {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const tabs = useMainTabs();
+    const insets = useSafeAreaInsets();
+    const isHorizontal = orientation === 'horizontal';
+    const insetStyle = isHorizontal
+        ? { paddingBottom: Math.max(insets.bottom, spacing.xs) }
+        : { paddingTop: insets.top + spacing.lg, marginLeft: insets.left };
+
+    return (
+        <View role="tablist" style={[styles[orientation], insetStyle]}>
+            {tabs.map(({ name }, index) => {
+                const isSelected = index === selectedIndex;
+                const color = isSelected ? 'accentText' : 'textSecondary';
+                const icon = TAB_ICONS[name];
+                return (
+                    <Touchable
+                        key={name}
+                        role="tab"
+                        aria-label={t(`tabs.${name}`)}
+                        aria-selected={isSelected}
+                        onPress={() => onSelect(name)}
+                        style={[styles.tab, isHorizontal && styles.horizontalTab]}
+                    >
+                        <Icon
+                            name={isSelected ? icon : `${icon}-outline`}
+                            color={color}
+                            size="lg"
+                        />
+                        <Typography
+                            variant={isSelected ? 'footnoteStrong' : 'footnote'}
+                            color={color}
+                            maxFontSizeMultiplier={1.2}
+                        >
+                            {t(`tabs.${name}`)}
+                        </Typography>
+                    </Touchable>
+                );
+            })}
+        </View>
+    );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+    horizontal: {
+        flexDirection: 'row',
+        borderTopWidth: 1,
+        borderColor: colors.chip,
+        backgroundColor: colors.background,
+    },
+    vertical: {
+        width: layout.railWidth,
+        gap: spacing.sm,
+        borderRightWidth: 1,
+        borderColor: colors.chip,
+    },
+    tab: { alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+    horizontalTab: { flex: 1 },
+}));

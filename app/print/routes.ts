@@ -1,0 +1,4 @@
+export type PrintRoutes = {
+    /** Without `noteId` or `invoiceId`, the scope starts as the full record. */
+    Print: { clientId: string; noteId?: string; invoiceId?: string };
+};

@@ -1,0 +1,3 @@
+export type ScheduleRoutes = {
+    NewAppointment: { clientId?: string; date?: string };
+};

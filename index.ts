@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './app/App';
+import { createDeviceServices } from './src/services/device/createDeviceServices';
+import { installGlobalCrypto } from './src/services/device/cryptography';
+
+installGlobalCrypto();
+const services = createDeviceServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,59 @@
+import { toSqlBoolean } from '../../database/columnTypes';
+import type { DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import type { Page } from '../../database/page';
+import type { CalendarDate } from '../../utils/dates';
+import { normalizeSearchText, parsePhoneQuery } from '../../utils/searchText';
+import type { Client } from './client';
+
+export interface ClientListItem extends Pick<Client, 'id' | 'firstName' | 'lastName'> {
+    lastVisitDate: CalendarDate | null;
+}
+
+export interface ClientFilter {
+    searchText: string;
+    isArchived: boolean;
+}
+
+/** Alphabetical. `searchText` matches part of a phone number, or of a name or email address. */
+export function listClients(
+    { database }: DataContext,
+    { searchText, isArchived }: ClientFilter,
+    { offset, limit }: Page,
+): Promise<ClientListItem[]> {
+    const phoneDigits = parsePhoneQuery(searchText);
+    const conditions =
+        phoneDigits === null
+            ? normalizeSearchText(searchText)
+                  .split(' ')
+                  .map(
+                      (token) =>
+                          sql<boolean>`(instr(normalized_name, ${token}) OR instr(lower(email), ${token}) = 1)`,
+                  )
+            : [sql<boolean>`instr(phone_digits, ${phoneDigits})`];
+
+    return database
+        .selectFrom('client')
+        .select(['id', 'firstName', 'lastName'])
+        .select(
+            sql<CalendarDate | null>`coalesce(
+                (SELECT max(visit_date) FROM note WHERE client_id = client.id),
+                imported_last_visit_date
+            )`.as('lastVisitDate'),
+        )
+        .where('archived', '=', toSqlBoolean(isArchived))
+        .where((builder) => builder.and(conditions))
+        .orderBy('normalizedName')
+        .limit(limit)
+        .offset(offset)
+        .execute();
+}
+
+export async function countArchivedClients({ database }: DataContext): Promise<number> {
+    const { clientCount } = await database
+        .selectFrom('client')
+        .select((builder) => builder.fn.countAll<number>().as('clientCount'))
+        .where('archived', '=', 1)
+        .executeTakeFirstOrThrow();
+    return clientCount;
+}
