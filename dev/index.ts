@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../app/App';
+import { Launcher } from './launcher/Launcher';
+import { parsePreviewOptions } from './previewOptions';
+import { createPreviewServices } from './services/createPreviewServices';
+
+const options = parsePreviewOptions(window.location.search);
+
+if (options === null) {
+    registerRootComponent(Launcher);
+} else {
+    void createPreviewServices(options).then((services) =>
+        registerRootComponent(() => createElement(App, { services })),
+    );
+}

@@ -1,0 +1,3 @@
+import type { SamplePractice } from './samplePractice';
+
+export async function addSampleInvoices(_practice: SamplePractice): Promise<void> {}

@@ -1,0 +1,5 @@
+function handlePdfRequest(_request, _response, next) {
+    next();
+}
+
+module.exports = { handlePdfRequest };

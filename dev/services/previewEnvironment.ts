@@ -1,0 +1,7 @@
+import type { FileStore } from '../../src/services/fileStore';
+import type { PreviewOptions } from '../previewOptions';
+
+export interface PreviewEnvironment {
+    options: PreviewOptions;
+    fileStore: FileStore;
+}

@@ -1,0 +1,5 @@
+import type { FileStore } from '../../src/services/fileStore';
+
+export function createFakeBackupServices(_fileStore: FileStore) {
+    return {};
+}

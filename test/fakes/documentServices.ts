@@ -1,0 +1,5 @@
+import type { FileStore } from '../../src/services/fileStore';
+
+export function createFakeDocumentServices(_fileStore: FileStore) {
+    return {};
+}

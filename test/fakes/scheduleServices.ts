@@ -1,0 +1,5 @@
+import type { FileStore } from '../../src/services/fileStore';
+
+export function createFakeScheduleServices(_fileStore: FileStore) {
+    return {};
+}
