@@ -1,3 +1,23 @@
-import type { SamplePractice } from './samplePractice';
+import { DEFAULT_DURATION_MIN } from '../../src/features/schedule/appointment';
+import { createAppointment } from '../../src/features/schedule/appointmentRepository';
+import type { SamplePractice, SampleVisit } from './samplePractice';
 
-export async function addSampleAppointments(_practice: SamplePractice): Promise<void> {}
+const REMINDER_MIN = 15;
+
+/** Tom's visit is the first of today, and its note is still a draft. */
+function isVisitDone({ clientKey, dayOffset }: SampleVisit): boolean {
+    return dayOffset < 0 || clientKey === 'tom';
+}
+
+export async function addSampleAppointments({ context, visits }: SamplePractice): Promise<void> {
+    for (const visit of visits) {
+        const appointment = await createAppointment(context, {
+            clientId: visit.clientId,
+            start: visit.start.toISOString(),
+            durationMin: DEFAULT_DURATION_MIN,
+            reminderMin: REMINDER_MIN,
+            status: isVisitDone(visit) ? 'done' : 'booked',
+        });
+        visit.appointmentId = appointment.id;
+    }
+}

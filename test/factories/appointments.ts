@@ -1,0 +1,18 @@
+import type { DataContext } from '../../src/database/dataContext';
+import type { Appointment } from '../../src/features/schedule/appointment';
+import { createAppointment } from '../../src/features/schedule/appointmentRepository';
+
+/** `start` may be a local time such as "2027-01-12T10:30", which is the default. */
+export function createTestAppointment(
+    context: DataContext,
+    clientId: string,
+    { start = '2027-01-12T10:30', ...details }: Partial<Omit<Appointment, 'id' | 'clientId'>> = {},
+) {
+    return createAppointment(context, {
+        clientId,
+        start: new Date(start).toISOString(),
+        durationMin: 60,
+        reminderMin: null,
+        ...details,
+    });
+}
