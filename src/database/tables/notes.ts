@@ -1,5 +1,7 @@
+import type { Generated } from 'kysely';
+
 import type { CalendarDate, Timestamp } from '../../utils/dates';
-import type { JsonText } from '../columnTypes';
+import type { JsonText, SqlBoolean } from '../columnTypes';
 import { CLIENT_EXISTS, type ImmutabilityRule } from '../immutabilityRule';
 import type { NoteFormat } from './core';
 
@@ -10,6 +12,9 @@ export interface NoteTable {
     visitDate: CalendarDate;
     treatmentMinutes: number | null;
     format: NoteFormat;
+    isFormatLocked: Generated<SqlBoolean>;
+    /** Not a foreign key: the source may be a draft that is discarded later. */
+    copiedFromNoteId: string | null;
     /** An object from section key to text. */
     sections: JsonText;
     techniques: JsonText;
@@ -33,12 +38,40 @@ export interface AddendumTable {
     clientId: string;
     kind: 'addition' | 'enteredInError';
     text: string;
+    /** The practitioner's name and credentials at `createdAt`. */
+    authorName: string;
     createdAt: Timestamp;
+    utcOffsetMinutes: number;
+}
+
+export interface QuickPhraseTable {
+    id: string;
+    text: string;
+    sortIndex: number;
+}
+
+export interface AbbreviationTable {
+    id: string;
+    short: string;
+    expansion: string;
+}
+
+export const CHIP_GROUP_NAMES = ['technique', 'area', 'homeCare'] as const;
+export type ChipGroupName = (typeof CHIP_GROUP_NAMES)[number];
+
+export interface ChipTable {
+    id: string;
+    groupName: ChipGroupName;
+    label: string;
+    sortIndex: number;
 }
 
 export interface NoteTables {
     note: NoteTable;
     addendum: AddendumTable;
+    quickPhrase: QuickPhraseTable;
+    abbreviation: AbbreviationTable;
+    chip: ChipTable;
 }
 
 export const NOTE_IMMUTABILITY_RULES: ImmutabilityRule[] = [

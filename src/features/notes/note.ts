@@ -1,0 +1,70 @@
+import type { NoteFormat } from '../../database/tables/core';
+import type { AddendumTable } from '../../database/tables/notes';
+import type { CalendarDate, Timestamp } from '../../utils/dates';
+import type { Client } from '../clients/client';
+import type { NoteSections } from './noteFormats';
+
+export interface PainScores {
+    /** From 0 to 10. Null is blank, which differs from 0. */
+    painBefore: number | null;
+    painAfter: number | null;
+}
+
+/** The fields that the practitioner edits. */
+export interface NoteFields extends PainScores {
+    visitDate: CalendarDate;
+    treatmentMinutes: number | null;
+    format: NoteFormat;
+    sections: NoteSections;
+    techniques: string[];
+    areas: string[];
+    homeCare: string[];
+}
+
+export interface NoteDraft extends NoteFields {
+    id: string;
+    clientId: string;
+    appointmentId: string | null;
+    copiedFromNoteId: string | null;
+    isFormatLocked: boolean;
+}
+
+/** Everything that a note displays. Rendering it requires no other table. */
+export interface NoteContent extends NoteFields {
+    client: Pick<Client, 'firstName' | 'lastName' | 'dob'>;
+}
+
+export interface NoteSignature {
+    practitionerName: string;
+    credentials: string;
+    signedAt: Timestamp;
+    utcOffsetMinutes: number;
+}
+
+/** Its JSON text is stored and hashed. A change to this shape requires a new `version`. */
+export interface SignedContent {
+    version: 1;
+    noteId: string;
+    content: NoteContent;
+    signature: NoteSignature;
+}
+
+export interface VerifiedSignature extends NoteSignature {
+    contentHash: string;
+    isHashValid: boolean;
+}
+
+export type Addendum = AddendumTable;
+
+/** A note for display: a signed one from its snapshot, a draft from its current rows. */
+export interface NoteRecord {
+    id: string;
+    clientId: string;
+    appointmentId: string | null;
+    content: NoteContent;
+    /** Null for a draft. */
+    signature: VerifiedSignature | null;
+    /** In the order in which they were added. */
+    addenda: Addendum[];
+    isEnteredInError: boolean;
+}
