@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
-
 import { toSqlBoolean } from '../../database/columnTypes';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { getTimestamp, getToday } from '../../utils/dates';
 import { getPractice } from '../practice/practiceRepository';
+import { ACTIVE_STATUSES } from '../schedule/appointment';
+import { getDayRange } from '../schedule/scheduleDates';
 import type { NoteDraft } from './note';
 import { IS_ENTERED_IN_ERROR, parseNoteFields, serializeNoteFields } from './noteRow';
 
@@ -36,14 +36,14 @@ export function findVisitAppointment(
     { database }: DataContext,
     draft: NoteDraft,
 ): Promise<{ id: string; durationMin: number } | undefined> {
-    const dayStart = dayjs(draft.visitDate);
+    const { start, end } = getDayRange(draft.visitDate);
     return database
         .selectFrom('appointment')
         .select(['id', 'durationMin'])
         .where('clientId', '=', draft.clientId)
-        .where('status', 'in', ['booked', 'done'])
-        .where('start', '>=', dayStart.toISOString())
-        .where('start', '<=', dayStart.endOf('day').toISOString())
+        .where('status', 'in', ACTIVE_STATUSES)
+        .where('start', '>=', start)
+        .where('start', '<', end)
         .where(({ exists, not, selectFrom }) =>
             not(
                 exists(

@@ -5,6 +5,7 @@ import { i18n } from '../../i18n/i18n';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { getPractice } from '../practice/practiceRepository';
+import { markAppointmentDone } from '../schedule/appointmentRepository';
 import type { NoteRecord, SignedContent } from './note';
 import { listFilledSections } from './noteFormats';
 import { getNoteRecord } from './noteRecordRepository';
@@ -45,6 +46,9 @@ export function signNote(context: DataContext, noteId: string): Promise<void> {
             .set({ status: 'signed', signedAt, signedContent, contentHash, updatedAt: signedAt })
             .where('id', '=', noteId)
             .execute();
+        if (note.appointmentId !== null) {
+            await markAppointmentDone(transactionContext, note.appointmentId);
+        }
         await recordAuditEvent(transactionContext, {
             type: 'noteSigned',
             clientId: note.clientId,

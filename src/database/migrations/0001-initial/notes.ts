@@ -27,6 +27,8 @@ export const NOTE_STATEMENTS: readonly string[] = [
     ) STRICT`,
     'CREATE INDEX note_by_client ON note (client_id, visit_date, created_at, status)',
     'CREATE INDEX note_by_appointment ON note (appointment_id)',
+    'CREATE INDEX note_by_update_time ON note (updated_at)',
+    "CREATE INDEX draft_by_update_time ON note (updated_at) WHERE status = 'draft'",
 
     `CREATE TABLE addendum (
         id TEXT PRIMARY KEY,
