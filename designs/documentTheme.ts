@@ -1,0 +1,1 @@
+export const documentFontFamilies = { sans: 'DM Sans', serif: 'Instrument Serif' } as const;
