@@ -1,7 +1,6 @@
 import type { Kysely } from 'kysely';
 
 import type { AttachmentTables } from './tables/attachments';
-import type { BackupTables } from './tables/backup';
 import type { BillingTables } from './tables/billing';
 import type { ChartTables } from './tables/chart';
 import type { CoreTables } from './tables/core';
@@ -15,7 +14,6 @@ export interface Schema
     extends
         CoreTables,
         AttachmentTables,
-        BackupTables,
         BillingTables,
         ChartTables,
         FormTables,

@@ -1,5 +1,6 @@
 export const SECRET_KEYS = [
     'dataDirectory',
+    'unreadableDataDirectory',
     'passcode',
     'passcodeAttempts',
     'backupPasswordAttempts',

@@ -1,1 +1,7 @@
-export const backup = {} as const;
+export const backup = {
+    reminder: {
+        first: 'Your records aren’t backed up yet.',
+        overdue: 'Your last backup was on {{date}}.',
+        action: 'Back up',
+    },
+} as const;

@@ -1,1 +1,6 @@
-export const BACKUP_STATEMENTS: readonly string[] = [];
+/** These indexes find the last backup, and the changes since, without a table scan. */
+export const BACKUP_STATEMENTS: readonly string[] = [
+    'CREATE INDEX audit_event_by_type ON audit_event (type, occurred_at)',
+    'CREATE INDEX client_by_change_time ON client (updated_at)',
+    'CREATE INDEX note_by_change_time ON note (updated_at)',
+];

@@ -1,1 +1,0 @@
-export type BackupTables = Record<never, never>;
