@@ -1,0 +1,112 @@
+import { runInTransaction, type DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import type { Page } from '../../database/page';
+import { getTimestamp, type CalendarDate } from '../../utils/dates';
+import { recordAuditEvent } from '../audit-log/auditLogRepository';
+import type { Invoice, Payment } from './invoice';
+import { toInvoice, toPaymentColumns } from './invoiceRow';
+
+export interface UnpaidBalance {
+    currencyCode: string;
+    balanceCents: number;
+    invoiceCount: number;
+}
+
+export async function getInvoice({ database }: DataContext, invoiceId: string): Promise<Invoice> {
+    const row = await database
+        .selectFrom('invoice')
+        .selectAll()
+        .where('id', '=', invoiceId)
+        .executeTakeFirstOrThrow();
+    return toInvoice(row);
+}
+
+/** Newest first, void invoices included. */
+export async function listInvoices(
+    { database }: DataContext,
+    clientId: string,
+    { offset, limit }: Page,
+): Promise<Invoice[]> {
+    const rows = await database
+        .selectFrom('invoice')
+        .selectAll()
+        .where('clientId', '=', clientId)
+        .orderBy('number', 'desc')
+        .limit(limit)
+        .offset(offset)
+        .execute();
+    return rows.map(toInvoice);
+}
+
+/** Oldest first, void invoices included. `range` is inclusive and matches any service date. */
+export async function listInvoicesInRange(
+    { database }: DataContext,
+    clientId: string,
+    range?: { startDate: CalendarDate; endDate: CalendarDate },
+): Promise<Invoice[]> {
+    let query = database.selectFrom('invoice').selectAll().where('clientId', '=', clientId);
+    if (range !== undefined) {
+        query = query.where(sql<boolean>`EXISTS (
+            SELECT 1 FROM json_each(lines)
+            WHERE value ->> 'serviceDate' BETWEEN ${range.startDate} AND ${range.endDate}
+        )`);
+    }
+    return (await query.orderBy('number').execute()).map(toInvoice);
+}
+
+export async function countInvoices({ database }: DataContext, clientId: string): Promise<number> {
+    const { invoiceCount } = await database
+        .selectFrom('invoice')
+        .select((builder) => builder.fn.countAll<number>().as('invoiceCount'))
+        .where('clientId', '=', clientId)
+        .executeTakeFirstOrThrow();
+    return invoiceCount;
+}
+
+/** One element for each currency in which the client owes money. */
+export function listUnpaidBalances(
+    { database }: DataContext,
+    clientId: string,
+): Promise<UnpaidBalance[]> {
+    return database
+        .selectFrom('invoice')
+        .select((builder) => [
+            'currencyCode',
+            sql<number>`sum(total_cents - paid_cents)`.as('balanceCents'),
+            builder.fn.countAll<number>().as('invoiceCount'),
+        ])
+        .where('clientId', '=', clientId)
+        .where('voidedAt', 'is', null)
+        .whereRef('paidCents', '<', 'totalCents')
+        .groupBy('currencyCode')
+        .execute();
+}
+
+/** A null `payment` marks the invoice as unpaid. */
+export async function setInvoicePayment(
+    { database }: DataContext,
+    invoiceId: string,
+    payment: Payment | null,
+): Promise<void> {
+    await database
+        .updateTable('invoice')
+        .set(toPaymentColumns(payment))
+        .where('id', '=', invoiceId)
+        .execute();
+}
+
+export function voidInvoice(context: DataContext, invoiceId: string): Promise<void> {
+    return runInTransaction(context, async (transactionContext) => {
+        const { clientId } = await transactionContext.database
+            .updateTable('invoice')
+            .set({ voidedAt: getTimestamp(context.services.clock) })
+            .where('id', '=', invoiceId)
+            .returning('clientId')
+            .executeTakeFirstOrThrow();
+        await recordAuditEvent(transactionContext, {
+            type: 'invoiceVoided',
+            clientId,
+            recordId: invoiceId,
+        });
+    });
+}

@@ -1,0 +1,42 @@
+export const THOUSANDTHS_PER_PERCENT = 1_000;
+const RATE_DENOMINATOR = 100 * THOUSANDTHS_PER_PERCENT;
+
+export interface Tax {
+    label: string;
+    /** Thousandths of a percent: 9.975% is 9975. */
+    rateThousandths: number;
+    /** Whether fees already include the tax. */
+    isIncluded: boolean;
+}
+
+export interface InvoiceTotals {
+    /** The sum of units × fee. It equals `totalCents` unless tax is added. */
+    subtotalCents: number;
+    taxCents: number;
+    totalCents: number;
+}
+
+interface PricedLine {
+    units: number;
+    feeCents: number;
+}
+
+export function calculateLineCents({ units, feeCents }: PricedLine): number {
+    return units * feeCents;
+}
+
+/** Tax is rounded half up, once, on the subtotal. */
+export function calculateTotals(lines: readonly PricedLine[], tax: Tax | null): InvoiceTotals {
+    const subtotalCents = lines.reduce((sum, line) => sum + calculateLineCents(line), 0);
+    if (tax === null) {
+        return { subtotalCents, taxCents: 0, totalCents: subtotalCents };
+    }
+    const divisor = RATE_DENOMINATOR + (tax.isIncluded ? tax.rateThousandths : 0);
+    const taxCents = Math.round((subtotalCents * tax.rateThousandths) / divisor);
+    return { subtotalCents, taxCents, totalCents: subtotalCents + (tax.isIncluded ? 0 : taxCents) };
+}
+
+/** "HST 13%" */
+export function formatTaxLabel({ label, rateThousandths }: Tax): string {
+    return `${label} ${rateThousandths / THOUSANDTHS_PER_PERCENT}%`;
+}
