@@ -1,1 +1,4 @@
-export const attachments = {} as const;
+export const attachments = {
+    title: 'Attachments',
+    kinds: { photo: 'Photo', scan: 'Scan', pdf: 'PDF' },
+} as const;

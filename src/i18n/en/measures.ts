@@ -1,1 +1,92 @@
-export const measures = {} as const;
+export const measures = {
+    title: 'Measures',
+    types: {
+        ROM: {
+            title: 'Range of motion',
+            shortTitle: 'Range of motion',
+            description: 'Degrees by joint, movement and side',
+            axisLabel: 'Degrees',
+        },
+        MMT: {
+            title: 'Manual muscle test',
+            shortTitle: 'Muscle test',
+            description: 'Strength graded 0 to 5',
+            axisLabel: 'Grade, 0 to 5',
+        },
+        PSFS: {
+            title: 'Patient-Specific Functional Scale (PSFS)',
+            shortTitle: 'PSFS',
+            description: 'Patient-Specific Functional Scale',
+            axisLabel: 'Score, 0 to 10',
+        },
+        LEFS: {
+            title: 'Lower Extremity Functional Scale (LEFS)',
+            shortTitle: 'LEFS',
+            description: 'Lower Extremity Functional Scale',
+            axisLabel: 'Score, 0 to 80',
+        },
+        PART: {
+            title: 'PART grid',
+            shortTitle: 'PART grid',
+            description: 'Pain, asymmetry, range and tissue',
+            axisLabel: 'Boxes ticked',
+        },
+    },
+    sides: { left: 'Left', right: 'Right', midline: 'Midline', both: 'Both' },
+    noScore: 'No score',
+    scale: 'out of {{maxScore}}',
+    change: { none: 'no change', up: 'up from {{grade}}', down: 'down from {{grade}}' },
+    trend: {
+        totals: { LEFS: 'Total score', PART: 'All regions' },
+    },
+    rom: {
+        modes: { active: 'Active', passive: 'Passive' },
+        reference: 'reference {{referenceDegrees}}°',
+        referenceOnly: 'Reference value {{referenceDegrees}}°',
+    },
+    psfs: {
+        meanTitle: 'Average of {{count}} activities',
+    },
+    lefs: {
+        prorated: 'Prorated from {{answerCount}} of {{itemCount}} items',
+        tooFewAnswers:
+            '{{answerCount}} of {{itemCount}} items answered. A score needs at least {{minAnswerCount}}.',
+        items: [
+            'Usual work',
+            'Hobbies and sport',
+            'Bath',
+            'Walking indoors',
+            'Shoes and socks',
+            'Squatting',
+            'Lifting from floor',
+            'Light housework',
+            'Heavy housework',
+            'Car',
+            'Short walk',
+            'Long walk',
+            'Stairs',
+            'Standing',
+            'Sitting',
+            'Running, even ground',
+            'Running, uneven ground',
+            'Sharp turns',
+            'Hopping',
+            'Turning in bed',
+        ],
+    },
+    part: {
+        noFindings: 'No findings in any region',
+        regions: {
+            cervical: 'Cervical',
+            thoracic: 'Thoracic',
+            lumbar: 'Lumbar',
+            sacral: 'Sacral',
+            pelvic: 'Pelvic',
+            head: 'Head and TMJ',
+            upperExtremities: 'Upper limbs',
+            lowerExtremities: 'Lower limbs',
+            ribCage: 'Rib cage',
+            abdomen: 'Abdomen',
+        },
+    },
+} as const;
