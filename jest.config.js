@@ -34,6 +34,8 @@ function createNativeProject(platform, testMatch) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch,
+        // Merged with the preset's transforms, which do not match .mjs files.
+        transform: { '\\.mjs$': 'babel-jest' },
         resolver: 'react-native-worklets/jest/resolver',
         setupFilesAfterEnv: [
             '<rootDir>/test/setup/hermesBuiltIns.ts',
@@ -51,6 +53,7 @@ module.exports = {
         {
             ...commonConfig,
             displayName: 'logic',
+            transform: { '\\.m?[jt]sx?$': 'babel-jest' },
             testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
             testPathIgnorePatterns: ['/node_modules/', '/src/services/device/'],
             setupFilesAfterEnv: ['<rootDir>/test/setup/hermesBuiltIns.ts'],

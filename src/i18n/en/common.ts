@@ -22,6 +22,7 @@ export const common = {
     saved: 'Saved',
     select: 'Choose',
     showMore: 'Show more',
+    signatureHint: 'Sign with a finger or stylus.',
     undo: 'Undo',
     progress: 'Progress',
     stepCount: '{{stepNumber}} of {{stepCount}}',
