@@ -29,7 +29,7 @@ export function createDeviceServices(): Services {
         appLifecycle,
         biometrics,
         clock,
-        crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN, appInfo),
+        crashReporter: createCrashReporter(appInfo, { dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
         cryptography,
         documentPicker,
         fileStore,
