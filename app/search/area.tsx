@@ -1,3 +1,4 @@
 import type { AppArea } from '../navigation/appArea';
+import { SearchScreen } from './SearchScreen';
 
-export const searchArea: AppArea = {};
+export const searchArea: AppArea = { mainTabs: [{ name: 'Search', Component: SearchScreen }] };

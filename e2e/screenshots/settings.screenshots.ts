@@ -8,7 +8,7 @@ test('settings and lock', async ({ app }) => {
     await app.pressButton(/^Profession,/);
     await app.captureScreenshots('settings-profile-choice');
     await app.pressButton('Close');
-    for (const title of ['Profile', 'Theme', 'Disclaimer', 'Lock']) {
+    for (const title of ['Profile', 'Theme', 'Privacy', 'Disclaimer', 'Licences', 'Lock']) {
         await app.returnToMainTabs();
         await app.pressButton(title);
         await app.captureScreenshots(`settings-${title.toLowerCase()}-populated`);

@@ -1,5 +1,5 @@
 /** Lowercase letters that Unicode does not decompose into a base letter and a diacritic. */
-export const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
+const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
     ø: 'o',
     ł: 'l',
     đ: 'd',
@@ -10,16 +10,23 @@ export const LETTER_REPLACEMENTS: Readonly<Record<string, string>> = {
 };
 
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-const DIACRITIC_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f'’‘ʼ`]/g;
+const APOSTROPHE_PATTERN = /['’‘ʼ`]/g;
+const DIACRITIC_PATTERN = /[\u0300-\u036f]/g;
+
+/** The folding that the search index applies before its tokenizer removes accents. */
+export function foldSearchText(text: string): string {
+    return text
+        .toLowerCase()
+        .replace(APOSTROPHE_PATTERN, '')
+        .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
+}
 
 /** Removes differences of case, accents, apostrophes, hyphens and spacing. */
 export function normalizeSearchText(text: string): string {
-    return text
-        .toLowerCase()
+    return foldSearchText(text)
         .normalize('NFD')
-        .replace(DIACRITIC_OR_APOSTROPHE_PATTERN, '')
+        .replace(DIACRITIC_PATTERN, '')
         .normalize('NFC')
-        .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
         .replace(/[\s,-]+/g, ' ')
         .trim();
 }

@@ -7,6 +7,7 @@ import { FORM_STATEMENTS } from './forms';
 import { MEASURE_STATEMENTS } from './measures';
 import { NOTE_STATEMENTS } from './notes';
 import { SCHEDULE_STATEMENTS } from './schedule';
+import { SEARCH_STATEMENTS } from './search';
 
 export const INITIAL_SCHEMA_STATEMENTS: readonly string[] = [
     ...CORE_STATEMENTS,
@@ -18,4 +19,5 @@ export const INITIAL_SCHEMA_STATEMENTS: readonly string[] = [
     ...ATTACHMENT_STATEMENTS,
     ...BILLING_STATEMENTS,
     ...BACKUP_STATEMENTS,
+    ...SEARCH_STATEMENTS,
 ];
