@@ -2,9 +2,12 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../app/App';
+import { emulateNativeTextInput } from './emulateNativeTextInput';
 import { Launcher } from './launcher/Launcher';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './services/createPreviewServices';
+
+emulateNativeTextInput();
 
 const options = parsePreviewOptions(window.location.search);
 

@@ -2,6 +2,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setWindowSize, WINDOW_SIZES } from '../windowSize';
@@ -25,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// The preset's TextInput mock lacks setSelection.
+TextInput.prototype.setSelection = () => {};
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });

@@ -4,7 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormInput } from '../../../src/components/ui/FormInput';
-import { deleteAbbreviation, saveAbbreviation } from '../../../src/features/phrases/abbreviationRepository';
+import {
+    deleteAbbreviation,
+    saveAbbreviation,
+} from '../../../src/features/phrases/abbreviationRepository';
 import { PhraseForm } from '../../../src/features/phrases/components/PhraseForm';
 import { abbreviationSchema, type Abbreviation } from '../../../src/features/phrases/phrase';
 import { useAbbreviations } from '../../../src/features/phrases/usePhrases';

@@ -21,7 +21,10 @@ export function ChipsPage(): ReactNode {
             filter={
                 <SegmentedControl
                     accessibilityLabel={t('groupSelector')}
-                    options={CHIP_GROUP_NAMES.map((value) => ({ value, label: t(`${value}.title`) }))}
+                    options={CHIP_GROUP_NAMES.map((value) => ({
+                        value,
+                        label: t(`${value}.title`),
+                    }))}
                     value={groupName}
                     onChange={setGroupName}
                 />
@@ -30,7 +33,9 @@ export function ChipsPage(): ReactNode {
             renderForm={(chip, closeForm) => (
                 <ChipForm
                     initialLabel={chip?.label}
-                    saveValues={(context, { label }) => saveChip(context, { ...chip, groupName, label })}
+                    saveValues={(context, { label }) =>
+                        saveChip(context, { ...chip, groupName, label })
+                    }
                     onSaved={closeForm}
                 />
             )}

@@ -120,7 +120,10 @@ export function PhraseListPage<Item extends { id: string }>({
                 }
             />
             {openForm && (
-                <Sheet title={openForm.item ? editLabel : addLabel} onClose={() => setOpenForm(null)}>
+                <Sheet
+                    title={openForm.item ? editLabel : addLabel}
+                    onClose={() => setOpenForm(null)}
+                >
                     {renderForm(openForm.item, () => setOpenForm(null))}
                 </Sheet>
             )}

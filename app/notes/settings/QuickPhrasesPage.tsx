@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { FormInput } from '../../../src/components/ui/FormInput';
 import { PhraseForm } from '../../../src/features/phrases/components/PhraseForm';
 import { quickPhraseSchema, type QuickPhrase } from '../../../src/features/phrases/phrase';
-import { deleteQuickPhrase, saveQuickPhrase } from '../../../src/features/phrases/quickPhraseRepository';
+import {
+    deleteQuickPhrase,
+    saveQuickPhrase,
+} from '../../../src/features/phrases/quickPhraseRepository';
 import { useQuickPhrases } from '../../../src/features/phrases/usePhrases';
 import { PhraseListPage } from './PhraseListPage';
 
@@ -41,7 +44,9 @@ export function QuickPhrasesPage(): ReactNode {
             addLabel={t('add')}
             editLabel={t('edit')}
             getRowText={(phrase) => ({ title: phrase.text })}
-            renderForm={(phrase, closeForm) => <QuickPhraseForm phrase={phrase} onSaved={closeForm} />}
+            renderForm={(phrase, closeForm) => (
+                <QuickPhraseForm phrase={phrase} onSaved={closeForm} />
+            )}
             deleteItem={deleteQuickPhrase}
             restoreItem={saveQuickPhrase}
         />

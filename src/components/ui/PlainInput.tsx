@@ -8,13 +8,15 @@ import { useToast } from './overlayContexts';
 import { MAX_FONT_SCALE } from './Typography';
 import { createStyleHook, useTheme } from './useTheme';
 
+export type PlainInputRef = TextInput;
+
 export interface PlainInputProps extends Omit<TextInputProps, 'maxLength'> {
     accessibilityLabel: string;
     value: string;
     onChangeText: (text: string) => void;
     /** An edit that exceeds it is rejected with a message; `maxLength` would truncate silently. */
     characterLimit?: number;
-    ref?: Ref<TextInput>;
+    ref?: Ref<PlainInputRef>;
 }
 
 /** A borderless text input. A multiline one grows with its content. */

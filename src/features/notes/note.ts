@@ -1,8 +1,11 @@
 import type { NoteFormat } from '../../database/tables/core';
-import type { AddendumTable } from '../../database/tables/notes';
+import type { AddendumTable, ChipGroupName } from '../../database/tables/notes';
 import type { CalendarDate, Timestamp } from '../../utils/dates';
+import type { ChartMark } from '../chart/chartMark';
+import type { ChartSnapshot } from '../chart/chartSnapshot';
 import type { Client } from '../clients/client';
-import type { NoteSections } from './noteFormats';
+import type { MeasureSnapshot } from '../measures/measure';
+import { listFilledSections, type NoteSections } from './noteFormats';
 
 export interface PainScores {
     /** From 0 to 10. Null is blank, which differs from 0. */
@@ -32,6 +35,8 @@ export interface NoteDraft extends NoteFields {
 /** Everything that a note displays. Rendering it requires no other table. */
 export interface NoteContent extends NoteFields {
     client: Pick<Client, 'firstName' | 'lastName' | 'dob'>;
+    chart: ChartSnapshot;
+    measures: MeasureSnapshot[];
 }
 
 export interface NoteSignature {
@@ -67,4 +72,27 @@ export interface NoteRecord {
     /** In the order in which they were added. */
     addenda: Addendum[];
     isEnteredInError: boolean;
+}
+
+export const CHIP_FIELD_NAMES = {
+    area: 'areas',
+    technique: 'techniques',
+    homeCare: 'homeCare',
+} as const satisfies Record<ChipGroupName, keyof NoteFields>;
+
+/** True if the note has section text, chips or marks: the parts that Copy last note replaces. */
+export function hasCopyableContent(fields: NoteFields, marks: readonly ChartMark[]): boolean {
+    const lists = [
+        listFilledSections(fields),
+        fields.areas,
+        fields.techniques,
+        fields.homeCare,
+        marks,
+    ];
+    return lists.some((list) => list.length > 0);
+}
+
+/** The date, minutes and pain scores alone do not document a treatment. */
+export function isNoteEmpty(content: NoteContent): boolean {
+    return !hasCopyableContent(content, content.chart.marks) && content.measures.length === 0;
 }

@@ -1,7 +1,11 @@
 import type { DataContext } from '../../database/dataContext';
 import type { Page } from '../../database/page';
 import type { CalendarDate } from '../../utils/dates';
+import { listChartMarksByNote } from '../chart/chartMarkRepository';
+import { buildChartSnapshot } from '../chart/chartSnapshot';
+import { getChartDefinitions } from '../chart/createChartSnapshot';
 import { getClient } from '../clients/clientRepository';
+import { listMeasuresByNote } from '../measures/measureRepository';
 import { listAddenda } from './addendumRepository';
 import type { NoteContent, NoteRecord, SignedContent } from './note';
 import { parseNoteFields, type NoteRow } from './noteRow';
@@ -16,13 +20,22 @@ export interface NoteRange {
 const MIN_DATE = '0000-01-01';
 const MAX_DATE = '9999-12-31';
 
-/** Loads the related rows of all the drafts in `rows` at once. */
+/** Loads the related rows of all `draftIds` at once. */
 async function createDraftContentBuilder(
     context: DataContext,
     clientId: string,
+    draftIds: string[],
 ): Promise<(row: NoteRow) => NoteContent> {
     const { firstName, lastName, dob } = await getClient(context, clientId);
-    return (row) => ({ ...parseNoteFields(row), client: { firstName, lastName, dob } });
+    const marksByNote = await listChartMarksByNote(context, draftIds);
+    const chartDefinitions = await getChartDefinitions(context, [...marksByNote.values()].flat());
+    const measuresByNote = await listMeasuresByNote(context, draftIds);
+    return (row) => ({
+        ...parseNoteFields(row),
+        client: { firstName, lastName, dob },
+        chart: buildChartSnapshot(marksByNote.get(row.id) ?? [], chartDefinitions),
+        measures: measuresByNote.get(row.id) ?? [],
+    });
 }
 
 /** All `rows` must belong to one client. The query count does not depend on their number. */
@@ -31,8 +44,9 @@ async function buildNoteRecords(context: DataContext, rows: NoteRow[]): Promise<
         return [];
     }
     const noteIds = rows.map((row) => row.id);
+    const draftIds = rows.filter((row) => row.status === 'draft').map((row) => row.id);
     const allAddenda = await listAddenda(context, noteIds);
-    const buildDraftContent = await createDraftContentBuilder(context, rows[0].clientId);
+    const buildDraftContent = await createDraftContentBuilder(context, rows[0].clientId, draftIds);
 
     async function buildRecord(row: NoteRow): Promise<NoteRecord> {
         const { id, clientId, appointmentId, signedContent, contentHash } = row;

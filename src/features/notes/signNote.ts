@@ -6,8 +6,7 @@ import { UserFacingError } from '../../utils/UserFacingError';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { getPractice } from '../practice/practiceRepository';
 import { markAppointmentDone } from '../schedule/appointmentRepository';
-import type { NoteRecord, SignedContent } from './note';
-import { listFilledSections } from './noteFormats';
+import { isNoteEmpty, type NoteRecord, type SignedContent } from './note';
 import { getNoteRecord } from './noteRecordRepository';
 
 async function buildSignedContent(context: DataContext, note: NoteRecord): Promise<SignedContent> {
@@ -33,7 +32,7 @@ export function signNote(context: DataContext, noteId: string): Promise<void> {
         if (note.signature !== null) {
             return;
         }
-        if (listFilledSections(note.content).length === 0) {
+        if (isNoteEmpty(note.content)) {
             throw new UserFacingError(i18n.t('notes:signing.emptyNote'));
         }
 

@@ -33,7 +33,9 @@ export async function installDefaultPhrases(
     for (const tableName of ['quickPhrase', 'abbreviation', 'chip'] as const) {
         await database
             .insertInto(tableName)
-            .values(rowsByTable[tableName].map((row) => ({ ...row, id: cryptography.createUuid() })))
+            .values(
+                rowsByTable[tableName].map((row) => ({ ...row, id: cryptography.createUuid() })),
+            )
             .onConflict((conflict) => conflict.doNothing())
             .execute();
     }

@@ -21,14 +21,20 @@ interface ChipSelectorProps {
 }
 
 /** Lists the chips that were selected at mount first. Later taps do not reorder the row. */
-export function ChipSelector({ groupName, selectedLabels, onChange }: ChipSelectorProps): ReactNode {
+export function ChipSelector({
+    groupName,
+    selectedLabels,
+    onChange,
+}: ChipSelectorProps): ReactNode {
     const { t } = useTranslation('phrases', { keyPrefix: 'chips' });
     const { data: chips = [] } = useChips();
     const [initialLabels] = useState(selectedLabels);
     const [isExpanded, setIsExpanded] = useState(false);
     const [isAdding, setIsAdding] = useState(false);
 
-    const groupLabels = chips.filter((chip) => chip.groupName === groupName).map((chip) => chip.label);
+    const groupLabels = chips
+        .filter((chip) => chip.groupName === groupName)
+        .map((chip) => chip.label);
     const labels = [...new Set([...initialLabels, ...groupLabels, ...selectedLabels])];
     const title = t(`${groupName}.title`);
     const toggleLabel = t(isExpanded ? 'showFewer' : 'showAll');
@@ -67,7 +73,9 @@ export function ChipSelector({ groupName, selectedLabels, onChange }: ChipSelect
             {isAdding && (
                 <Sheet title={t(`${groupName}.add`)} onClose={() => setIsAdding(false)}>
                     <ChipForm
-                        saveValues={(context, { label }) => ensureChip(context, { groupName, label })}
+                        saveValues={(context, { label }) =>
+                            ensureChip(context, { groupName, label })
+                        }
                         onSaved={(label) => {
                             setIsAdding(false);
                             setLabelSelected(label, true);
