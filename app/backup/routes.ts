@@ -1,1 +1,4 @@
-export type BackupRoutes = Record<never, never>;
+export type BackupRoutes = {
+    BackupPassword: { hasPassword: boolean };
+    Restore: undefined;
+};

@@ -18,13 +18,23 @@ const HIGHLIGHTS = [
     { key: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
 
-export function WelcomeScreen({ onStart }: { onStart: () => void }): ReactNode {
+interface WelcomeScreenProps {
+    onStart: () => void;
+    onRestore: () => void;
+}
+
+export function WelcomeScreen({ onStart, onRestore }: WelcomeScreenProps): ReactNode {
     const { t } = useTranslation('firstRun', { keyPrefix: 'welcome' });
     return (
         <Screen
             gradient="corner"
             width="form"
-            footer={<Button label={t('start')} onPress={onStart} />}
+            footer={
+                <>
+                    <Button label={t('start')} onPress={onStart} />
+                    <Button variant="link" label={t('restore')} onPress={onRestore} />
+                </>
+            }
         >
             <Column justify="center" gap="xxl" style={styles.content}>
                 <Column align="center" gap="lg">

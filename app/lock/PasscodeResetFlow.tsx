@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/ui/Banner';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { ListRow } from '../../src/components/ui/ListRow';
+import { QueryView } from '../../src/components/ui/QueryView';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { useBiometricPrompt } from '../../src/features/app-lock/useBiometricPrompt';
+import { PasswordChallengeCard } from '../../src/features/passcode-reset/components/PasswordChallengeCard';
+import { loadPasswordChallenge } from '../../src/features/passcode-reset/passwordChallenge';
+import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useHardwareBack } from '../../src/hooks/useHardwareBack';
 import { SetPasscodeScreen } from './SetPasscodeScreen';
 
@@ -23,6 +27,7 @@ export function PasscodeResetFlow({ onBack, onReset }: PasscodeResetFlowProps): 
         onMatch: () => setIsVerified(true),
         isAutomatic: false,
     });
+    const challengeQuery = useDataQuery(['passwordChallenge'], loadPasswordChallenge);
     useHardwareBack(onBack);
 
     if (isVerified) {
@@ -35,7 +40,7 @@ export function PasscodeResetFlow({ onBack, onReset }: PasscodeResetFlowProps): 
                 emphasis={t('emphasis')}
                 description={t('description')}
             />
-            {promptBiometrics ? (
+            {promptBiometrics && (
                 <RowGroup>
                     <ListRow
                         icon="finger-print-outline"
@@ -43,9 +48,19 @@ export function PasscodeResetFlow({ onBack, onReset }: PasscodeResetFlowProps): 
                         onPress={promptBiometrics}
                     />
                 </RowGroup>
-            ) : (
-                <Banner message={t('noMethod')} />
             )}
+            <QueryView query={challengeQuery}>
+                {(challenge) =>
+                    challenge === null ? (
+                        !promptBiometrics && <Banner message={t('noMethod')} />
+                    ) : (
+                        <PasswordChallengeCard
+                            challenge={challenge}
+                            onAccepted={() => setIsVerified(true)}
+                        />
+                    )
+                }
+            </QueryView>
         </Screen>
     );
 }

@@ -1,5 +1,5 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
-import { createContext, useCallback, useEffect, useState } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 
 import type { DataContext } from '../../src/database/dataContext';
 import { loadLockStore, type LockStore } from '../../src/features/app-lock/lockStore';
@@ -70,14 +70,18 @@ export function useDataSession(): { state: SessionState; reopenSession: ReopenSe
     const services = useServices();
     const [options, setOptions] = useState<OpenOptions>({ startsUnlocked: false });
     const [state, setState] = useState<SessionState>({ status: 'opening' });
+    // Opening deletes the directory that a restore replaced, so its database must be closed first.
+    const pendingCloseRef = useRef(Promise.resolve());
 
     useEffect(() => {
         let isCurrent = true;
-        const pendingState = openSession(services, options);
+        const pendingState = pendingCloseRef.current.then(() => openSession(services, options));
         void pendingState.then((nextState) => isCurrent && setState(nextState));
         return () => {
             isCurrent = false;
-            void pendingState.then(closeSession);
+            pendingCloseRef.current = pendingState
+                .then(closeSession)
+                .catch((error: unknown) => services.crashReporter.capture(error));
         };
     }, [services, options]);
 

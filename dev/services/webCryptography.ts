@@ -8,13 +8,15 @@ function importAesKey(key: Uint8Array): Promise<CryptoKey> {
     return crypto.subtle.importKey('raw', key.slice(), 'AES-GCM', false, ['encrypt', 'decrypt']);
 }
 
+async function hashBytes(bytes: Uint8Array): Promise<string> {
+    return bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())));
+}
+
 export const webCryptography: Cryptography = {
     createUuid: () => crypto.randomUUID(),
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
-    async hashText(text) {
-        const digest = await crypto.subtle.digest('SHA-256', new TextEncoder().encode(text));
-        return bytesToHex(new Uint8Array(digest));
-    },
+    hashText: (text) => hashBytes(new TextEncoder().encode(text)),
+    hashBytes,
     async encryptBytes(plaintext, key) {
         const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
         const ciphertext = await crypto.subtle.encrypt(

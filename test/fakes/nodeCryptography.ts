@@ -13,6 +13,7 @@ export const nodeCryptography: Cryptography = {
     createUuid: () => randomUUID(),
     getRandomBytes: (byteCount) => toUint8Array(randomBytes(byteCount)),
     hashText: async (text) => createHash('sha256').update(text).digest('hex'),
+    hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     async encryptBytes(plaintext, key) {
         const nonce = randomBytes(NONCE_BYTE_COUNT);
         const cipher = createCipheriv('aes-256-gcm', key, nonce);

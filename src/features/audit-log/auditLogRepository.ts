@@ -1,20 +1,46 @@
 import type { DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import type { Page } from '../../database/page';
 import type { AuditEventType } from '../../database/tables/core';
-import { getTimestamp } from '../../utils/dates';
+import { getTimestamp, type Timestamp } from '../../utils/dates';
 
 interface AuditEventInput {
     type: AuditEventType;
     clientId?: string;
     recordId?: string;
+    /** Defaults to the current time. */
+    occurredAt?: Timestamp;
+}
+
+export interface AuditLogEntry {
+    id: number;
+    type: AuditEventType;
+    occurredAt: Timestamp;
+    clientId: string | null;
+    /** The log stores no names, so this is null once the client has been deleted. */
+    clientName: string | null;
 }
 
 /** Call it in the transaction of the change that it records. */
 export async function recordAuditEvent(
     { database, services }: DataContext,
-    event: AuditEventInput,
+    { occurredAt = getTimestamp(services.clock), ...event }: AuditEventInput,
 ): Promise<void> {
     await database
         .insertInto('auditEvent')
-        .values({ ...event, occurredAt: getTimestamp(services.clock) })
+        .values({ ...event, occurredAt })
+        .execute();
+}
+
+/** In reverse order of insertion, which a change to the device clock cannot alter. */
+export function listAuditLog({ database }: DataContext, page: Page): Promise<AuditLogEntry[]> {
+    return database
+        .selectFrom('auditEvent')
+        .leftJoin('client', 'client.id', 'auditEvent.clientId')
+        .select(['auditEvent.id', 'type', 'occurredAt', 'clientId'])
+        .select(sql<string | null>`trim(first_name || ' ' || last_name)`.as('clientName'))
+        .orderBy('auditEvent.id', 'desc')
+        .limit(page.limit)
+        .offset(page.offset)
         .execute();
 }

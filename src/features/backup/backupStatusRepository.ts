@@ -2,6 +2,7 @@ import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { AuditEventType } from '../../database/tables/core';
 import type { Timestamp } from '../../utils/dates';
+import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { BackupStatus } from './backupStatus';
 
 const RECORD_CHANGE_EVENT_TYPES: AuditEventType[] = [
@@ -52,4 +53,9 @@ export async function getBackupStatus(context: DataContext): Promise<BackupStatu
         hasSignedNote: Boolean(hasSignedNote),
         firstChangeAt: lastBackupAt && (await findFirstChangeAfter(context, lastBackupAt)),
     };
+}
+
+/** Call it only once the backup is known to exist outside the app. */
+export function recordBackup(context: DataContext, createdAt: Timestamp): Promise<void> {
+    return recordAuditEvent(context, { type: 'backupCreated', occurredAt: createdAt });
 }

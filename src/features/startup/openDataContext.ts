@@ -6,6 +6,7 @@ import {
     readActiveDataDirectory,
     type DataDirectory,
 } from '../../database/dataDirectory';
+import { deleteDisposableDirectories } from '../../database/disposableDirectories';
 import { migrateToLatestSchema } from '../../database/migrate';
 import { openDatabase } from '../../database/openDatabase';
 import { SECRET_KEYS } from '../../services/keyValueStores';
@@ -43,6 +44,10 @@ async function resolveDataDirectory(services: Services): Promise<DataDirectory> 
 /** Opens the active data directory, or creates one on a new installation. */
 export async function openDataContext(services: Services): Promise<DataContext> {
     const dataDirectory = await resolveDataDirectory(services);
+    // An interrupted restore may have filled the storage that opening the database needs.
+    await deleteDisposableDirectories(services.fileStore, dataDirectory.name).catch(
+        (error: unknown) => services.crashReporter.capture(error),
+    );
     const database = await openDatabase(services, dataDirectory);
     try {
         await migrateToLatestSchema(database);

@@ -22,6 +22,8 @@ export const common = {
     saved: 'Saved',
     select: 'Choose',
     showMore: 'Show more',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
     signatureHint: 'Sign with a finger or stylus.',
     undo: 'Undo',
     progress: 'Progress',

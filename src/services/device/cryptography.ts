@@ -1,9 +1,11 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
 import {
     aesDecryptAsync,
     aesEncryptAsync,
     AESEncryptionKey,
     AESSealedData,
     CryptoDigestAlgorithm,
+    digest,
     digestStringAsync,
     getRandomValues,
     randomUUID,
@@ -16,6 +18,10 @@ export const cryptography: Cryptography = {
     // expo-crypto's getRandomBytes falls back to Math.random in development builds.
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+    async hashBytes(bytes) {
+        const hash = await digest(CryptoDigestAlgorithm.SHA256, bytes as Uint8Array<ArrayBuffer>);
+        return bytesToHex(new Uint8Array(hash));
+    },
 
     async encryptBytes(plaintext, key) {
         const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key));

@@ -1,0 +1,48 @@
+import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
+import { sha256 } from '@noble/hashes/sha2.js';
+
+import type { ReportProgress } from '../../utils/task';
+
+export const SALT_BYTE_COUNT = 16;
+
+/** Each yield costs a frame in React Native, so the default of 10 ms would double the duration. */
+const YIELD_INTERVAL_MS = 80;
+const PROGRESS_INTERVAL_MS = 200;
+/** Hermes on a recent phone reaches 90% of the progress meter as the derivation ends. */
+const TIME_CONSTANT_MS_PER_ITERATION = 0.02;
+
+export interface KeyParameters {
+    salt: Uint8Array;
+    iterationCount: number;
+}
+
+export interface BackupKey extends KeyParameters {
+    keyBytes: Uint8Array;
+}
+
+/**
+ * `pbkdf2Async` has no progress callback and no abort signal. Progress is therefore estimated from
+ * elapsed time, and a cancellation discards the result.
+ */
+export async function deriveBackupKey(
+    password: string,
+    { salt, iterationCount }: KeyParameters,
+    reportProgress: ReportProgress,
+): Promise<BackupKey> {
+    const pendingKeyBytes = pbkdf2Async(sha256, password.normalize('NFC'), salt, {
+        c: iterationCount,
+        asyncTick: YIELD_INTERVAL_MS,
+    });
+    const timeConstantMs = iterationCount * TIME_CONSTANT_MS_PER_ITERATION;
+
+    for (let elapsedMs = PROGRESS_INTERVAL_MS; ; elapsedMs += PROGRESS_INTERVAL_MS) {
+        const keyBytes = await Promise.race([
+            pendingKeyBytes,
+            new Promise<null>((resolve) => setTimeout(() => resolve(null), PROGRESS_INTERVAL_MS)),
+        ]);
+        if (keyBytes !== null) {
+            return { salt, iterationCount, keyBytes };
+        }
+        await reportProgress(1 - Math.exp(-elapsedMs / timeConstantMs));
+    }
+}
