@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type SimultaneousGesture } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+    useAnimatedStyle,
+    useSharedValue,
+    type DerivedValue,
+    type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
     FITTED_VIEWPORT,
+    getCenterPoint,
     getContentRect,
     getRectTransform,
     panViewport,
@@ -20,7 +26,7 @@ interface PinchPanOptions {
     minPanPointerCount?: 1 | 2;
     initialViewport?: Viewport;
     /** Gestures have no effect while it is true. */
-    isSuspended?: SharedValue<boolean>;
+    isSuspended?: DerivedValue<boolean>;
 }
 
 export interface PinchPan {
@@ -33,6 +39,8 @@ export interface PinchPan {
     liveViewport: SharedValue<Viewport>;
     /** Changes when a gesture ends. */
     viewport: Viewport;
+    /** Ends a gesture of the caller's own that has changed `liveViewport`. */
+    commitViewport: (viewport: Viewport) => void;
     setViewport: (viewport: Viewport) => void;
 }
 
@@ -47,13 +55,21 @@ export function usePinchPan(
 ): PinchPan {
     const [viewport, commitViewport] = useState(initialViewport);
     const liveViewport = useSharedValue(initialViewport);
+    const focalPoint = useSharedValue(getCenterPoint(layout.containerSize));
     const fittedRect = getContentRect(FITTED_VIEWPORT, layout);
 
     const pinchGesture = Gesture.Pinch()
-        .onChange(({ scaleChange, focalX, focalY }) => {
+        // The pinch event's own focal point is not relative to the view on every platform.
+        .onTouchesMove(({ allTouches: [first, second] }) => {
+            if (first && second) {
+                focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+            }
+        })
+        .onChange(({ scaleChange }) => {
             if (!isSuspended?.get()) {
-                const focalPoint = { x: focalX, y: focalY };
-                liveViewport.set(zoomViewport(liveViewport.get(), layout, scaleChange, focalPoint));
+                liveViewport.set(
+                    zoomViewport(liveViewport.get(), layout, scaleChange, focalPoint.get()),
+                );
             }
         })
         .onEnd(() => scheduleOnRN(commitViewport, liveViewport.get()));
@@ -81,6 +97,7 @@ export function usePinchPan(
         fittedRect,
         liveViewport,
         viewport,
+        commitViewport,
         setViewport(nextViewport) {
             liveViewport.set(nextViewport);
             commitViewport(nextViewport);

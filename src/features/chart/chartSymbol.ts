@@ -7,6 +7,7 @@ export type ChartSymbol = ChartSymbolTable;
 
 /** Glyph paths are stroked, never filled, and fit a square of this size centred on the origin. */
 export const GLYPH_SIZE = 24;
+export const GLYPH_VIEW_BOX = '-12 -12 24 24';
 export const GLYPH_STROKE_WIDTH = 2.6;
 
 function buildCirclePath(radius: number): string {

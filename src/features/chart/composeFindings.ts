@@ -66,12 +66,17 @@ function listLocations(marks: readonly ChartMark[], { images }: ChartSnapshot): 
     ];
 }
 
+/** One sentence for each symbol and each label text. */
+export function describeMarks(chart: ChartSnapshot): string[] {
+    return groupMarks(chart).map(({ heading, marks }) =>
+        formatSentence(heading, listLocations(marks, chart)),
+    );
+}
+
 export function composeFindings({ chart, areas, techniques }: ComposeInput): ComposedText {
     const sentences = [
         composeChipSentence(i18n.t('chart:compose.areas'), areas),
-        ...groupMarks(chart).map(({ heading, marks }) =>
-            formatSentence(heading, listLocations(marks, chart)),
-        ),
+        ...describeMarks(chart),
     ];
     return {
         findings: sentences.filter((sentence) => sentence !== '').join('\n'),

@@ -1,0 +1,5 @@
+export const LINE_PROPS = {
+    fill: 'none',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+} as const;
