@@ -21,13 +21,19 @@ interface TrendPlotProps {
     data: TrendPlotData;
     /** Of the plot area and its tick labels. */
     height?: number;
+    /** For the description that a screen reader speaks. */
+    formatValue?: (value: number) => string;
 }
 
-function describePlot({ yAxisLabel, xLabels, series }: TrendPlotData): string {
+function describePlot(
+    { yAxisLabel, xLabels, series }: TrendPlotData,
+    formatValue: (value: number) => string,
+): string {
     const pointDescriptions = xLabels.map((xLabel, index) => {
-        const values = series
-            .filter((item) => item.values[index] !== null)
-            .map((item) => `${item.label} ${item.values[index]}`.trim());
+        const values = series.flatMap((item) => {
+            const value = item.values[index] ?? null;
+            return value === null ? [] : `${item.label} ${formatValue(value)}`.trim();
+        });
         return `${xLabel}: ${values.join(', ')}`;
     });
     return [yAxisLabel, ...pointDescriptions].join('. ');
@@ -67,7 +73,14 @@ function LegendItem({
     );
 }
 
-function PlotArea({ data, ...size }: Required<TrendPlotProps> & { width: number }): ReactNode {
+function PlotArea({
+    data,
+    ...size
+}: {
+    data: TrendPlotData;
+    width: number;
+    height: number;
+}): ReactNode {
     const { colors } = useTheme();
     const { series, gridPath, stemPath, tickLabels } = layoutTrendPlot(data, size);
     return (
@@ -105,10 +118,10 @@ function PlotArea({ data, ...size }: Required<TrendPlotProps> & { width: number 
 }
 
 /** A plot under a row with `yAxisLabel` and the legend. It fills the width of a Card. */
-export function TrendPlot({ data, height = 110 }: TrendPlotProps): ReactNode {
+export function TrendPlot({ data, height = 110, formatValue = String }: TrendPlotProps): ReactNode {
     const [width, setWidth] = useState(0);
     return (
-        <Column accessible role="img" aria-label={describePlot(data)} gap="xs">
+        <Column accessible role="img" aria-label={describePlot(data, formatValue)} gap="xs">
             <Row justify="space-between" gap="sm" wraps>
                 <Typography variant="label" color="textSecondary">
                     {data.yAxisLabel}

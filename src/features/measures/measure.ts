@@ -5,6 +5,10 @@ export type Side = 'left' | 'right' | null;
 
 export const BOTH_SIDES: readonly Side[] = ['left', 'right'];
 
+export function listSides(isMidline: boolean): readonly Side[] {
+    return isMidline ? [null] : BOTH_SIDES;
+}
+
 /** Joints, movements and muscles are stored as text, because the user may type their own. */
 export interface RomMovement {
     joint: string;

@@ -1,13 +1,18 @@
 import { i18n } from '../../i18n/i18n';
-import type { MeasureContent, MeasureSnapshot, RomMovement } from './measure';
-import { formatMeasureValue, formatMovementName, formatSidedName } from './measureFormatting';
+import type { MeasureContent, MeasureSnapshot, PartRow } from './measure';
+import {
+    formatGrade,
+    formatMeasureValue,
+    formatMovementName,
+    formatReference,
+    formatSidedName,
+} from './measureFormatting';
 import {
     countLefsAnswers,
     LEFS_ITEM_COUNT,
     LEFS_MAX_SCORE,
     LEFS_MIN_ANSWER_COUNT,
     PSFS_MAX_RATING,
-    toGradeValue,
 } from './scoring';
 
 export interface MeasureDisplayRow {
@@ -35,18 +40,18 @@ export interface MeasureDescription {
     rows: MeasureDisplayRow[];
 }
 
-const BLANK_VALUE = '–';
+export const BLANK_VALUE = '–';
 
-function joinDetails(details: readonly string[]): string {
+export function joinDetails(details: readonly string[]): string {
     return details.filter((detail) => detail !== '').join(' · ');
 }
 
-/** "Active · reference 180°" */
-export function describeMovement({ mode, referenceDegrees }: RomMovement): string {
-    return joinDetails([
-        i18n.t(`measures:rom.modes.${mode}`),
-        referenceDegrees === null ? '' : i18n.t('measures:rom.reference', { referenceDegrees }),
-    ]);
+export function describePartRow(row: PartRow): MeasureDisplayRow {
+    return {
+        label: i18n.t(`measures:part.regions.${row.region}`),
+        value: row.criteria.join(' ') || BLANK_VALUE,
+        detail: joinDetails([row.levels.join(', '), row.findings]),
+    };
 }
 
 export function listLefsItemLabels(): string[] {
@@ -105,12 +110,15 @@ function buildDisplayRows({ type, data }: MeasureContent): MeasureDisplayRow[] {
             return data.rows.map((row) => ({
                 label: formatSidedName(formatMovementName(row), row.side),
                 value: formatMeasureValue(type, row.degrees),
-                detail: describeMovement(row),
+                detail: joinDetails([
+                    i18n.t(`measures:rom.modes.${row.mode}`),
+                    formatReference(row),
+                ]),
             }));
         case 'MMT':
             return data.rows.map((row) => ({
                 label: formatSidedName(row.muscle, row.side),
-                value: `${formatMeasureValue(type, toGradeValue(row))}/5`,
+                value: `${formatGrade(row)}/5`,
                 detail: '',
             }));
         case 'PSFS':
@@ -129,11 +137,7 @@ function buildDisplayRows({ type, data }: MeasureContent): MeasureDisplayRow[] {
             if (data.rows.length === 0) {
                 return [{ label: i18n.t('measures:part.noFindings'), value: '', detail: '' }];
             }
-            return data.rows.map((row) => ({
-                label: i18n.t(`measures:part.regions.${row.region}`),
-                value: row.criteria.join(' ') || BLANK_VALUE,
-                detail: joinDetails([row.levels.join(', '), row.findings]),
-            }));
+            return data.rows.map(describePartRow);
     }
 }
 

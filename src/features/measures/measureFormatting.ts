@@ -1,6 +1,7 @@
 import type { MeasureType } from '../../database/tables/measures';
 import { i18n } from '../../i18n/i18n';
-import type { RomMovement, Side } from './measure';
+import type { MmtRow, RomMovement, Side } from './measure';
+import { toGradeValue } from './scoring';
 
 function formatSign(value: number): string {
     if (value === 0) {
@@ -21,6 +22,10 @@ export function formatMeasureValue(type: MeasureType, value: number): string {
         default:
             return String(value);
     }
+}
+
+export function formatGrade(row: Pick<MmtRow, 'grade' | 'modifier'>): string {
+    return formatMeasureValue('MMT', toGradeValue(row));
 }
 
 /** Muscle grades are ordinal, so their change names the earlier grade and not a difference. */
@@ -47,6 +52,17 @@ export function formatSide(side: Side): string {
 /** "Shoulder flexion" */
 export function formatMovementName({ joint, movement }: RomMovement): string {
     return `${joint} ${movement}`;
+}
+
+/** "Shoulder flexion, active" */
+export function formatMovementTitle(movement: RomMovement): string {
+    const mode = i18n.t(`measures:rom.modes.${movement.mode}`);
+    return `${formatMovementName(movement)}, ${mode.toLowerCase()}`;
+}
+
+/** Empty for a typed movement, which has no reference value. */
+export function formatReference({ referenceDegrees }: RomMovement): string {
+    return referenceDegrees === null ? '' : i18n.t('measures:rom.reference', { referenceDegrees });
 }
 
 /** "Shoulder flexion, left". A midline name is returned unchanged. */

@@ -103,17 +103,22 @@ export async function countClientMeasures(
     return measureCount;
 }
 
-export async function getMeasure(
+/** Resolves to null if the measure has been deleted. */
+export async function findMeasure(
     { database }: DataContext,
     measureId: string,
-): Promise<MeasureDetails> {
-    const { noteStatus, ...row } = await database
+): Promise<MeasureDetails | null> {
+    const result = await database
         .selectFrom('measure')
         .leftJoin('note', 'note.id', 'measure.noteId')
         .selectAll('measure')
         .select('note.status as noteStatus')
         .where('measure.id', '=', measureId)
-        .executeTakeFirstOrThrow();
+        .executeTakeFirst();
+    if (result === undefined) {
+        return null;
+    }
+    const { noteStatus, ...row } = result;
     return { ...toMeasure(row), isLocked: noteStatus === 'signed' };
 }
 

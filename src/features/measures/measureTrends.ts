@@ -3,6 +3,13 @@ import type { MeasureType } from '../../database/tables/measures';
 import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
 import { BOTH_SIDES, type Measure, type Side } from './measure';
+import {
+    describeMeasureScore,
+    describePartRow,
+    describePsfsScore,
+    joinDetails,
+    type ScoreDescription,
+} from './measureDescription';
 import { formatMeasureChange, formatMeasureValue, formatSide } from './measureFormatting';
 import { listObservations, type Observation } from './observations';
 import { LEFS_MAX_SCORE, MMT_MAX_GRADE, PSFS_MAX_RATING } from './scoring';
@@ -52,6 +59,10 @@ export interface ReadingDescription {
     changeFromFirst: string | null;
 }
 
+export function getTrendKey(type: MeasureType, observation: Observation): string {
+    return `${type}:${observation.key}`;
+}
+
 function findLatestReading(trend: MeasureTrend, side: Side): TrendReading | undefined {
     const hasSide = (reading: TrendReading): boolean => reading.side === side;
     return trend.entries.findLast((entry) => entry.readings.some(hasSide))?.readings.find(hasSide);
@@ -76,7 +87,7 @@ export function buildMeasureTrends(measures: readonly Measure[]): MeasureTrend[]
     for (const measure of measures) {
         const { type } = measure;
         for (const observation of listObservations(measure)) {
-            const key = `${type}:${observation.key}`;
+            const key = getTrendKey(type, observation);
             const trend = trends.get(key) ?? { key, type, ...observation.getLabels(), entries: [] };
             appendObservation(trend, measure, observation);
             trends.set(key, trend);
@@ -97,6 +108,22 @@ export function describeReading(
         changeFromPrevious: formatChange(previousValue),
         changeFromFirst: formatChange(firstValue),
     };
+}
+
+/** Null for the types without a scale. A PSFS entry is either the mean or one activity. */
+export function describeEntryScore({ measure, readings }: TrendEntry): ScoreDescription | null {
+    return measure.type === 'PSFS'
+        ? describePsfsScore(readings[0]?.value ?? null)
+        : describeMeasureScore(measure);
+}
+
+/** What the readings omit: the regions of a PART grid, or why a score is prorated or missing. */
+export function describeEntryDetail({ measure }: TrendEntry): string {
+    if (measure.type === 'PART') {
+        const rows = measure.data.rows.map(describePartRow);
+        return joinDetails(rows.map(({ label, value }) => `${label} ${value}`));
+    }
+    return describeMeasureScore(measure)?.detail ?? '';
 }
 
 /** Plots the latest 20 entries that have a value, with one series for each side. */

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/i18n';
 import { normalizeSearchText } from '../../utils/searchText';
 import type { Measure, PsfsRow, RomMovement, Side } from './measure';
-import { formatMovementName } from './measureFormatting';
+import { formatMovementName, formatMovementTitle, formatReference } from './measureFormatting';
 import { toGradeValue } from './scoring';
 
 /** One number of a measure. Numbers with the same `key` and `side` are comparable. */
@@ -16,6 +16,14 @@ export interface Observation {
 
 export function getMovementKey(movement: RomMovement): string {
     return `${movement.mode}:${normalizeSearchText(formatMovementName(movement))}`;
+}
+
+/** Independent of order, case and spacing. */
+export function getActivitySetKey(rows: readonly Pick<PsfsRow, 'activity'>[]): string {
+    return rows
+        .map((row) => normalizeSearchText(row.activity))
+        .sort()
+        .join();
 }
 
 function createTotalObservation(type: 'LEFS' | 'PART', value: number | null): Observation {
@@ -35,9 +43,8 @@ function listPsfsObservations(rows: readonly PsfsRow[], score: number | null): O
         value: row.rating,
         getLabels: () => ({ title: row.activity, subtitle: '' }),
     }));
-    const activityKeys = activityObservations.map((observation) => observation.key).sort();
     const meanObservation = {
-        key: `mean:${activityKeys.join()}`,
+        key: `mean:${getActivitySetKey(rows)}`,
         side: null,
         value: score,
         getLabels: () => ({
@@ -56,13 +63,8 @@ export function listObservations({ type, data, score }: Measure): Observation[] 
                 side: row.side,
                 value: row.degrees,
                 getLabels: () => ({
-                    title: `${formatMovementName(row)}, ${i18n.t(`measures:rom.modes.${row.mode}`).toLowerCase()}`,
-                    subtitle:
-                        row.referenceDegrees === null
-                            ? ''
-                            : i18n.t('measures:rom.referenceOnly', {
-                                  referenceDegrees: row.referenceDegrees,
-                              }),
+                    title: formatMovementTitle(row),
+                    subtitle: formatReference(row),
                 }),
             }));
         case 'MMT':
