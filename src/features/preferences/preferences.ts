@@ -15,6 +15,8 @@ export const preferencesSchema = z.object({
     showsPreviousMarks: z.boolean().catch(true),
     defaultReminderMinutes: z.int().nonnegative().nullable().catch(15),
     includesClientNamesOutsideApp: z.boolean().catch(false),
+    /** Null selects the default wording. */
+    rebookingTemplate: z.string().nullable().catch(null),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

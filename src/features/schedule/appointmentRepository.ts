@@ -1,13 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
-import { sql } from '../../database/kysely';
-import type { CalendarDate } from '../../utils/dates';
-import {
-    ACTIVE_STATUSES,
-    type Appointment,
-    type AppointmentStatus,
-    type NewAppointment,
-} from './appointment';
-import { getDayRange } from './scheduleDates';
+import { getTimestamp } from '../../utils/dates';
+import type { Appointment, AppointmentStatus, Booking, NewAppointment } from './appointment';
+import { listWeeklyStarts } from './scheduleDates';
 
 export function createAppointment(
     { database, services }: DataContext,
@@ -18,6 +12,19 @@ export function createAppointment(
         .values({ status: 'booked', ...details, id: services.cryptography.createUuid() })
         .returningAll()
         .executeTakeFirstOrThrow();
+}
+
+export async function createWeeklyAppointments(
+    { database, services }: DataContext,
+    { visitCount, ...details }: Booking,
+): Promise<void> {
+    const rows = listWeeklyStarts(details.start, visitCount).map((start) => ({
+        ...details,
+        id: services.cryptography.createUuid(),
+        start,
+        status: 'booked' as const,
+    }));
+    await database.insertInto('appointment').values(rows).execute();
 }
 
 export function getAppointment(
@@ -31,24 +38,59 @@ export function getAppointment(
         .executeTakeFirstOrThrow();
 }
 
-/** Finds the client's earliest booked or done appointment on `date` that has no note. */
-export async function findAppointmentWithoutNote(
-    { database }: DataContext,
+/** Finds the client's earliest booked appointment that has not started. */
+export async function findNextAppointment(
+    { database, services }: DataContext,
     clientId: string,
-    date: CalendarDate,
 ): Promise<Appointment | null> {
-    const { start, end } = getDayRange(date);
     const appointment = await database
         .selectFrom('appointment')
         .selectAll()
         .where('clientId', '=', clientId)
-        .where('status', 'in', ACTIVE_STATUSES)
-        .where('start', '>=', start)
-        .where('start', '<', end)
-        .where(sql<boolean>`NOT EXISTS (SELECT 1 FROM note WHERE appointment_id = appointment.id)`)
+        .where('status', '=', 'booked')
+        .where('start', '>=', getTimestamp(services.clock))
         .orderBy('start')
+        .limit(1)
         .executeTakeFirst();
     return appointment ?? null;
+}
+
+export async function findLatestAppointment(
+    { database }: DataContext,
+    clientId: string,
+): Promise<Appointment | null> {
+    const appointment = await database
+        .selectFrom('appointment')
+        .selectAll()
+        .where('clientId', '=', clientId)
+        .orderBy('start', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+    return appointment ?? null;
+}
+
+export function listExportedAppointments(
+    { database }: DataContext,
+    clientId: string,
+): Promise<Appointment[]> {
+    return database
+        .selectFrom('appointment')
+        .selectAll()
+        .where('clientId', '=', clientId)
+        .where('calendarEventId', 'is not', null)
+        .execute();
+}
+
+export async function countAppointments(
+    { database }: DataContext,
+    clientId: string,
+): Promise<number> {
+    const { appointmentCount } = await database
+        .selectFrom('appointment')
+        .select((builder) => builder.fn.countAll<number>().as('appointmentCount'))
+        .where('clientId', '=', clientId)
+        .executeTakeFirstOrThrow();
+    return appointmentCount;
 }
 
 export function updateAppointment(
@@ -69,4 +111,16 @@ export async function markAppointmentDone(
     appointmentId: string,
 ): Promise<void> {
     await updateAppointment(context, appointmentId, { status: 'done' });
+}
+
+/** A foreign key rejects the call if a note refers to the appointment. */
+export function deleteAppointment(
+    { database }: DataContext,
+    appointmentId: string,
+): Promise<Appointment> {
+    return database
+        .deleteFrom('appointment')
+        .where('id', '=', appointmentId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
 }

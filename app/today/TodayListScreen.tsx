@@ -1,0 +1,88 @@
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardSegment } from '../../src/components/ui/CardSegment';
+import { EmptyState } from '../../src/components/ui/EmptyState';
+import { QueryView } from '../../src/components/ui/QueryView';
+import { Screen } from '../../src/components/ui/Screen';
+import { VirtualList } from '../../src/components/ui/VirtualList';
+import type { DataContext } from '../../src/database/dataContext';
+import type { Page } from '../../src/database/page';
+import { listDueClients } from '../../src/features/schedule/dueClientRepository';
+import { listVisitsWithoutNote } from '../../src/features/schedule/visitRepository';
+import { getMissingNoteRange } from '../../src/features/today/todayOverview';
+import { listDrafts } from '../../src/features/today/todayRepository';
+import { useToday } from '../../src/hooks/useCurrentTime';
+import { usePagedDataQuery } from '../../src/hooks/usePagedDataQuery';
+import type { StackScreenProps } from '../navigation/routes';
+import { StackHeader } from '../navigation/StackHeader';
+import type { TodayListName } from '../schedule/routes';
+import { DueClientRow } from './ClientRows';
+import { DraftRow } from './DraftRow';
+import { VisitRow } from './VisitRow';
+
+interface PagedListProps<Item> {
+    listName: TodayListName;
+    readPage: (context: DataContext, page: Page) => Promise<Item[]>;
+    ItemRow: ComponentType<{ item: Item }>;
+}
+
+function PagedList<Item extends { id: string }>({
+    listName,
+    readPage,
+    ItemRow,
+}: PagedListProps<Item>): ReactNode {
+    const { t } = useTranslation('today');
+    const query = usePagedDataQuery(['todayList', listName, useToday()], readPage);
+    return (
+        <Screen isScrollable={false} header={<StackHeader title={t(`lists.${listName}`)} />}>
+            <QueryView query={query}>
+                {(items) => (
+                    <VirtualList
+                        data={items}
+                        keyExtractor={(item) => item.id}
+                        onEndReached={query.loadNextPage}
+                        ListEmptyComponent={<EmptyState icon="checkmark" title={t('emptyList')} />}
+                        renderItem={({ item, index }) => (
+                            <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+                                <ItemRow item={item} />
+                            </CardSegment>
+                        )}
+                    />
+                )}
+            </QueryView>
+        </Screen>
+    );
+}
+
+export function TodayListScreen({ route }: StackScreenProps<'TodayList'>): ReactNode {
+    const { listName } = route.params;
+    switch (listName) {
+        case 'drafts':
+            return (
+                <PagedList
+                    listName={listName}
+                    readPage={async (context, page) => (await listDrafts(context, page)).items}
+                    ItemRow={DraftRow}
+                />
+            );
+        case 'visitsWithoutNote':
+            return (
+                <PagedList
+                    listName={listName}
+                    readPage={(context, page) =>
+                        listVisitsWithoutNote(context, getMissingNoteRange(context.services.clock), page)
+                    }
+                    ItemRow={VisitRow}
+                />
+            );
+        case 'dueClients':
+            return (
+                <PagedList
+                    listName={listName}
+                    readPage={async (context, page) => (await listDueClients(context, page)).items}
+                    ItemRow={DueClientRow}
+                />
+            );
+    }
+}

@@ -1,0 +1,37 @@
+import type { DataContext } from '../../database/dataContext';
+import { getTimestamp } from '../../utils/dates';
+import type { AppointmentStatus, NewAppointment } from './appointment';
+import { deleteAppointment, getAppointment, updateAppointment } from './appointmentRepository';
+import { deleteCalendarEvents, syncCalendarEvent, type CalendarSyncResult } from './calendarExport';
+
+/** Moving an appointment to a future time books it again, whatever its status was. */
+export async function rescheduleAppointment(
+    context: DataContext,
+    appointmentId: string,
+    { start, durationMin, reminderMin }: Omit<NewAppointment, 'clientId'>,
+): Promise<CalendarSyncResult> {
+    const previous = await getAppointment(context, appointmentId);
+    const isMovedToFuture = start !== previous.start && start > getTimestamp(context.services.clock);
+    const status = isMovedToFuture ? 'booked' : previous.status;
+    const changes = { start, durationMin, reminderMin, status };
+    return syncCalendarEvent(context, await updateAppointment(context, appointmentId, changes));
+}
+
+export async function changeAppointmentStatus(
+    context: DataContext,
+    appointmentId: string,
+    status: AppointmentStatus,
+): Promise<CalendarSyncResult> {
+    const appointment = await updateAppointment(context, appointmentId, { status });
+    return status === 'cancelled'
+        ? syncCalendarEvent(context, appointment)
+        : { isCalendarStale: false };
+}
+
+export async function deleteAppointmentAndEvent(
+    context: DataContext,
+    appointmentId: string,
+): Promise<CalendarSyncResult> {
+    const appointment = await deleteAppointment(context, appointmentId);
+    return deleteCalendarEvents(context.services, [appointment]);
+}

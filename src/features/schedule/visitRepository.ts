@@ -1,0 +1,144 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import type { Page } from '../../database/page';
+import type { Schema } from '../../database/schema';
+import { getToday, type CalendarDate, type Timestamp } from '../../utils/dates';
+import { formatClientName } from '../clients/client';
+import { ACTIVE_STATUSES, MAX_DURATION_MIN, type TimeSlot } from './appointment';
+import { addMinutes, getDayRange, getSlotEnd, type TimeRange } from './scheduleDates';
+import type { Visit } from './visit';
+import { DERIVED_VISIT_COLUMNS, VISIT_DATE, VISIT_NOTE_ID } from './visitSql';
+
+type VisitQuery = SelectQueryBuilder<Schema, 'appointment' | 'client', object>;
+
+function selectVisits({ database }: DataContext): VisitQuery {
+    return database
+        .selectFrom('appointment')
+        .innerJoin('client', 'client.id', 'appointment.clientId');
+}
+
+function selectVisitsInRange(context: DataContext, { start, end }: TimeRange): VisitQuery {
+    return selectVisits(context).where('start', '>=', start).where('start', '<', end);
+}
+
+async function readVisits(query: VisitQuery): Promise<Visit[]> {
+    const rows = await query
+        .selectAll('appointment')
+        .select(['firstName', 'lastName', 'alert as clientAlert', 'rebookDays'])
+        .select(DERIVED_VISIT_COLUMNS)
+        .execute();
+    return rows.map(({ firstName, lastName, noteJson, ...columns }) => ({
+        ...columns,
+        clientName: formatClientName({ firstName, lastName }),
+        note: noteJson === null ? null : (JSON.parse(noteJson) as Visit['note']),
+        hasLaterVisit: columns.hasLaterVisit === 1,
+        hasClientNotes: columns.hasClientNotes === 1,
+        hasSignedForms: columns.hasSignedForms === 1,
+        isDeletable: columns.isDeletable === 1,
+    }));
+}
+
+/** Chronological, with every status. */
+export function listVisits(context: DataContext, range: TimeRange): Promise<Visit[]> {
+    return readVisits(selectVisitsInRange(context, range).orderBy('start'));
+}
+
+/** Visits from today onwards, earliest first, followed by past visits, latest first. */
+export function listClientVisits(
+    context: DataContext,
+    clientId: string,
+    { offset, limit }: Page,
+): Promise<Visit[]> {
+    const todayStart = getDayRange(getToday(context.services.clock)).start;
+    const order = sql`iif(start >= ${todayStart}, start, NULL) NULLS LAST, start DESC`;
+    // Paging in a subquery keeps SQLite from deriving the columns of every row before it sorts.
+    const pageIds = context.database
+        .selectFrom('appointment')
+        .select('id')
+        .where('clientId', '=', clientId)
+        .orderBy(order)
+        .limit(limit)
+        .offset(offset);
+    return readVisits(
+        selectVisits(context).where('appointment.id', 'in', pageIds).orderBy(order),
+    );
+}
+
+export async function findFirstBookedVisit(
+    context: DataContext,
+    earliestStart: Timestamp,
+): Promise<Visit | null> {
+    const [visit] = await readVisits(
+        selectVisits(context)
+            .where('start', '>=', earliestStart)
+            .where('status', '=', 'booked')
+            .orderBy('start')
+            .limit(1),
+    );
+    return visit ?? null;
+}
+
+function selectVisitsWithoutNote(context: DataContext, range: TimeRange): VisitQuery {
+    return selectVisitsInRange(context, range)
+        .where('status', 'in', ACTIVE_STATUSES)
+        .where(VISIT_NOTE_ID, 'is', null);
+}
+
+/** Booked and done visits only, latest first. */
+export function listVisitsWithoutNote(
+    context: DataContext,
+    range: TimeRange,
+    { offset, limit }: Page,
+): Promise<Visit[]> {
+    const query = selectVisitsWithoutNote(context, range);
+    return readVisits(query.orderBy('start', 'desc').limit(limit).offset(offset));
+}
+
+export async function countVisitsWithoutNote(
+    context: DataContext,
+    range: TimeRange,
+): Promise<number> {
+    const { visitCount } = await selectVisitsWithoutNote(context, range)
+        .select((builder) => builder.fn.countAll<number>().as('visitCount'))
+        .executeTakeFirstOrThrow();
+    return visitCount;
+}
+
+/** Counts booked and done visits. */
+export async function countVisitsByDate(
+    context: DataContext,
+    range: TimeRange,
+): Promise<Record<CalendarDate, number>> {
+    const rows = await selectVisitsInRange(context, range)
+        .select((builder) => [VISIT_DATE.as('date'), builder.fn.countAll<number>().as('count')])
+        .where('status', 'in', ACTIVE_STATUSES)
+        .groupBy('date')
+        .execute();
+    return Object.fromEntries(rows.map(({ date, count }) => [date, count]));
+}
+
+/** Lists the booked and done visits that intersect any of `slots`. Adjacent visits do not. */
+export async function listOverlappingVisits(
+    context: DataContext,
+    slots: readonly TimeSlot[],
+): Promise<Visit[]> {
+    const ranges = slots.map((slot) => ({ start: slot.start, end: getSlotEnd(slot) }));
+    const candidates = await readVisits(
+        selectVisits(context)
+            .where('status', 'in', ACTIVE_STATUSES)
+            .where(({ or, between }) =>
+                or(
+                    ranges.map(({ start, end }) =>
+                        between('start', addMinutes(start, -MAX_DURATION_MIN), end),
+                    ),
+                ),
+            )
+            .orderBy('start'),
+    );
+    return candidates.filter((visit) => {
+        const visitEnd = getSlotEnd(visit);
+        return ranges.some(({ start, end }) => visit.start < end && start < visitEnd);
+    });
+}

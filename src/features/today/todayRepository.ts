@@ -1,0 +1,105 @@
+import type { DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
+import type { Page } from '../../database/page';
+import type { CalendarDate, Timestamp } from '../../utils/dates';
+import type { ClientName } from '../clients/client';
+import type { NoteFields } from '../notes/note';
+import { getPlanText } from '../notes/noteFormats';
+import { parseNoteFields } from '../notes/noteRow';
+import type { CountedPage } from '../schedule/dueClientRepository';
+
+export interface DraftListItem extends ClientName {
+    id: string;
+    updatedAt: Timestamp;
+}
+
+/** Most recently edited first. */
+export async function listDrafts(
+    { database }: DataContext,
+    { offset, limit }: Page,
+    excludedNoteIds: readonly string[] = [],
+): Promise<CountedPage<DraftListItem>> {
+    const rows = await database
+        .selectFrom('note')
+        .innerJoin('client', 'client.id', 'note.clientId')
+        .select(['note.id', 'note.updatedAt', 'firstName', 'lastName'])
+        .select((builder) => builder.fn.countAll<number>().over().as('totalCount'))
+        // A literal, so that SQLite can use the partial index on drafts.
+        .where('status', '=', sql.lit('draft'))
+        .where('note.id', 'not in', excludedNoteIds)
+        .orderBy('note.updatedAt', 'desc')
+        .limit(limit)
+        .offset(offset)
+        .execute();
+    return { items: rows, totalCount: rows[0]?.totalCount ?? 0 };
+}
+
+export interface RecentClient extends ClientName {
+    id: string;
+    lastNoteDate: CalendarDate | null;
+    importedLastVisitDate: CalendarDate | null;
+}
+
+/** Active clients by their latest visit or, without one, by the time they were added. */
+export function listRecentClients({ database }: DataContext, limit: number): Promise<RecentClient[]> {
+    const sortKey = sql<string>`coalesce(
+        (
+            SELECT visit_date || created_at FROM note WHERE client_id = client.id
+            ORDER BY visit_date DESC, created_at DESC LIMIT 1
+        ),
+        imported_last_visit_date,
+        date(created_at, 'localtime') || created_at
+    )`;
+    const recentClients = database
+        .selectFrom('client')
+        .select(['id', 'firstName', 'lastName', 'importedLastVisitDate', sortKey.as('sortKey')])
+        .where('archived', '=', 0)
+        .orderBy('sortKey', 'desc')
+        .limit(limit);
+    return database
+        .selectFrom(recentClients.as('client'))
+        .select(['id', 'firstName', 'lastName', 'importedLastVisitDate'])
+        .select(
+            sql<CalendarDate | null>`(
+                SELECT visit_date FROM note WHERE client_id = client.id AND NOT ${IS_ENTERED_IN_ERROR}
+                ORDER BY visit_date DESC LIMIT 1
+            )`.as('lastNoteDate'),
+        )
+        .orderBy('sortKey', 'desc')
+        .execute();
+}
+
+export interface LastNoteSummary extends Pick<NoteFields, 'painBefore' | 'painAfter'> {
+    planText: string | null;
+    /** An addendum may correct the plan. */
+    hasAddenda: boolean;
+}
+
+/** Summarises the client's most recent note, other than `excludedNoteId`. */
+export async function findLastNoteSummary(
+    { database }: DataContext,
+    clientId: string,
+    excludedNoteId: string | null,
+): Promise<LastNoteSummary | null> {
+    const row = await database
+        .selectFrom('note')
+        .selectAll()
+        .select(sql<number>`EXISTS (SELECT 1 FROM addendum WHERE note_id = note.id)`.as('hasAddenda'))
+        .where('clientId', '=', clientId)
+        .where('id', 'is not', excludedNoteId)
+        .where(({ not }) => not(IS_ENTERED_IN_ERROR))
+        .orderBy('visitDate', 'desc')
+        .orderBy('createdAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+    if (row === undefined) {
+        return null;
+    }
+    return {
+        planText: getPlanText(parseNoteFields(row)),
+        painBefore: row.painBefore,
+        painAfter: row.painAfter,
+        hasAddenda: row.hasAddenda === 1,
+    };
+}
