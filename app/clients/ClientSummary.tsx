@@ -5,7 +5,10 @@ import { Banner } from '../../src/components/ui/Banner';
 import { Column } from '../../src/components/ui/Flex';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
+import { findNextAppointment } from '../../src/features/schedule/appointmentRepository';
 import { useToday } from '../../src/hooks/useCurrentTime';
+import { useDataQuery } from '../../src/hooks/useDataQuery';
+import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import { calculateAge } from '../../src/utils/dates';
 import type { ClientProps } from '../navigation/appArea';
 import { ClientAlerts } from './ClientAlerts';
@@ -14,10 +17,19 @@ export function ClientSummary({ client }: ClientProps): ReactNode {
     const { t } = useTranslation('clients');
     const today = useToday();
     const toggleArchived = useArchiveToggle(client);
+    const formatter = useDateFormatter();
+    const { data: nextAppointment } = useDataQuery(
+        ['nextAppointment', client.id, today],
+        (context) => findNextAppointment(context, client.id),
+    );
 
     const descriptionParts = [
         client.dob && t('file.age', { count: calculateAge(client.dob, today) }),
         client.rebookDays && t('file.interval', { count: client.rebookDays }),
+        nextAppointment &&
+            t('file.nextVisit', {
+                date: formatter.formatCompactDate(nextAppointment.start, today),
+            }),
     ];
 
     return (

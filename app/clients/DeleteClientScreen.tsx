@@ -7,13 +7,13 @@ import { Card } from '../../src/components/ui/Card';
 import { InputField } from '../../src/components/ui/InputField';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { NoticeCard } from '../../src/components/ui/NoticeCard';
-import { useToast } from '../../src/components/ui/overlayContexts';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { countSignedNotes, deleteClient } from '../../src/features/client-deletion/deleteClient';
 import { formatClientName } from '../../src/features/clients/client';
 import { getClient } from '../../src/features/clients/clientRepository';
 import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
+import { useChangeToast } from '../../src/features/schedule/useChangeToast';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { normalizeSearchText } from '../../src/utils/searchText';
@@ -31,7 +31,7 @@ interface DeletionFormProps extends ClientProps {
 function DeletionForm({ client, signedNoteCount }: DeletionFormProps): ReactNode {
     const { t } = useTranslation('clients');
     const navigation = useStackNavigation();
-    const showToast = useToast();
+    const showChangeToast = useChangeToast();
     const [typedName, setTypedName] = useState('');
     const name = formatClientName(client);
     const isConfirmed =
@@ -40,9 +40,9 @@ function DeletionForm({ client, signedNoteCount }: DeletionFormProps): ReactNode
     const archiveClient = useArchiveToggle(client, () => navigation.goBack());
     const deleteMutation = useDataMutation(deleteClient, {
         errorMessage: t('deletion.failed'),
-        onSuccess() {
+        onSuccess(result) {
             navigation.popToTop();
-            showToast({ message: t('deletion.deleted') });
+            showChangeToast(t('deletion.deleted'), result);
         },
     });
 

@@ -28,7 +28,8 @@ export function AppointmentsTab({ client }: ClientProps): ReactNode {
     }
 
     function renderVisit(visit: Visit, previousVisit: Visit | undefined): ReactNode {
-        const isFirstInGroup = !previousVisit || getGroupLabel(previousVisit) !== getGroupLabel(visit);
+        const isFirstInGroup =
+            !previousVisit || getGroupLabel(previousVisit) !== getGroupLabel(visit);
         return (
             <>
                 {isFirstInGroup && <SectionLabel text={getGroupLabel(visit)} />}

@@ -47,13 +47,19 @@ export function NextVisitButton({
 
     const { client, appointment, nextAppointment } = data;
     const { rebookDays } = client;
-    const buttonProps = { variant: 'raised', icon: 'calendar-clear-outline', ...styleProps } as const;
+    const buttonProps = {
+        variant: 'raised',
+        icon: 'calendar-clear-outline',
+        ...styleProps,
+    } as const;
     if (nextAppointment !== null) {
         return (
             <Button
                 {...buttonProps}
                 label={t('nextVisit', { date: formatter.formatDayAndMonth(nextAppointment.start) })}
-                onPress={() => navigation.navigate('ClientFile', { clientId, tabId: 'appointments' })}
+                onPress={() =>
+                    navigation.navigate('ClientFile', { clientId, tabId: 'appointments' })
+                }
             />
         );
     }

@@ -32,7 +32,12 @@ export function ScheduleHeader({
                     onPress={() => setIsPickerOpen(true)}
                 />
             )}
-            <IconButton variant="primary" icon="add" accessibilityLabel={t('add')} onPress={onAdd} />
+            <IconButton
+                variant="primary"
+                icon="add"
+                accessibilityLabel={t('add')}
+                onPress={onAdd}
+            />
         </>
     );
 

@@ -117,7 +117,11 @@ export function ScheduleScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    controls: { paddingHorizontal: layout.gutter, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+    controls: {
+        paddingHorizontal: layout.gutter,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.sm,
+    },
     calendarPane: {
         width: layout.listPaneWidth,
         alignSelf: 'flex-start',

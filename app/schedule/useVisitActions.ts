@@ -36,7 +36,8 @@ export function useVisitActions(visit: Visit): (actionName: VisitActionName) => 
         finishNote: openNote,
         viewNote: openNote,
         openFile: () => navigation.navigate('ClientFile', { clientId }),
-        createInvoice: () => navigation.navigate('NewInvoice', { clientId, appointmentId, noteId: note?.id }),
+        createInvoice: () =>
+            navigation.navigate('NewInvoice', { clientId, appointmentId, noteId: note?.id }),
         edit: () => navigation.navigate('EditAppointment', { appointmentId }),
     };
 

@@ -42,7 +42,11 @@ export function DueClientRow({ item: client }: { item: DueClient }): ReactNode {
     const clientId = client.id;
     const name = formatClientName(client);
     return (
-        <ClientRow clientId={clientId} name={name} subtitle={t('overdue', { count: client.overdueDays })}>
+        <ClientRow
+            clientId={clientId}
+            name={name}
+            subtitle={t('overdue', { count: client.overdueDays })}
+        >
             <IconButton
                 variant="plain"
                 icon="chatbubble-outline"
@@ -70,7 +74,9 @@ export function RecentClientRow({ item: client }: { item: RecentClient }): React
     const subtitle =
         lastVisitDate === null
             ? t('clients:list.noVisits')
-            : t('clients:list.lastVisit', { date: formatter.formatCompactDate(lastVisitDate, today) });
+            : t('clients:list.lastVisit', {
+                  date: formatter.formatCompactDate(lastVisitDate, today),
+              });
     return (
         <ClientRow clientId={clientId} name={name} subtitle={subtitle}>
             {client.lastNoteDate !== null && (
@@ -78,7 +84,9 @@ export function RecentClientRow({ item: client }: { item: RecentClient }): React
                     variant="plain"
                     icon="copy-outline"
                     accessibilityLabel={t('recent.copyLastNote', { name })}
-                    onPress={() => navigation.navigate('NewNote', { clientId, copiesLastNote: true })}
+                    onPress={() =>
+                        navigation.navigate('NewNote', { clientId, copiesLastNote: true })
+                    }
                 />
             )}
             <IconButton

@@ -71,7 +71,11 @@ export function TodayListScreen({ route }: StackScreenProps<'TodayList'>): React
                 <PagedList
                     listName={listName}
                     readPage={(context, page) =>
-                        listVisitsWithoutNote(context, getMissingNoteRange(context.services.clock), page)
+                        listVisitsWithoutNote(
+                            context,
+                            getMissingNoteRange(context.services.clock),
+                            page,
+                        )
                     }
                     ItemRow={VisitRow}
                 />

@@ -34,7 +34,9 @@ function VisitSections({ visits, nextVisit, lastNote, upcomingVisit }: TodayOver
     const otherVisits = visits.filter((visit) => visit.id !== nextVisit?.id);
     return (
         <>
-            {nextVisit && <NextVisitCard key={nextVisit.id} visit={nextVisit} lastNote={lastNote} />}
+            {nextVisit && (
+                <NextVisitCard key={nextVisit.id} visit={nextVisit} lastNote={lastNote} />
+            )}
             {(nextVisit === null || otherVisits.length > 0) && (
                 <TodaySection title={t('title', { count: visits.length })}>
                     {otherVisits.map((visit) => (

@@ -18,7 +18,9 @@ export function VisitRow({ item: visit }: { item: Visit }): ReactNode {
     const today = toCalendarDate(now);
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const subtitle =
-        visit.date === today ? describeVisit(visit) : formatter.formatWeekdayDate(visit.date, today);
+        visit.date === today
+            ? describeVisit(visit)
+            : formatter.formatWeekdayDate(visit.date, today);
     return (
         <>
             <ListRow

@@ -22,6 +22,8 @@ interface ListRowProps {
     onPress?: () => void;
     isSelected?: boolean;
     isDestructive?: boolean;
+    /** Defaults to "title, subtitle". */
+    accessibilityLabel?: string;
 }
 
 export function ListRow({
@@ -34,6 +36,7 @@ export function ListRow({
     trailingIcon = onPress && !trailing ? 'chevron-forward' : null,
     isSelected = false,
     isDestructive = false,
+    accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: ListRowProps): ReactNode {
     const styles = useStyles();
     const defaultColor = isSelected ? 'accentText' : 'text';
@@ -60,7 +63,7 @@ export function ListRow({
         <Row gap="sm">
             {onPress ? (
                 <Touchable
-                    aria-label={subtitle ? `${title}, ${subtitle}` : title}
+                    aria-label={accessibilityLabel}
                     accessibilityState={{ selected: isSelected }}
                     onPress={onPress}
                     style={styles.content}

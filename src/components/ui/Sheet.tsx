@@ -21,6 +21,8 @@ interface SheetProps extends PropsWithChildren {
     onClose: () => void;
     /** For content that scrolls itself, such as a VirtualList. It gets no padding. */
     isFullHeight?: boolean;
+    /** False for content that handles vertical drags itself. */
+    isContentDraggable?: boolean;
 }
 
 function SheetBackground(): ReactNode {
@@ -41,7 +43,13 @@ function SheetHandle(): ReactNode {
  * Open while mounted. `children` render in a portal: they have no navigation context and receive
  * new props one render late, so keep a text field's state in a component inside the sheet.
  */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function Sheet({
+    title,
+    onClose,
+    isFullHeight = false,
+    isContentDraggable = !isFullHeight,
+    children,
+}: SheetProps): ReactNode {
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -79,7 +87,7 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
                 animationConfigs={ANIMATION_CONFIG}
                 backgroundComponent={SheetBackground}
                 handleComponent={SheetHandle}
-                enableContentPanningGesture={!isFullHeight}
+                enableContentPanningGesture={isContentDraggable}
                 enableDynamicSizing={!isFullHeight}
                 enableOverDrag={false}
                 enablePanDownToClose={!hasUnsavedInput}

@@ -3,6 +3,10 @@ import { purgeDeletedData } from '../../database/purgeDeletedData';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { deleteStoredFiles, listClientFileIds } from '../file-storage/storedFiles';
 import { deletePlaintextCache } from '../file-storage/temporaryFiles';
+import { readPreferences } from '../preferences/preferences';
+import { listExportedAppointments } from '../schedule/appointmentRepository';
+import { deleteCalendarEvents, type CalendarSyncResult } from '../schedule/calendarExport';
+import { reconcileReminders } from '../schedule/reminders';
 
 export async function countSignedNotes(
     { database }: DataContext,
@@ -17,19 +21,29 @@ export async function countSignedNotes(
     return noteCount;
 }
 
+async function removeObsoleteReminders(context: DataContext): Promise<void> {
+    const { preferenceStore, reminderScheduler } = context.services;
+    await reconcileReminders(context, await readPreferences(preferenceStore));
+    await reminderScheduler.dismissDeliveredReminders();
+}
+
 /** Deletes the client. Foreign keys cascade the deletion to every linked record. */
-export async function deleteClient(context: DataContext, clientId: string): Promise<void> {
+export async function deleteClient(
+    context: DataContext,
+    clientId: string,
+): Promise<CalendarSyncResult> {
+    const { services } = context;
+    const exportedAppointments = await listExportedAppointments(context, clientId);
     const fileIds = await listClientFileIds(context, clientId);
     await deleteStoredFiles(context, fileIds, async (transactionContext) => {
         await transactionContext.database.deleteFrom('client').where('id', '=', clientId).execute();
         await recordAuditEvent(transactionContext, { type: 'clientDeleted', clientId });
     });
 
-    try {
-        await purgeDeletedData(context.database);
-        await deletePlaintextCache(context.services);
-    } catch (error) {
-        // The deletion has committed, so it must not be shown as failed.
-        context.services.crashReporter.capture(error);
-    }
+    // The deletion has committed, so a failed cleanup step must not reject or skip the others.
+    const reportError = (error: unknown): void => services.crashReporter.capture(error);
+    await purgeDeletedData(context.database).catch(reportError);
+    await deletePlaintextCache(services).catch(reportError);
+    await removeObsoleteReminders(context).catch(reportError);
+    return deleteCalendarEvents(services, exportedAppointments);
 }

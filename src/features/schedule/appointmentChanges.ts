@@ -11,7 +11,8 @@ export async function rescheduleAppointment(
     { start, durationMin, reminderMin }: Omit<NewAppointment, 'clientId'>,
 ): Promise<CalendarSyncResult> {
     const previous = await getAppointment(context, appointmentId);
-    const isMovedToFuture = start !== previous.start && start > getTimestamp(context.services.clock);
+    const isMovedToFuture =
+        start !== previous.start && start > getTimestamp(context.services.clock);
     const status = isMovedToFuture ? 'booked' : previous.status;
     const changes = { start, durationMin, reminderMin, status };
     return syncCalendarEvent(context, await updateAppointment(context, appointmentId, changes));

@@ -34,13 +34,11 @@ export const appointmentFormSchema = z
         /** Null if the appointment does not repeat. */
         visitCount: visitCountSchema.nullable(),
     })
-    .transform(
-        ({ date, time, visitCount, ...details }): Booking => ({
-            ...details,
-            start: buildTimestamp(date, time),
-            visitCount: visitCount ?? 1,
-        }),
-    );
+    .transform(({ date, time, visitCount, ...details }): Booking => ({
+        ...details,
+        start: buildTimestamp(date, time),
+        visitCount: visitCount ?? 1,
+    }));
 
 export type AppointmentFormValues = z.input<typeof appointmentFormSchema>;
 

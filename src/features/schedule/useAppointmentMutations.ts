@@ -14,7 +14,10 @@ interface AppointmentMutations {
     deleteAfterConfirmation: () => Promise<void>;
 }
 
-export function useAppointmentMutations({ id, calendarEventId }: Appointment): AppointmentMutations {
+export function useAppointmentMutations({
+    id,
+    calendarEventId,
+}: Appointment): AppointmentMutations {
     const { t } = useTranslation(['schedule', 'common']);
     const showToast = useToast();
     const showChangeToast = useChangeToast();

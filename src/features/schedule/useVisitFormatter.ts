@@ -46,7 +46,9 @@ export function useVisitFormatter(): VisitFormatter {
         describeVisit(visit) {
             const { note, previousVisitDate } = visit;
             if (note !== null) {
-                return note.status === 'draft' ? formatDraftTime(note.updatedAt) : t('visit.signed');
+                return note.status === 'draft'
+                    ? formatDraftTime(note.updatedAt)
+                    : t('visit.signed');
             }
             if (!isActiveVisit(visit)) {
                 return t(visit.status === 'noShow' ? 'visit.noShow' : 'visit.cancelled');
@@ -56,7 +58,9 @@ export function useVisitFormatter(): VisitFormatter {
             }
             return previousVisitDate === null
                 ? t('visit.first')
-                : t('visit.previous', { date: formatter.formatCompactDate(previousVisitDate, today) });
+                : t('visit.previous', {
+                      date: formatter.formatCompactDate(previousVisitDate, today),
+                  });
         },
     };
 }

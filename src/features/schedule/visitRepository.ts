@@ -61,9 +61,7 @@ export function listClientVisits(
         .orderBy(order)
         .limit(limit)
         .offset(offset);
-    return readVisits(
-        selectVisits(context).where('appointment.id', 'in', pageIds).orderBy(order),
-    );
+    return readVisits(selectVisits(context).where('appointment.id', 'in', pageIds).orderBy(order));
 }
 
 export async function findFirstBookedVisit(

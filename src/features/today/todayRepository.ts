@@ -42,7 +42,10 @@ export interface RecentClient extends ClientName {
 }
 
 /** Active clients by their latest visit or, without one, by the time they were added. */
-export function listRecentClients({ database }: DataContext, limit: number): Promise<RecentClient[]> {
+export function listRecentClients(
+    { database }: DataContext,
+    limit: number,
+): Promise<RecentClient[]> {
     const sortKey = sql<string>`coalesce(
         (
             SELECT visit_date || created_at FROM note WHERE client_id = client.id
@@ -85,7 +88,9 @@ export async function findLastNoteSummary(
     const row = await database
         .selectFrom('note')
         .selectAll()
-        .select(sql<number>`EXISTS (SELECT 1 FROM addendum WHERE note_id = note.id)`.as('hasAddenda'))
+        .select(
+            sql<number>`EXISTS (SELECT 1 FROM addendum WHERE note_id = note.id)`.as('hasAddenda'),
+        )
         .where('clientId', '=', clientId)
         .where('id', 'is not', excludedNoteId)
         .where(({ not }) => not(IS_ENTERED_IN_ERROR))

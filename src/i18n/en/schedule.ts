@@ -57,7 +57,7 @@ export const schedule = {
         rebookOn: 'Rebook {{date}}',
         openFile: 'Open file',
         edit: 'Edit or move',
-        invoice: 'Create receipt or superbill',
+        createInvoice: 'Create receipt or superbill',
         delete: 'Delete appointment',
     },
     form: {

@@ -13,10 +13,7 @@ import { SelectField } from '../../../components/ui/SelectField';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import type { Booking, TimeSlot } from '../appointment';
-import {
-    listFormSlots,
-    type AppointmentFormValues,
-} from '../appointmentFormSchema';
+import { listFormSlots, type AppointmentFormValues } from '../appointmentFormSchema';
 import { REMINDER_OPTIONS } from '../reminderOptions';
 import { ClientField } from './ClientField';
 import { OverlapBanner } from './OverlapBanner';
