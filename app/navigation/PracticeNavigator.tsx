@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -14,7 +14,7 @@ import { Stack } from './stack';
 const BACKGROUND_TASKS = APP_AREAS.flatMap((area) => area.backgroundTasks ?? []);
 
 /** Every screen of the practitioner. It has no `linking`, so no URL can open a screen. */
-export function PracticeNavigator(): ReactNode {
+export function PracticeNavigator({ initialState }: { initialState?: InitialState }): ReactNode {
     const { colors, mode } = useTheme();
     const isMotionReduced = useReducedMotion();
     const navigationTheme = {
@@ -26,7 +26,11 @@ export function PracticeNavigator(): ReactNode {
     return (
         <AppAreasContext value={APP_AREAS}>
             <OverlayProvider>
-                <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+                <NavigationContainer
+                    initialState={initialState}
+                    theme={navigationTheme}
+                    documentTitle={{ enabled: false }}
+                >
                     <Stack.Navigator
                         layout={({ state, navigation, children }) => (
                             <RailLayout state={state} dispatch={navigation.dispatch}>

@@ -9,6 +9,8 @@ import { createStyleHook } from './useTheme';
 
 export interface FieldFrameProps {
     label: string;
+    /** For a control whose label is already visible beside it. */
+    isLabelHidden?: boolean;
     hint?: string;
     error?: string;
     containerStyle?: StyleProp<ViewStyle>;
@@ -28,6 +30,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
 /** The label above a form control, and its hint or error below. */
 export function FieldFrame({
     label,
+    isLabelHidden = false,
     hint,
     error,
     containerStyle,
@@ -35,9 +38,11 @@ export function FieldFrame({
 }: PropsWithChildren<FieldFrameProps>): ReactNode {
     return (
         <Column gap="xs" style={containerStyle}>
-            <Typography variant="caption" color="textSecondary">
-                {label}
-            </Typography>
+            {!isLabelHidden && (
+                <Typography variant="caption" color="textSecondary">
+                    {label}
+                </Typography>
+            )}
             {children}
             {error !== undefined && <FieldError message={error} />}
             {error === undefined && hint !== undefined && (

@@ -15,6 +15,7 @@ export interface InputFieldProps
 
 export function InputField({
     label,
+    isLabelHidden,
     hint,
     error,
     containerStyle,
@@ -28,7 +29,13 @@ export function InputField({
     const boxStyles = useFieldBoxStyles();
     const [isFocused, setIsFocused] = useState(false);
     return (
-        <FieldFrame label={label} hint={hint} error={error} containerStyle={containerStyle}>
+        <FieldFrame
+            label={label}
+            isLabelHidden={isLabelHidden}
+            hint={hint}
+            error={error}
+            containerStyle={containerStyle}
+        >
             <View>
                 <PlainInput
                     {...inputProps}

@@ -18,6 +18,8 @@ interface OptionCardProps {
     icon?: IconName;
     role?: keyof typeof INDICATOR_ICONS;
     isSelected: boolean;
+    /** Set it inside a Card, which has the same background as the default. */
+    isNested?: boolean;
     onPress: () => void;
 }
 
@@ -27,6 +29,7 @@ export function OptionCard({
     icon,
     role = 'radio',
     isSelected,
+    isNested = false,
     onPress,
 }: OptionCardProps): ReactNode {
     const styles = useStyles();
@@ -38,7 +41,7 @@ export function OptionCard({
             aria-checked={isSelected}
             accessibilityHint={description}
             onPress={onPress}
-            style={[styles.card, isSelected && styles.selected]}
+            style={[styles.card, isNested && styles.nested, isSelected && styles.selected]}
         >
             {icon && <Icon name={icon} color={color} size="lg" />}
             <Column flex={1}>
@@ -70,6 +73,11 @@ const useStyles = createStyleHook(({ colors }) => ({
         borderWidth: 1,
         borderColor: colors.cardBorder,
         backgroundColor: colors.card,
+    },
+    nested: {
+        paddingVertical: spacing.md,
+        borderColor: 'transparent',
+        backgroundColor: colors.chip,
     },
     selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 }));

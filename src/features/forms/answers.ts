@@ -14,8 +14,12 @@ export function isAnswerBlank({ values, text }: Answer): boolean {
     return values.length === 0 && text.trim() === '';
 }
 
-export function isAnswerFlagged(question: Question, answer: Answer): boolean {
+function isAnswerFlagged(question: Question, answer: Answer): boolean {
     return answer.values.some((value) => question.contraFlagValues.includes(value));
+}
+
+export function listFlaggedQuestions(questions: readonly Question[], answers: Answers): Question[] {
+    return questions.filter((question) => isAnswerFlagged(question, getAnswer(answers, question)));
 }
 
 /** A yes/no question asks for details after "yes", and after a "no" that is flagged. */

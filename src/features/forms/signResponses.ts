@@ -6,7 +6,7 @@ import { getTimestamp, getToday } from '../../utils/dates';
 import { encodeSignature, type SignatureStroke } from '../../utils/signature';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { storeFiles } from '../file-storage/storedFiles';
-import { getAnswer, isAnswerFlagged, normalizeAnswers } from './answers';
+import { listFlaggedQuestions, normalizeAnswers } from './answers';
 import { buildAnswerSearchText } from './answerSearchText';
 import { validateAnswers } from './answerValidation';
 import type { Answers, FormResponse, FormSignature } from './formResponse';
@@ -25,14 +25,12 @@ async function insertFlags(
     { database, services }: DataContext,
     { id: responseId, clientId, questions, answers }: FormResponse,
 ): Promise<void> {
-    const rows = questions
-        .filter((question) => isAnswerFlagged(question, getAnswer(answers, question)))
-        .map((question) => ({
-            id: services.cryptography.createUuid(),
-            responseId,
-            clientId,
-            questionId: question.id,
-        }));
+    const rows = listFlaggedQuestions(questions, answers).map((question) => ({
+        id: services.cryptography.createUuid(),
+        responseId,
+        clientId,
+        questionId: question.id,
+    }));
     if (rows.length > 0) {
         await database.insertInto('formFlag').values(rows).execute();
     }

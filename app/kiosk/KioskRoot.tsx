@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { KioskSession } from '../../src/features/forms/kioskSession';
+import { useEndKioskSession } from '../../src/features/forms/useKioskSession';
+import { useHardwareBack } from '../../src/hooks/useHardwareBack';
+import { UnsavedInputContext, useDiscardConfirmation } from '../../src/hooks/useUnsavedInput';
+import { AuthenticationScreen } from '../lock/AuthenticationScreen';
+import { HandBackScreen } from './HandBackScreen';
+import { KioskFlow } from './KioskFlow';
+
+interface KioskRootProps {
+    /** Undefined if the stored session could not be read. */
+    session: KioskSession | undefined;
+    onEnded: () => void;
+}
+
+/** Kiosk mode has no navigator, and so no history or route. Authentication is its only exit. */
+export function KioskRoot({ session, onEnded }: KioskRootProps): ReactNode {
+    const { t } = useTranslation('kiosk');
+    const [isAuthenticating, setIsAuthenticating] = useState(false);
+    const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
+    const runAfterConfirmation = useDiscardConfirmation(hasUnsavedInput);
+    const endSession = useEndKioskSession(onEnded);
+
+    function requestExit(): void {
+        Keyboard.dismiss();
+        setIsAuthenticating(true);
+    }
+
+    const cancelExit = (): void => setIsAuthenticating(false);
+    useHardwareBack(cancelExit);
+
+    return (
+        <>
+            <View
+                aria-hidden={isAuthenticating}
+                style={isAuthenticating ? styles.hidden : styles.visible}
+            >
+                <UnsavedInputContext value={setHasUnsavedInput}>
+                    {session ? (
+                        <KioskFlow session={session} onExitRequest={requestExit} />
+                    ) : (
+                        <HandBackScreen outcome="failed" onExitRequest={requestExit} />
+                    )}
+                </UnsavedInputContext>
+            </View>
+            {isAuthenticating && (
+                <AuthenticationScreen
+                    prompt={t('exit.prompt')}
+                    onAuthenticated={() => runAfterConfirmation(endSession.mutate)}
+                    onBack={cancelExit}
+                />
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,97 @@
+import type { DataContext } from '../../database/dataContext';
+import { sql } from '../../database/kysely';
+import type { Page } from '../../database/page';
+import type { FormResponseTable } from '../../database/tables/forms';
+import type { CalendarDate, Timestamp } from '../../utils/dates';
+import type { FormTemplate } from './formTemplate';
+import { listTemplates } from './templateRepository';
+
+export interface ResponseListItem extends Pick<
+    FormResponseTable,
+    'id' | 'kind' | 'title' | 'createdAt' | 'signedAt'
+> {
+    flagCount: number;
+    unreviewedFlagCount: number;
+    withdrawalDate: CalendarDate | null;
+}
+
+export interface SendableTemplate extends FormTemplate {
+    /** Ignores a consent that was withdrawn. */
+    lastSignedAt: Timestamp | null;
+    hasDraft: boolean;
+}
+
+/** Drafts first, then newest first. */
+export function listClientResponses(
+    { database }: DataContext,
+    clientId: string,
+    { offset, limit }: Page,
+): Promise<ResponseListItem[]> {
+    return database
+        .selectFrom('formResponse as response')
+        .leftJoin('consentWithdrawal as withdrawal', 'withdrawal.responseId', 'response.id')
+        .leftJoin('formFlag as flag', 'flag.responseId', 'response.id')
+        .select([
+            'response.id',
+            'kind',
+            'title',
+            'response.createdAt',
+            'signedAt',
+            'withdrawalDate',
+        ])
+        .select([
+            sql<number>`count(flag.id)`.as('flagCount'),
+            sql<number>`count(flag.id) - count(flag.reviewed_at)`.as('unreviewedFlagCount'),
+        ])
+        .where('response.clientId', '=', clientId)
+        .groupBy('response.id')
+        .orderBy('signedAt', (order) => order.desc().nullsFirst())
+        .orderBy('kind', 'desc')
+        .orderBy('title')
+        .limit(limit)
+        .offset(offset)
+        .execute();
+}
+
+export async function countClientResponses(
+    { database }: DataContext,
+    clientId: string,
+): Promise<number> {
+    const { responseCount } = await database
+        .selectFrom('formResponse')
+        .select((builder) => builder.fn.countAll<number>().as('responseCount'))
+        .where('clientId', '=', clientId)
+        .executeTakeFirstOrThrow();
+    return responseCount;
+}
+
+/** The active templates, and any archived one that the client has left unfinished. */
+export async function listSendableTemplates(
+    context: DataContext,
+    clientId: string,
+): Promise<SendableTemplate[]> {
+    const responses = await context.database
+        .selectFrom('formResponse as response')
+        .leftJoin('consentWithdrawal as withdrawal', 'withdrawal.responseId', 'response.id')
+        .select(['templateId', 'signedAt'])
+        .where('response.clientId', '=', clientId)
+        .where('withdrawal.id', 'is', null)
+        .orderBy('signedAt', (order) => order.desc().nullsLast())
+        .execute();
+    return (await listTemplates(context))
+        .map((template) => {
+            const templateResponses = responses.filter(
+                ({ templateId }) => templateId === template.id,
+            );
+            return {
+                ...template,
+                lastSignedAt: templateResponses[0]?.signedAt ?? null,
+                hasDraft: templateResponses.some(({ signedAt }) => signedAt === null),
+            };
+        })
+        .filter((template) => !template.isArchived || template.hasDraft);
+}
+
+export function isSelectedByDefault(template: SendableTemplate): boolean {
+    return template.hasDraft || (template.isPreselected && template.lastSignedAt === null);
+}
