@@ -1,5 +1,6 @@
+import type { InvoiceEditorOptions } from '../../src/features/billing/loadInvoiceEditor';
+
 export type BillingRoutes = {
-    /** `noteId` or `appointmentId` starts the invoice from that visit. */
-    NewInvoice: { clientId: string; noteId?: string; appointmentId?: string };
+    NewInvoice: InvoiceEditorOptions;
     Invoice: { invoiceId: string };
 };

@@ -12,8 +12,7 @@ export const MAX_MODIFIER_COUNT = 4;
 const DIAGNOSIS_LETTERS = 'ABCDEFGHIJKL';
 const MIN_NUMBER_DIGIT_COUNT = 4;
 
-export interface InvoiceLine {
-    serviceDate: CalendarDate;
+export interface VisitLine {
     /** May be empty if `cpt` is set. */
     description: string;
     /** Null only on a receipt. */
@@ -24,6 +23,16 @@ export interface InvoiceLine {
     feeCents: number;
     /** Elements of the invoice's `icd10`, primary first. Letters are derived for display. */
     diagnosisCodes: string[];
+}
+
+export interface InvoiceLine extends VisitLine {
+    serviceDate: CalendarDate;
+}
+
+/** The lines that share a service date. */
+export interface InvoiceVisit {
+    date: CalendarDate;
+    lines: VisitLine[];
 }
 
 export interface Payment {
@@ -81,6 +90,19 @@ export function formatInvoiceNumber(sequenceNumber: number): string {
 /** "Superbill 0042" */
 export function formatInvoiceTitle({ kind, number }: Pick<Invoice, 'kind' | 'number'>): string {
     return `${i18n.t(`billing:kinds.${kind}`)} ${number}`;
+}
+
+/** "11 · Office" */
+export function formatPlaceOfService(code: PlaceOfService): string {
+    return `${code} · ${i18n.t(`billing:placesOfService.${code}`)}`;
+}
+
+export function groupLinesByVisit(invoiceLines: readonly InvoiceLine[]): InvoiceVisit[] {
+    const linesByDate = new Map<CalendarDate, VisitLine[]>();
+    for (const { serviceDate, ...line } of invoiceLines) {
+        linesByDate.set(serviceDate, [...(linesByDate.get(serviceDate) ?? []), line]);
+    }
+    return [...linesByDate].map(([date, lines]) => ({ date, lines }));
 }
 
 /** Returns 0 for a void invoice. */

@@ -21,6 +21,22 @@ export async function getInvoice({ database }: DataContext, invoiceId: string): 
     return toInvoice(row);
 }
 
+/** Skips void invoices. */
+export async function findLatestInvoice(
+    { database }: DataContext,
+    clientId: string,
+): Promise<Invoice | null> {
+    const row = await database
+        .selectFrom('invoice')
+        .selectAll()
+        .where('clientId', '=', clientId)
+        .where('voidedAt', 'is', null)
+        .orderBy('number', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+    return row ? toInvoice(row) : null;
+}
+
 /** Newest first, void invoices included. */
 export async function listInvoices(
     { database }: DataContext,

@@ -1,4 +1,4 @@
-export const THOUSANDTHS_PER_PERCENT = 1_000;
+const THOUSANDTHS_PER_PERCENT = 1_000;
 const RATE_DENOMINATOR = 100 * THOUSANDTHS_PER_PERCENT;
 
 export interface Tax {
@@ -36,7 +36,20 @@ export function calculateTotals(lines: readonly PricedLine[], tax: Tax | null): 
     return { subtotalCents, taxCents, totalCents: subtotalCents + (tax.isIncluded ? 0 : taxCents) };
 }
 
+/** Parses a percentage below 100 with up to three decimals into thousandths, or returns null. */
+export function parseTaxRate(text: string): number | null {
+    const numberText = text.replace('%', '').replace(',', '.').trim();
+    return /^(\d{1,2}\.?|\d{0,2}\.\d{1,3})$/.test(numberText)
+        ? Math.round(Number(numberText) * THOUSANDTHS_PER_PERCENT)
+        : null;
+}
+
+/** "9.975" */
+export function formatTaxRate(rateThousandths: number): string {
+    return String(rateThousandths / THOUSANDTHS_PER_PERCENT);
+}
+
 /** "HST 13%" */
 export function formatTaxLabel({ label, rateThousandths }: Tax): string {
-    return `${label} ${rateThousandths / THOUSANDTHS_PER_PERCENT}%`;
+    return `${label} ${formatTaxRate(rateThousandths)}%`;
 }

@@ -5,24 +5,29 @@ import {
     MAX_DIAGNOSIS_COUNT,
     MAX_POINTER_COUNT,
     type InvoiceDraft,
-    type InvoiceLine,
+    type VisitLine,
 } from './invoice';
 import { parseProcedureCode } from './procedureCode';
 
+interface LineConstraints {
+    kind: InvoiceKind;
+    icd10: readonly string[];
+}
+
+export function getMinPointerCount({ kind, icd10 }: LineConstraints): number {
+    return kind === 'superbill' && icd10.length > 0 ? 1 : 0;
+}
+
 /** Returns the message for a line that conflicts with the invoice's `kind` or `icd10`, or null. */
-export function findLineError(
-    line: InvoiceLine,
-    { kind, icd10 }: { kind: InvoiceKind; icd10: readonly string[] },
-): string | null {
+export function findLineError(line: VisitLine, { kind, icd10 }: LineConstraints): string | null {
     if (line.cpt === null && kind === 'superbill') {
         return i18n.t('billing:errors.cptRequired');
     }
     if (line.cpt !== null && parseProcedureCode(line.cpt) !== line.cpt) {
         return i18n.t('billing:errors.cpt');
     }
-    const minPointerCount = kind === 'superbill' && icd10.length > 0 ? 1 : 0;
     const hasValidPointers =
-        line.diagnosisCodes.length >= minPointerCount &&
+        line.diagnosisCodes.length >= getMinPointerCount({ kind, icd10 }) &&
         line.diagnosisCodes.length <= MAX_POINTER_COUNT &&
         line.diagnosisCodes.every((code) => icd10.includes(code));
     return hasValidPointers ? null : i18n.t('billing:errors.pointers', { max: MAX_POINTER_COUNT });

@@ -1,5 +1,5 @@
 const CENTS_PER_UNIT = 100;
-export const MAX_AMOUNT_CENTS = 9_999_999_99;
+const MAX_AMOUNT_CENTS = 999_999_999;
 
 export type AmountError = 'invalid' | 'ambiguous' | 'tooLarge';
 
