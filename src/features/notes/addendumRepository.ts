@@ -10,13 +10,18 @@ import type { Addendum } from './note';
 
 export type NewAddendum = Pick<Addendum, 'noteId' | 'kind' | 'text'>;
 
+export function findAddendumError({ kind, text }: NewAddendum): string | undefined {
+    return text.trim() === '' ? i18n.t(`notes:addendum.${kind}.textRequired`) : undefined;
+}
+
 /** Rejects unless `noteId` refers to a signed note. */
 export async function addAddendum(
     context: DataContext,
     { noteId, kind, text }: NewAddendum,
 ): Promise<Addendum> {
-    if (text.trim() === '') {
-        throw new UserFacingError(i18n.t(`notes:addendum.${kind}.textRequired`));
+    const errorMessage = findAddendumError({ noteId, kind, text });
+    if (errorMessage !== undefined) {
+        throw new UserFacingError(errorMessage);
     }
     return runInTransaction(context, async (transactionContext) => {
         const { database, services } = transactionContext;

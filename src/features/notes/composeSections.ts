@@ -26,7 +26,10 @@ export function appendSections(sections: NoteSections, additions: NoteSections):
 }
 
 /** Returns only the sections that have composed text. */
-export function composeSections(fields: NoteFields, chart: ChartSnapshot): NoteSections {
+export function composeSections(
+    fields: Pick<NoteFields, 'format' | 'areas' | 'techniques'>,
+    chart: ChartSnapshot,
+): NoteSections {
     const { findings, techniques } = composeFindings({ ...fields, chart });
     const targets = COMPOSE_TARGETS[fields.format];
     const sections = appendSections({}, { [targets.findings]: findings });

@@ -1,11 +1,12 @@
 import { toSqlBoolean } from '../../database/columnTypes';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import { getTimestamp, getToday } from '../../utils/dates';
 import { getPractice } from '../practice/practiceRepository';
 import { ACTIVE_STATUSES } from '../schedule/appointment';
 import { getDayRange } from '../schedule/scheduleDates';
 import type { NoteDraft } from './note';
-import { IS_ENTERED_IN_ERROR, parseNoteFields, serializeNoteFields } from './noteRow';
+import { parseNoteFields, serializeNoteFields } from './noteRow';
 
 /** Returns an empty draft for today in the default format, without storing it. */
 export async function buildEmptyDraft(context: DataContext, clientId: string): Promise<NoteDraft> {

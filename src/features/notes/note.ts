@@ -32,6 +32,11 @@ export interface NoteDraft extends NoteFields {
     isFormatLocked: boolean;
 }
 
+export interface DraftContent {
+    draft: NoteDraft;
+    marks: ChartMark[];
+}
+
 /** Everything that a note displays. Rendering it requires no other table. */
 export interface NoteContent extends NoteFields {
     client: Pick<Client, 'firstName' | 'lastName' | 'dob'>;
@@ -74,6 +79,10 @@ export interface NoteRecord {
     isEnteredInError: boolean;
 }
 
+export const MAX_PAIN_SCORE = 10;
+
+export const PAIN_FIELD_NAMES = ['painBefore', 'painAfter'] as const;
+
 export const CHIP_FIELD_NAMES = {
     area: 'areas',
     technique: 'techniques',
@@ -93,6 +102,14 @@ export function hasCopyableContent(fields: NoteFields, marks: readonly ChartMark
 }
 
 /** The date, minutes and pain scores alone do not document a treatment. */
-export function isNoteEmpty(content: NoteContent): boolean {
-    return !hasCopyableContent(content, content.chart.marks) && content.measures.length === 0;
+export function isNoteEmpty(
+    fields: NoteFields,
+    marks: readonly ChartMark[],
+    measures: readonly MeasureSnapshot[],
+): boolean {
+    return !hasCopyableContent(fields, marks) && measures.length === 0;
+}
+
+export function hasPainScore({ painBefore, painAfter }: PainScores): boolean {
+    return painBefore !== null || painAfter !== null;
 }

@@ -1,16 +1,10 @@
 import type { Selectable } from 'kysely';
 
-import { sql } from '../../database/kysely';
 import type { NoteTable } from '../../database/tables/notes';
 import type { NoteFields } from './note';
 import type { NoteSections } from './noteFormats';
 
 export type NoteRow = Selectable<NoteTable>;
-
-/** A condition for a query on the `note` table. */
-export const IS_ENTERED_IN_ERROR = sql<boolean>`EXISTS (
-    SELECT 1 FROM addendum WHERE addendum.note_id = note.id AND addendum.kind = 'enteredInError'
-)`;
 
 export function parseNoteFields(row: NoteRow): NoteFields {
     return {

@@ -32,7 +32,7 @@ export function signNote(context: DataContext, noteId: string): Promise<void> {
         if (note.signature !== null) {
             return;
         }
-        if (isNoteEmpty(note.content)) {
+        if (isNoteEmpty(note.content, note.content.chart.marks, note.content.measures)) {
             throw new UserFacingError(i18n.t('notes:signing.emptyNote'));
         }
 

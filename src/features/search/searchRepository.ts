@@ -2,13 +2,14 @@ import type { RawBuilder } from 'kysely';
 
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { Database } from '../../database/schema';
 import type { ClientTable } from '../../database/tables/core';
 import type { SearchableTableName } from '../../database/tables/search';
 import { toCalendarDate } from '../../utils/dates';
 import { formatClientName } from '../clients/client';
 import { listFilledSections } from '../notes/noteFormats';
-import { IS_ENTERED_IN_ERROR, parseNoteFields } from '../notes/noteRow';
+import { parseNoteFields } from '../notes/noteRow';
 import { buildMatchExpression, parseSearchQuery, type SearchQuery } from './searchQuery';
 import {
     SEARCH_GROUP_NAMES,

@@ -1,0 +1,76 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { layout, spacing } from '../../../designs/tokens';
+import { Row } from '../../../src/components/ui/Flex';
+import {
+    DraftChartEditor,
+    DraftChartSummary,
+} from '../../../src/features/notes/editor/components/DraftChart';
+import { NoteEditorContext } from '../../../src/features/notes/editor/NoteEditorContext';
+import { useEditorLifecycle } from '../../../src/features/notes/editor/useEditorLifecycle';
+import type { LoadedDraft } from '../../../src/features/notes/loadNote';
+import { useHardwareBack } from '../../../src/hooks/useHardwareBack';
+import { useIsTablet } from '../../../src/hooks/useIsTablet';
+import { useStackNavigation } from '../../navigation/stack';
+import { DraftForm } from './DraftForm';
+
+/** The chart is beside the form on a tablet and covers it on a phone. The form stays mounted. */
+export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): ReactNode {
+    const navigation = useStackNavigation();
+    const insets = useSafeAreaInsets();
+    const isTablet = useIsTablet();
+    const editor = useEditorLifecycle(loadedDraft);
+    const [isChartOpen, setIsChartOpen] = useState(false);
+    const isChartVisible = isTablet || isChartOpen;
+    const isFormCovered = !isTablet && isChartOpen;
+
+    function openChart(): void {
+        Keyboard.dismiss();
+        setIsChartOpen(true);
+    }
+
+    function closeChart(): void {
+        setIsChartOpen(false);
+    }
+
+    useHardwareBack(closeChart, isFormCovered);
+    useEffect(
+        () => navigation.setOptions({ gestureEnabled: !isChartVisible }),
+        [navigation, isChartVisible],
+    );
+
+    const paneStyle = {
+        flex: 1,
+        paddingTop: insets.top + spacing.lg,
+        paddingRight: insets.right + layout.gutter,
+        paddingBottom: insets.bottom + spacing.lg,
+    };
+
+    return (
+        <NoteEditorContext value={editor}>
+            <Row flex={1} align="stretch">
+                <View aria-hidden={isFormCovered} style={styles.form}>
+                    <DraftForm
+                        loadedDraft={loadedDraft}
+                        chartSummary={!isTablet && <DraftChartSummary onPress={openChart} />}
+                    />
+                </View>
+                {isChartVisible && (
+                    <View style={isTablet ? paneStyle : styles.chartOverlay}>
+                        <DraftChartEditor
+                            client={loadedDraft.client}
+                            onBack={isTablet ? undefined : closeChart}
+                        />
+                    </View>
+                )}
+            </Row>
+        </NoteEditorContext>
+    );
+}
+
+const styles = StyleSheet.create({
+    form: { flex: 1.15 },
+    chartOverlay: { ...StyleSheet.absoluteFill, zIndex: 1 },
+});

@@ -1,0 +1,75 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../src/components/ui/Banner';
+import { formatClientName } from '../../../src/features/clients/client';
+import {
+    useDraftField,
+    useEditorState,
+    useNoteEditor,
+} from '../../../src/features/notes/editor/NoteEditorContext';
+import type { LoadedDraft } from '../../../src/features/notes/loadNote';
+import { getFormatLabel } from '../../../src/features/notes/noteFormats';
+import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
+import { useDiscardConfirmation } from '../../../src/hooks/useUnsavedInput';
+import { getErrorMessage } from '../../../src/utils/errorMessage';
+import { useStackNavigation } from '../../navigation/stack';
+import { StackHeader } from '../../navigation/StackHeader';
+import { DraftMenu } from './DraftMenu';
+
+interface DraftHeaderProps extends Pick<LoadedDraft, 'client' | 'mostRecentNote'> {
+    buttons: ReactNode;
+}
+
+/** While it is mounted, leaving the screen requires confirmation. */
+function SaveFailureBanner(): ReactNode {
+    const { t } = useTranslation(['notes', 'common']);
+    const navigation = useStackNavigation();
+    const editor = useNoteEditor();
+    const saveError = useEditorState((state) => state.saveError);
+    const runAfterConfirmation = useDiscardConfirmation(true);
+
+    usePreventRemove(true, ({ data }) => {
+        // A successful retry can navigate before this component unmounts.
+        if (editor.store.getState().saveStatus === 'failed') {
+            runAfterConfirmation(() => navigation.dispatch(data.action));
+        } else {
+            navigation.dispatch(data.action);
+        }
+    });
+
+    return (
+        <Banner
+            tone="danger"
+            message={getErrorMessage(saveError, t('saving.failedMessage'))}
+            action={{ label: t('common:retry'), onPress: () => void editor.flushChanges() }}
+        />
+    );
+}
+
+export function DraftHeader({ client, mostRecentNote, buttons }: DraftHeaderProps): ReactNode {
+    const { t } = useTranslation('notes');
+    const formatVisitDate = useVisitDateFormatter();
+    const saveStatus = useEditorState((state) => state.saveStatus);
+    const details = [
+        getFormatLabel(useDraftField('format')),
+        formatVisitDate(useDraftField('visitDate')),
+        t(`saving.${saveStatus}`),
+    ];
+    return (
+        <>
+            <StackHeader
+                title={formatClientName(client)}
+                subtitle={details.join(' · ')}
+                actions={
+                    <>
+                        {buttons}
+                        <DraftMenu mostRecentNote={mostRecentNote} />
+                    </>
+                }
+            />
+            {saveStatus === 'failed' && <SaveFailureBanner />}
+        </>
+    );
+}

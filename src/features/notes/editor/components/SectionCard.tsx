@@ -1,0 +1,92 @@
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { layout, spacing } from '../../../../../designs/tokens';
+import { Card } from '../../../../components/ui/Card';
+import { Row } from '../../../../components/ui/Flex';
+import { PlainInput } from '../../../../components/ui/PlainInput';
+import { Typography } from '../../../../components/ui/Typography';
+import { createStyleHook } from '../../../../components/ui/useTheme';
+import { TEXT_LIMITS } from '../../../../utils/textLimits';
+import { usePhraseInput } from '../../../phrases/usePhraseInput';
+import { usePractice } from '../../../practice/usePractice';
+import type { NoteRecord } from '../../note';
+import { listUnchangedSections } from '../../noteCopy';
+import { getSectionLabel, type SectionKey } from '../../noteFormats';
+import { useVisitDateFormatter } from '../../useVisitDateFormatter';
+import { useEditorState, useNoteEditor } from '../NoteEditorContext';
+
+export interface SectionHandle {
+    insertAtCursor: (phrase: string) => void;
+}
+
+interface SectionCardProps {
+    sectionKey: SectionKey;
+    copySource: NoteRecord | null;
+    /** Attached only while this section has the focus. */
+    focusedSectionRef: Ref<SectionHandle>;
+    action?: ReactNode;
+}
+
+export function SectionCard({
+    sectionKey,
+    copySource,
+    focusedSectionRef,
+    action,
+}: SectionCardProps): ReactNode {
+    const { t } = useTranslation('notes');
+    const styles = useStyles();
+    const { profession } = usePractice();
+    const formatVisitDate = useVisitDateFormatter();
+    const editor = useNoteEditor();
+    const text = useEditorState((state) => state.draft.sections[sectionKey] ?? '');
+    const isFocused = useEditorState((state) => state.focusedSectionKey === sectionKey);
+    const isUnchanged = useEditorState(
+        ({ draft }) =>
+            copySource &&
+            listUnchangedSections(draft, copySource).some(({ key }) => key === sectionKey),
+    );
+    const { inputProps, insertAtCursor } = usePhraseInput(text, (nextText) =>
+        editor.updateSections({ [sectionKey]: nextText }),
+    );
+    useImperativeHandle(isFocused ? focusedSectionRef : null, () => ({ insertAtCursor }));
+
+    const label = getSectionLabel(sectionKey);
+    return (
+        <Card
+            label={label}
+            style={isFocused && styles.focusedCard}
+            accessory={
+                <Row gap="sm" wraps style={styles.accessory}>
+                    {copySource && isUnchanged && (
+                        <Typography variant="footnote" color="textSecondary">
+                            {t('copy.unchanged', {
+                                date: formatVisitDate(copySource.content.visitDate),
+                            })}
+                        </Typography>
+                    )}
+                    {action}
+                </Row>
+            }
+        >
+            <PlainInput
+                {...inputProps}
+                multiline
+                accessibilityLabel={label}
+                placeholder={t(`prompts.${profession}.${sectionKey}`)}
+                characterLimit={TEXT_LIMITS.document}
+                onFocus={() => editor.setSectionFocused(sectionKey, true)}
+                onBlur={() => editor.setSectionFocused(sectionKey, false)}
+                style={[styles.input, sectionKey === 'narrative' && styles.tallInput]}
+            />
+        </Card>
+    );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+    focusedCard: { borderColor: colors.accent },
+    accessory: { flexShrink: 1 },
+    // The touch target extends over the card's bottom padding.
+    input: { minHeight: layout.touchTarget, marginBottom: -spacing.lg, paddingBottom: spacing.lg },
+    tallInput: { minHeight: layout.touchTarget * 4 },
+}));
