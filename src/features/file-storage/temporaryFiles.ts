@@ -1,11 +1,14 @@
 import type { Services } from '../../services/services';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
+const OUTGOING_DIRECTORY_NAME = 'Outgoing';
+const OUTGOING_FILE_LIFETIME_MS = 10 * 60_000;
 const MAX_BASE_NAME_CODE_POINTS = 60;
 
 /** Cache subdirectories in which this app or an Expo module writes plaintext. */
 const PLAINTEXT_DIRECTORY_NAMES = [
     TEMPORARY_DIRECTORY_NAME,
+    OUTGOING_DIRECTORY_NAME,
     'DocumentPicker',
     'ImageManipulator',
     'ImagePicker',
@@ -41,6 +44,32 @@ export async function writeTemporaryFile(
     const uri = createTemporaryFileUri(services, fileName);
     await services.fileStore.writeFile(uri, bytes);
     return uri;
+}
+
+/**
+ * Writes a file for the share sheet or the printer and returns its URI. On Android the target reads
+ * it after the call resolves, so `deleteExpiredOutgoingFiles` deletes it instead of the caller.
+ */
+export async function writeOutgoingFile(
+    { clock, cryptography, fileStore }: Services,
+    fileName: string,
+    bytes: Uint8Array,
+): Promise<string> {
+    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
+    const entryName = `${clock.getCurrentDate().getTime()}_${cryptography.createUuid()}`;
+    const uri = `${directoryUri}/${entryName}/${encodeURIComponent(fileName)}`;
+    await fileStore.writeFile(uri, bytes);
+    return uri;
+}
+
+export async function deleteExpiredOutgoingFiles({ clock, fileStore }: Services): Promise<void> {
+    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
+    for (const entryName of await fileStore.listDirectory(directoryUri)) {
+        const ageMs = clock.getCurrentDate().getTime() - Number.parseInt(entryName, 10);
+        if (ageMs >= OUTGOING_FILE_LIFETIME_MS) {
+            await fileStore.deleteDirectory(`${directoryUri}/${entryName}`);
+        }
+    }
 }
 
 export async function deletePlaintextCache({ fileStore }: Services): Promise<void> {

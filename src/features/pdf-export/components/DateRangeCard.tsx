@@ -1,0 +1,92 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner } from '../../../components/ui/Banner';
+import { Card } from '../../../components/ui/Card';
+import { Chip } from '../../../components/ui/Chip';
+import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { DateField } from '../../../components/ui/DateField';
+import { Row } from '../../../components/ui/Flex';
+import { useToday } from '../../../hooks/useCurrentTime';
+import { i18n } from '../../../i18n/i18n';
+import type { CalendarDate } from '../../../utils/dates';
+import type { DateRange } from '../documentRequest';
+import { getRecentRange } from '../printOptions';
+
+const PRESET_DAY_COUNTS = [30, 90];
+const MIN_FIELD_WIDTH = 150;
+
+interface DateRangeCardProps {
+    range: DateRange;
+    noteCount: number;
+    onChange: (range: DateRange) => void;
+}
+
+function listPresets(today: CalendarDate): (DateRange & { label: string })[] {
+    const currentYear = dayjs(today).year();
+    return [
+        ...PRESET_DAY_COUNTS.map((dayCount) => ({
+            label: i18n.t('print:range.lastDays', { dayCount }),
+            ...getRecentRange(today, dayCount),
+        })),
+        ...[currentYear, currentYear - 1].map((year) => ({
+            label: String(year),
+            startDate: `${year}-01-01`,
+            endDate: year === currentYear ? today : `${year}-12-31`,
+        })),
+    ];
+}
+
+/** Moving one date past the other moves both, so the range is never inverted. */
+export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps): ReactNode {
+    const { t } = useTranslation('print');
+    const today = useToday();
+    const { startDate, endDate } = range;
+    return (
+        <Card gap="md">
+            <Row gap="md" wraps>
+                <DateField
+                    label={t('range.startDate')}
+                    value={startDate}
+                    onChange={(date) =>
+                        onChange({ startDate: date, endDate: date > endDate ? date : endDate })
+                    }
+                    containerStyle={styles.field}
+                />
+                <DateField
+                    label={t('range.endDate')}
+                    value={endDate}
+                    onChange={(date) =>
+                        onChange({ startDate: date < startDate ? date : startDate, endDate: date })
+                    }
+                    containerStyle={styles.field}
+                />
+            </Row>
+            <ChipGroup accessibilityLabel={t('range.presets')}>
+                {listPresets(today).map(({ label, ...preset }) => (
+                    <Chip
+                        key={label}
+                        label={label}
+                        isSelected={preset.startDate === startDate && preset.endDate === endDate}
+                        onPress={() => onChange(preset)}
+                    />
+                ))}
+            </ChipGroup>
+            {noteCount === 0 ? (
+                <Banner message={t('range.empty')} />
+            ) : (
+                <Banner
+                    tone="neutral"
+                    icon="document-text-outline"
+                    message={t('range.noteCount', { count: noteCount })}
+                />
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
+});

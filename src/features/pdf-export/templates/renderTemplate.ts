@@ -1,0 +1,17 @@
+import Mustache from 'mustache';
+
+import { i18n } from '../../../i18n/i18n';
+
+/** Mustache's default also escapes "/" and "=", which are frequent in large data URIs. */
+function escapeHtml(value: unknown): string {
+    return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/**
+ * `{{name}}` is escaped. Use `{{{name}}}` only for the output of another template, whose name ends
+ * in "Html" or "Svg". Every template can read the `documents` catalogue as `labels`.
+ */
+export function renderTemplate(template: string, view: object): string {
+    const labels: unknown = i18n.getResourceBundle(i18n.language, 'documents');
+    return Mustache.render(template, { labels, ...view }, undefined, { escape: escapeHtml });
+}

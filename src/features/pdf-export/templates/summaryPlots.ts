@@ -1,0 +1,88 @@
+import { i18n } from '../../../i18n/i18n';
+import type { CalendarDate } from '../../../utils/dates';
+import type { Measure } from '../../measures/measure';
+import { formatMeasureValue } from '../../measures/measureFormatting';
+import {
+    buildMeasureTrends,
+    buildTrendPlotData,
+    describeReading,
+    type MeasureTrend,
+} from '../../measures/measureTrends';
+import { splitIntoBatches } from '../batches';
+import type { Visit } from '../visitRepository';
+import { renderTemplate } from './renderTemplate';
+import { renderTrendPlot } from './trendPlot';
+
+const PAIN_PLOT_SIZE = { width: 800, height: 140 };
+const MEASURE_PLOT_SIZE = { width: 256, height: 116 };
+const MEASURE_PLOTS_PER_ROW = 3;
+
+const PAIN_TEMPLATE = `
+<section class="unbroken"><h2>{{labels.summary.painPlot}}</h2>{{{plotHtml}}}</section>`;
+
+const MEASURE_ROW_TEMPLATE = `
+<section class="unbroken">
+    {{#isFirstRow}}<h2>{{labels.summary.measures}}</h2>{{/isFirstRow}}
+    <div class="trends">
+        {{#trends}}
+        <figure>
+            <h3>{{title}}</h3>
+            <p class="caption">{{caption}}</p>
+            {{{plotHtml}}}
+        </figure>
+        {{/trends}}
+    </div>
+</section>`;
+
+type FormatDate = (date: CalendarDate) => string;
+
+export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate): string {
+    const scoredVisits = visits.filter((visit) => (visit.painBefore ?? visit.painAfter) !== null);
+    if (scoredVisits.length === 0) {
+        return '';
+    }
+    const beforeScores = scoredVisits.map((visit) => visit.painBefore);
+    const afterScores = scoredVisits.map((visit) => visit.painAfter);
+    const plotHtml = renderTrendPlot(
+        {
+            xLabels: scoredVisits.map((visit) => formatDate(visit.visitDate)),
+            series: [
+                { label: i18n.t('documents:pain.before'), values: beforeScores },
+                { label: i18n.t('documents:pain.after'), values: afterScores },
+            ],
+            yDomain: [0, 10],
+            yAxisLabel: i18n.t('documents:pain.title'),
+            variant: 'paired',
+        },
+        PAIN_PLOT_SIZE,
+    );
+    return renderTemplate(PAIN_TEMPLATE, { plotHtml });
+}
+
+/** "Left 45° to 68°" for each side of the latest entry. */
+function describeChanges({ type, entries }: MeasureTrend): string[] {
+    return (entries.at(-1)?.readings ?? []).map((reading) => {
+        const { side, value: latestValue } = describeReading(type, reading);
+        if (reading.firstValue === null) {
+            return `${side} ${latestValue}`;
+        }
+        const firstValue = formatMeasureValue(type, reading.firstValue);
+        return `${side} ${i18n.t('documents:summary.valueChange', { firstValue, latestValue })}`;
+    });
+}
+
+/** Plots each quantity that was measured more than once. */
+export function renderMeasurePlots(measures: readonly Measure[], formatDate: FormatDate): string {
+    const figures = buildMeasureTrends(measures)
+        .filter(({ entries }) => entries.filter((entry) => entry.readings.length > 0).length > 1)
+        .map((trend) => ({
+            title: trend.title,
+            caption: [trend.subtitle, ...describeChanges(trend)].filter(Boolean).join(' · '),
+            plotHtml: renderTrendPlot(buildTrendPlotData(trend, formatDate), MEASURE_PLOT_SIZE),
+        }));
+    return splitIntoBatches(figures, MEASURE_PLOTS_PER_ROW)
+        .map((trends, rowIndex) =>
+            renderTemplate(MEASURE_ROW_TEMPLATE, { trends, isFirstRow: rowIndex === 0 }),
+        )
+        .join('');
+}

@@ -1,0 +1,45 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { PdfViewer } from '../PdfViewer';
+
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: 'NativePdfView' }));
+
+function renderViewer() {
+    const props = { uri: 'file:///cache/record.pdf', onLoad: jest.fn(), onError: jest.fn() };
+    render(<PdfViewer {...props} />);
+    return props;
+}
+
+it('opens the file without a cached copy', () => {
+    renderViewer();
+
+    expect(screen.root).toHaveProp('source', { uri: 'file:///cache/record.pdf' });
+});
+
+it('reports the page count', () => {
+    const { onLoad } = renderViewer();
+
+    fireEvent(screen.root, 'loadComplete', 3, '/cache/record.pdf');
+
+    expect(onLoad).toHaveBeenCalledWith(3);
+});
+
+it.each([
+    ['Password required or incorrect password.', 'passwordRequired'],
+    ['Load pdf failed. path=/cache/record.pdf', 'unreadable'],
+])('maps the native error "%s" to %s', (message, expectedReason) => {
+    const { onError } = renderViewer();
+
+    fireEvent(screen.root, 'error', new Error(message));
+
+    expect(onError).toHaveBeenCalledWith(expectedReason);
+});
+
+it('remounts the native view when the password changes', () => {
+    const props = renderViewer();
+    const firstView = screen.root;
+
+    screen.rerender(<PdfViewer {...props} password="referral" />);
+
+    expect(screen.root).not.toBe(firstView);
+});
