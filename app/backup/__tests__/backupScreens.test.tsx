@@ -1,0 +1,103 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { openBackupFile } from '../../../test/backupActions';
+import type { TestServices } from '../../../test/createTestServices';
+import {
+    createBackupBytes,
+    createBackupContext,
+    TEST_BACKUP_PASSWORD,
+} from '../../../test/factories/backups';
+import { launchApp, renderUnlockedApp, setTestPasscode, TEST_PASSCODE } from '../../../test/renderApp';
+import {
+    enterPasscode,
+    fillField,
+    flushUpdates,
+    openSettingsPage,
+    pressButton,
+    suspendApp,
+} from '../../../test/userActions';
+
+const IDLE_DURATION_MS = 600_000;
+
+/** Blocks a backup or a restore at its first step, until the returned function is called. */
+function pauseNextTask({ fileStore }: TestServices) {
+    let resolveByteCount: (byteCount: number) => void;
+    const pendingByteCount = new Promise<number>((resolve) => (resolveByteCount = resolve));
+    fileStore.getAvailableByteCount = () => pendingByteCount;
+    return () => {
+        resolveByteCount(Infinity);
+        return flushUpdates();
+    };
+}
+
+async function chooseNewPasscode() {
+    for (let entryIndex = 0; entryIndex < 2; entryIndex += 1) {
+        await enterPasscode('7391');
+        await pressButton('Continue');
+    }
+}
+
+it('saves one backup if the app locks while it runs', async () => {
+    const { services } = await createBackupContext();
+    await renderUnlockedApp({ services });
+    await openSettingsPage('Backup and restore');
+    const resumeTask = pauseNextTask(services);
+    await pressButton('Back up to a folder');
+    await suspendApp(services, IDLE_DURATION_MS);
+    expect(services.wakeLock.isHeld).toBe(true);
+
+    await resumeTask();
+    await enterPasscode(TEST_PASSCODE);
+
+    expect(await screen.findByText('Backup saved and checked.')).toBeOnTheScreen();
+    expect(await screen.findByText('Jan 12, 2027, 10:18')).toBeOnTheScreen();
+    expect(services.directoryPicker.savedFiles.size).toBe(1);
+});
+
+it('stays locked if a restore finishes behind the lock', async () => {
+    const context = await createBackupContext();
+    const { services } = context;
+    const bytes = await createBackupBytes(context);
+    await renderUnlockedApp(context);
+    await openSettingsPage('Backup and restore');
+    await pressButton(/^Restore from a backup/);
+    await enterPasscode(TEST_PASSCODE);
+    await openBackupFile(services, bytes);
+    const resumeTask = pauseNextTask(services);
+    await pressButton('Restore this backup');
+    await pressButton('Replace');
+    await suspendApp(services, IDLE_DURATION_MS);
+    const initialPrompt = screen.getByText('Enter your passcode');
+
+    await resumeTask();
+
+    await waitFor(() => expect(screen.getByText('Enter your passcode') !== initialPrompt).toBe(true));
+});
+
+it('restores from the recovery screen and then asks for a new passcode', async () => {
+    const context = await createBackupContext();
+    const bytes = await createBackupBytes(context);
+    await setTestPasscode(context.services);
+    await context.services.secretStore.deleteSecret('dataDirectory');
+    await launchApp(context.services);
+
+    await pressButton('Restore from a backup');
+    await openBackupFile(context.services, bytes);
+    await pressButton('Restore this backup');
+    await chooseNewPasscode();
+
+    expect(await screen.findByLabelText('Next invoice number')).toBeOnTheScreen();
+});
+
+it('resets a forgotten passcode with the backup password', async () => {
+    const { services } = await createBackupContext();
+    await setTestPasscode(services);
+    await launchApp(services);
+
+    await pressButton('Forgot passcode?');
+    await fillField('Backup password', TEST_BACKUP_PASSWORD);
+    await pressButton('Use backup password');
+    await chooseNewPasscode();
+
+    expect(await screen.findByRole('tab', { name: 'Clients' })).toBeOnTheScreen();
+});
