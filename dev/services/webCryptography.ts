@@ -17,18 +17,22 @@ export const webCryptography: Cryptography = {
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     hashText: (text) => hashBytes(new TextEncoder().encode(text)),
     hashBytes,
-    async encryptBytes(plaintext, key) {
+    async encryptBytes(plaintext, key, additionalData = new Uint8Array()) {
         const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
         const ciphertext = await crypto.subtle.encrypt(
-            { name: 'AES-GCM', iv: nonce },
+            { name: 'AES-GCM', iv: nonce, additionalData: additionalData.slice() },
             await importAesKey(key),
             plaintext.slice(),
         );
         return concatBytes(nonce, new Uint8Array(ciphertext));
     },
-    async decryptBytes(ciphertext, key) {
+    async decryptBytes(ciphertext, key, additionalData = new Uint8Array()) {
         const plaintext = await crypto.subtle.decrypt(
-            { name: 'AES-GCM', iv: ciphertext.slice(0, NONCE_BYTE_COUNT) },
+            {
+                name: 'AES-GCM',
+                iv: ciphertext.slice(0, NONCE_BYTE_COUNT),
+                additionalData: additionalData.slice(),
+            },
             await importAesKey(key),
             ciphertext.slice(NONCE_BYTE_COUNT),
         );

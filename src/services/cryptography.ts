@@ -7,7 +7,15 @@ export interface Cryptography {
     /** Returns the SHA-256 digest of `bytes`, in lowercase hexadecimal. */
     hashBytes(bytes: Uint8Array): Promise<string>;
     /** AES-256-GCM. The output is the 12-byte nonce, the ciphertext and the 16-byte tag. */
-    encryptBytes(plaintext: Uint8Array, key: Uint8Array): Promise<Uint8Array>;
+    encryptBytes(
+        plaintext: Uint8Array,
+        key: Uint8Array,
+        additionalData?: Uint8Array,
+    ): Promise<Uint8Array>;
     /** Rejects if authentication fails. */
-    decryptBytes(ciphertext: Uint8Array, key: Uint8Array): Promise<Uint8Array>;
+    decryptBytes(
+        ciphertext: Uint8Array,
+        key: Uint8Array,
+        additionalData?: Uint8Array,
+    ): Promise<Uint8Array>;
 }

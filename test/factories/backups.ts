@@ -106,8 +106,9 @@ export async function readRestoredRecords(context: DataContext) {
 
 export function splitFrames(bytes: Uint8Array) {
     const frames: Uint8Array[] = [];
-    for (let offset = HEADER_BYTE_COUNT; offset < bytes.length; ) {
-        const endOffset = offset + 4 + Buffer.from(bytes.subarray(offset, offset + 4)).readUInt32BE();
+    for (let offset = HEADER_BYTE_COUNT; offset < bytes.length;) {
+        const endOffset =
+            offset + 4 + Buffer.from(bytes.subarray(offset, offset + 4)).readUInt32BE();
         frames.push(bytes.slice(offset + 4, endOffset));
         offset = endOffset;
     }

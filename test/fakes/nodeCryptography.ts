@@ -14,15 +14,15 @@ export const nodeCryptography: Cryptography = {
     getRandomBytes: (byteCount) => toUint8Array(randomBytes(byteCount)),
     hashText: async (text) => createHash('sha256').update(text).digest('hex'),
     hashBytes: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
-    async encryptBytes(plaintext, key) {
+    async encryptBytes(plaintext, key, additionalData = new Uint8Array()) {
         const nonce = randomBytes(NONCE_BYTE_COUNT);
-        const cipher = createCipheriv('aes-256-gcm', key, nonce);
+        const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
         const parts = [nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()];
         return toUint8Array(Buffer.concat(parts));
     },
-    async decryptBytes(ciphertext, key) {
+    async decryptBytes(ciphertext, key, additionalData = new Uint8Array()) {
         const nonce = ciphertext.subarray(0, NONCE_BYTE_COUNT);
-        const decipher = createDecipheriv('aes-256-gcm', key, nonce);
+        const decipher = createDecipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
         decipher.setAuthTag(ciphertext.subarray(-TAG_BYTE_COUNT));
         const plaintext = decipher.update(ciphertext.subarray(NONCE_BYTE_COUNT, -TAG_BYTE_COUNT));
         decipher.final();

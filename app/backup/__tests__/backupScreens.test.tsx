@@ -7,7 +7,12 @@ import {
     createBackupContext,
     TEST_BACKUP_PASSWORD,
 } from '../../../test/factories/backups';
-import { launchApp, renderUnlockedApp, setTestPasscode, TEST_PASSCODE } from '../../../test/renderApp';
+import {
+    launchApp,
+    renderUnlockedApp,
+    setTestPasscode,
+    TEST_PASSCODE,
+} from '../../../test/renderApp';
 import {
     enterPasscode,
     fillField,
@@ -71,7 +76,9 @@ it('stays locked if a restore finishes behind the lock', async () => {
 
     await resumeTask();
 
-    await waitFor(() => expect(screen.getByText('Enter your passcode') !== initialPrompt).toBe(true));
+    await waitFor(() =>
+        expect(screen.getByText('Enter your passcode') !== initialPrompt).toBe(true),
+    );
 });
 
 it('restores from the recovery screen and then asks for a new passcode', async () => {

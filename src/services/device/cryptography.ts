@@ -23,13 +23,15 @@ export const cryptography: Cryptography = {
         return bytesToHex(new Uint8Array(hash));
     },
 
-    async encryptBytes(plaintext, key) {
-        const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key));
+    async encryptBytes(plaintext, key, additionalData) {
+        const sealedData = await aesEncryptAsync(plaintext, await AESEncryptionKey.import(key), {
+            additionalData,
+        });
         return sealedData.combined();
     },
-    async decryptBytes(ciphertext, key) {
+    async decryptBytes(ciphertext, key, additionalData) {
         const sealedData = AESSealedData.fromCombined(ciphertext);
-        return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key));
+        return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), { additionalData });
     },
 };
 

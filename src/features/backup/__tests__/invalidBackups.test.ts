@@ -176,7 +176,10 @@ describe('random corruption', () => {
             fc
                 .tuple(indexArbitrary, indexArbitrary)
                 .map(([first, second]) =>
-                    joinFrames(header, frames.with(first, frames[second]!).with(second, frames[first]!)),
+                    joinFrames(
+                        header,
+                        frames.with(first, frames[second]!).with(second, frames[first]!),
+                    ),
                 ),
         );
     });

@@ -84,7 +84,9 @@ describe('on a new device', () => {
 
         const restored = await restoreOnNewDevice(bytes, TEST_BACKUP_PASSWORD.normalize('NFD'));
 
-        expect(await readBackupKey(restored.services)).toEqual(await readBackupKey(source.services));
+        expect(await readBackupKey(restored.services)).toEqual(
+            await readBackupKey(source.services),
+        );
     });
 
     it('applies the preferences', async () => {
@@ -109,7 +111,10 @@ describe('on a new device', () => {
 
     it('restores the other files if one was corrupted before the backup', async () => {
         const source = await createBackupContext();
-        await source.services.fileStore.writeFile(getStoredFileUri(source, 'file-a'), new Uint8Array(40));
+        await source.services.fileStore.writeFile(
+            getStoredFileUri(source, 'file-a'),
+            new Uint8Array(40),
+        );
 
         const restored = await restoreOnNewDevice(await createBackupBytes(source));
 

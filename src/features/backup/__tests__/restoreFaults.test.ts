@@ -98,7 +98,9 @@ it.each([0, 0.5, 1])('changes nothing when cancelled at progress %d', async (can
         }
     }
 
-    await expect(restoreBytes(context, bytes, { reportProgress })).rejects.toThrow(TaskCancelledError);
+    await expect(restoreBytes(context, bytes, { reportProgress })).rejects.toThrow(
+        TaskCancelledError,
+    );
 
     await expectSingleDirectory(context);
     expect(await readAllRecords(await reopenContext(context))).toEqual(expectedRecords);

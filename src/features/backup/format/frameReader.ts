@@ -4,8 +4,9 @@ import type { FileReader } from '../../../services/fileStore';
 import type { Services } from '../../../services/services';
 import type { BackupKey, KeyParameters } from '../../backup-key/keyDerivation';
 import { BackupError } from '../BackupError';
-import { decodeHeader, HEADER_BYTE_COUNT, UINT32_BYTE_COUNT } from './header';
-import { decodeRecordFrame, MAX_FRAME_BYTE_COUNT } from './recordFrame';
+import { createFrameCipher } from './frameCipher';
+import { decodeHeader, HEADER_BYTE_COUNT, MAX_FRAME_BYTE_COUNT, UINT32_BYTE_COUNT } from './header';
+import { unzipJson } from './jsonArchive';
 
 export interface FrameReader {
     /** With `isLast`, it also rejects if any byte follows the frame. */
@@ -37,7 +38,7 @@ export async function readKeyParameters(
 
 /** Opens the file at `uri`, runs `operation` from its first frame and closes the file. */
 export async function readFrames<Result>(
-    { fileStore }: Services,
+    { cryptography, fileStore }: Services,
     { uri, key }: { uri: string; key: BackupKey },
     operation: (reader: FrameReader) => Promise<Result>,
 ): Promise<Result> {
@@ -60,11 +61,18 @@ export async function readFrames<Result>(
             readFileFrame: readFrame,
             async readRecordFrame({ isLast } = { isLast: false }) {
                 const position = { header, frameIndex, isLast };
-                const json = await decodeRecordFrame(await readFrame(), key.keyBytes, position);
+                const cipher = await createFrameCipher(cryptography, key.keyBytes, position);
+                // Once the first frame has authenticated, the password is known to be correct.
+                const failureReason = frameIndex === 0 ? 'decryptionFailed' : 'corrupted';
+                const archive = await cipher
+                    .decryptFrame(await readFrame())
+                    .catch((cause: unknown) => {
+                        throw new BackupError(failureReason, { cause });
+                    });
                 if (isLast && (await fileReader.readBytes(1)).length > 0) {
                     throw new BackupError('corrupted');
                 }
-                return json;
+                return unzipJson(archive);
             },
         });
     } finally {

@@ -1,7 +1,8 @@
 import type { Services } from '../../../services/services';
 import type { BackupKey } from '../../backup-key/keyDerivation';
-import { BACKUP_ID_BYTE_COUNT, encodeHeader, encodeUint32 } from './header';
-import { encodeRecordFrame, MAX_FRAME_BYTE_COUNT } from './recordFrame';
+import { createFrameCipher } from './frameCipher';
+import { BACKUP_ID_BYTE_COUNT, encodeHeader, encodeUint32, MAX_FRAME_BYTE_COUNT } from './header';
+import { zipJson } from './jsonArchive';
 
 export interface FrameWriter {
     writeRecordFrame(json: string, options?: { isLast: boolean }): Promise<void>;
@@ -33,9 +34,8 @@ export async function writeFrames<Result>(
             writeFileFrame: writeFrame,
             async writeRecordFrame(json, { isLast } = { isLast: false }) {
                 const position = { header, frameIndex, isLast };
-                await writeFrame(
-                    await encodeRecordFrame(cryptography, json, key.keyBytes, position),
-                );
+                const cipher = await createFrameCipher(cryptography, key.keyBytes, position);
+                await writeFrame(await cipher.encryptFrame(await zipJson(json)));
             },
         });
     } finally {

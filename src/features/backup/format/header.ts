@@ -14,6 +14,8 @@ const SALT_OFFSET = 16;
 export const BACKUP_ID_BYTE_COUNT = 16;
 export const HEADER_BYTE_COUNT = SALT_OFFSET + SALT_BYTE_COUNT + BACKUP_ID_BYTE_COUNT;
 export const UINT32_BYTE_COUNT = 4;
+/** Above the largest stored file, and small enough to hold in memory. */
+export const MAX_FRAME_BYTE_COUNT = 64 * 1024 * 1024;
 
 export function encodeUint32(value: number): Uint8Array {
     const bytes = new Uint8Array(UINT32_BYTE_COUNT);
