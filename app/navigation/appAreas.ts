@@ -3,6 +3,7 @@ import { backupArea } from '../backup/area';
 import { billingArea } from '../billing/area';
 import { chartArea } from '../chart/area';
 import { clientsArea } from '../clients/area';
+import { dataExportArea } from '../data-export/area';
 import { dataTransferArea } from '../data-transfer/area';
 import { formsArea } from '../forms/area';
 import { legalArea } from '../legal/area';
@@ -20,6 +21,7 @@ export const APP_AREAS: readonly AppArea[] = [
     billingArea,
     chartArea,
     clientsArea,
+    dataExportArea,
     dataTransferArea,
     formsArea,
     legalArea,

@@ -1,6 +1,7 @@
 import { toSqlBoolean } from '../../database/columnTypes';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
+import { LAST_DONE_VISIT_DATE } from '../../database/lastVisitDate';
 import type { Page } from '../../database/page';
 import type { CalendarDate } from '../../utils/dates';
 import { normalizeSearchText, parsePhoneQuery } from '../../utils/searchText';
@@ -34,13 +35,7 @@ export function listClients(
 
     return database
         .selectFrom('client')
-        .select(['id', 'firstName', 'lastName'])
-        .select(
-            sql<CalendarDate | null>`coalesce(
-                (SELECT max(visit_date) FROM note WHERE client_id = client.id),
-                imported_last_visit_date
-            )`.as('lastVisitDate'),
-        )
+        .select(['id', 'firstName', 'lastName', LAST_DONE_VISIT_DATE.as('lastVisitDate')])
         .where('archived', '=', toSqlBoolean(isArchived))
         .where((builder) => builder.and(conditions))
         .orderBy('normalizedName')

@@ -1,0 +1,20 @@
+import { useState, type ReactNode } from 'react';
+
+import type { ExportResult } from '../../src/features/data-export/exportData';
+import { AuthenticationGate } from '../lock/AuthenticationGate';
+import { useBackAction } from '../navigation/useBackAction';
+import { ExportOptionsStep } from './ExportOptionsStep';
+import { ExportReadyStep } from './ExportReadyStep';
+
+export function ExportPage(): ReactNode {
+    const [result, setResult] = useState<ExportResult | null>(null);
+    return (
+        <AuthenticationGate onBack={useBackAction()}>
+            {result === null ? (
+                <ExportOptionsStep onExported={setResult} />
+            ) : (
+                <ExportReadyStep result={result} onDone={() => setResult(null)} />
+            )}
+        </AuthenticationGate>
+    );
+}
