@@ -55,14 +55,21 @@ function groupMarks({ marks, legend }: ChartSnapshot): MarkGroup[] {
 /** Names the regions, then the views and images that hold marks without a region. */
 function listLocations(marks: readonly ChartMark[], { images }: ChartSnapshot): string[] {
     const unnamedMarks = marks.filter((mark) => mark.region === null);
+    const siteCounts = [
+        ...BODY_VIEWS.map((view) => ({
+            surface: i18n.t(`chart:compose.views.${view}`),
+            count: unnamedMarks.filter((mark) => mark.view === view).length,
+        })),
+        ...images.map(({ id, name }) => ({
+            surface: i18n.t('chart:compose.image', { name }),
+            count: unnamedMarks.filter((mark) => mark.customImageId === id).length,
+        })),
+    ];
     return [
         ...summarizeRegions(marks.flatMap((mark) => mark.region ?? [])),
-        ...BODY_VIEWS.filter((view) => unnamedMarks.some((mark) => mark.view === view)).map(
-            (view) => i18n.t(`chart:compose.markedOnView.${view}`),
-        ),
-        ...images
-            .filter((image) => unnamedMarks.some((mark) => mark.customImageId === image.id))
-            .map(({ name }) => i18n.t('chart:compose.markedOnImage', { name })),
+        ...siteCounts
+            .filter(({ count }) => count > 0)
+            .map((siteCount) => i18n.t('chart:compose.sites', siteCount)),
     ];
 }
 

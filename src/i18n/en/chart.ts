@@ -30,12 +30,14 @@ export const chart = {
     compose: {
         areas: 'Areas',
         techniques: 'Techniques',
-        markedOnImage: 'as marked on “{{name}}”',
-        markedOnView: {
-            front: 'as marked on the front view',
-            back: 'as marked on the back view',
-            spine: 'as marked on the spine view',
-            face: 'as marked on the face view',
+        sites_one: '1 site on {{surface}}',
+        sites_other: '{{count}} sites on {{surface}}',
+        image: '“{{name}}”',
+        views: {
+            front: 'the front view',
+            back: 'the back view',
+            spine: 'the spine view',
+            face: 'the face view',
         },
     },
     summary: {
@@ -129,7 +131,7 @@ export const chart = {
         name: 'Name',
         nameRequired: 'Enter a name for the symbol.',
         duplicateName: 'Another symbol has this name.',
-        renamedFrom: 'Default: {{name}}',
+        defaultName: 'Default: {{name}}',
         reset: 'Reset',
         saved: 'Symbol saved',
     },

@@ -1,0 +1,84 @@
+import { createTestContext } from '../../../../test/createTestContext';
+import { buildImageMark, createTestChartImage } from '../../../../test/factories/chart';
+import { createTestClient } from '../../../../test/factories/clients';
+import { createDraftNote, createSignedNote } from '../../../../test/factories/notes';
+import { deleteClient } from '../../client-deletion/deleteClient';
+import { getStoredFileUri } from '../../file-storage/storedFiles';
+import { getNoteRecord } from '../../notes/noteRecordRepository';
+import { deleteChartImage, listChartImages, renameChartImage } from '../chartImageRepository';
+import { encodeChartImage } from '../encodeChartImage';
+
+async function createImages() {
+    const context = await createTestContext();
+    const { id: clientId } = await createTestClient(context);
+    const template = await createTestChartImage(context, null, 'Dental chart');
+    const image = await createTestChartImage(context, clientId, 'Left ear');
+    return { context, clientId, image, template };
+}
+
+it('lists a client’s own images before the templates', async () => {
+    const { context, clientId, image, template } = await createImages();
+
+    expect(await listChartImages(context, clientId)).toEqual([image, template]);
+});
+
+it('offers only the templates to another client', async () => {
+    const { context, template } = await createImages();
+    const otherClient = await createTestClient(context, { firstName: 'Tom' });
+
+    expect(await listChartImages(context, otherClient.id)).toEqual([template]);
+});
+
+it('deletes an unused image with its file', async () => {
+    const { context, clientId, image, template } = await createImages();
+
+    await deleteChartImage(context, image);
+
+    expect(await listChartImages(context, clientId)).toEqual([template]);
+    await expect(
+        context.services.fileStore.readFile(getStoredFileUri(context, image.fileId)),
+    ).rejects.toThrow();
+});
+
+it.each([
+    ['draft', createDraftNote],
+    ['signed note', createSignedNote],
+])('rejects the deletion of an image that a %s uses', async (_description, createNote) => {
+    const { context, clientId, template } = await createImages();
+    await createNote(context, clientId, { marks: [buildImageMark(template.id)] });
+
+    await expect(deleteChartImage(context, template)).rejects.toThrow(
+        'A note has marks on this image',
+    );
+});
+
+it('deletes a client’s images with the client, and keeps the templates', async () => {
+    const { context, clientId, image, template } = await createImages();
+    await createSignedNote(context, clientId, {
+        marks: [buildImageMark(image.id), buildImageMark(template.id)],
+    });
+
+    await deleteClient(context, clientId);
+
+    expect(await listChartImages(context, clientId)).toEqual([template]);
+});
+
+it('keeps the signed name of an image that is renamed later', async () => {
+    const { context, clientId, image } = await createImages();
+    const note = await createSignedNote(context, clientId, { marks: [buildImageMark(image.id)] });
+
+    await renameChartImage(context, { id: image.id, name: 'Right ear' });
+
+    const { content } = await getNoteRecord(context, note.id);
+    expect(content.chart.images).toMatchObject([{ name: 'Left ear', fileId: image.fileId }]);
+});
+
+it('explains an unreadable image and deletes its plaintext copy', async () => {
+    const { services } = await createTestContext();
+    const uri = `${services.fileStore.cacheDirectoryUri}/ImagePicker/chart.jpg`;
+    await services.fileStore.writeFile(uri, new TextEncoder().encode('plain text'));
+
+    await expect(encodeChartImage(services, uri)).rejects.toThrow('couldn’t be read as a picture');
+
+    await expect(services.fileStore.readFile(uri)).rejects.toThrow();
+});

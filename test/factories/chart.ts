@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { PNG } from 'pngjs';
+
+import { markColors } from '../../designs/markColors';
+import type { DataContext } from '../../src/database/dataContext';
+import type { BodyView } from '../../src/database/tables/chart';
+import { getArtwork } from '../../src/features/chart/artwork';
+import { createChartImage } from '../../src/features/chart/chartImageRepository';
+import type { ChartMark } from '../../src/features/chart/chartMark';
+import { buildChartSnapshot, type SnapshotImage } from '../../src/features/chart/chartSnapshot';
+import { getDefaultSymbol, SYMBOL_INDEXES } from '../../src/features/chart/chartSymbol';
+import { locateRegion } from '../../src/features/chart/markEditing';
+
+export function getRegion(view: BodyView, regionId: string) {
+    const region = getArtwork(view).regions.find(({ id }) => id === regionId);
+    if (region === undefined) {
+        throw new Error(`View ${view} has no region with regionId ${regionId}.`);
+    }
+    return region;
+}
+
+/** `regionId` is the side and the name, such as "left-upper-trapezius". */
+export function buildSymbolMark(
+    view: BodyView,
+    regionId: string,
+    { symbolIndex = 0 } = {},
+): ChartMark {
+    const { color } = getDefaultSymbol(symbolIndex, 'massage');
+    const location = locateRegion(view, getRegion(view, regionId));
+    return { id: randomUUID(), ...location, kind: 'symbol', symbolIndex, color };
+}
+
+export function buildLabelMark(view: BodyView, regionId: string, text: string): ChartMark {
+    const location = locateRegion(view, getRegion(view, regionId));
+    return { id: randomUUID(), ...location, kind: 'label', text, color: markColors.grey };
+}
+
+export function buildStrokeMark(view: BodyView, points: ChartMark['points']): ChartMark {
+    const location = { view, customImageId: null, points, region: null };
+    return { id: randomUUID(), ...location, kind: 'stroke', color: markColors.blue };
+}
+
+export function buildImageMark(customImageId: string): ChartMark {
+    return {
+        id: randomUUID(),
+        view: 'custom',
+        customImageId,
+        points: [{ x: 0.25, y: 0.5 }],
+        region: null,
+        kind: 'symbol',
+        symbolIndex: 0,
+        color: markColors.orange,
+    };
+}
+
+/** A snapshot with the default symbols of a massage practice. */
+export function buildTestChart(marks: ChartMark[], images: SnapshotImage[] = []) {
+    const symbols = SYMBOL_INDEXES.map((symbolIndex) => getDefaultSymbol(symbolIndex, 'massage'));
+    return buildChartSnapshot(marks, { symbols, images });
+}
+
+export function createTestChartImage(
+    context: DataContext,
+    clientId: string | null,
+    name = 'Left ear',
+) {
+    const size = { width: 4, height: 2 };
+    const bytes = new Uint8Array(PNG.sync.write(new PNG(size)));
+    return createChartImage(context, {
+        clientId,
+        name,
+        content: { ...size, bytes, mimeType: 'image/png' },
+    });
+}
