@@ -1,5 +1,6 @@
-import type { CDPSession } from '@playwright/test';
+import type { CDPSession, FileChooser } from '@playwright/test';
 
+import { layout } from '../../designs/tokens';
 import type { BodyView } from '../../src/database/tables/chart';
 import { getArtwork } from '../../src/features/chart/artwork';
 import type { Point } from '../../src/utils/strokePath';
@@ -16,6 +17,40 @@ export class ChartPage {
     private async getSession() {
         this.session ??= await this.app.page.context().newCDPSession(this.app.page);
         return this.session;
+    }
+
+    /** On a tablet the chart is always beside the note. */
+    private isFullScreen() {
+        return this.app.page.viewportSize()!.width < layout.tabletBreakpoint;
+    }
+
+    /** The client must have a signed note with marks. */
+    async openOnNewNote(clientName: string) {
+        await this.app.openClientFile(clientName);
+        await this.app.pressButton('New note');
+        if (this.isFullScreen()) {
+            await this.app.pressButton(/^Body chart/);
+        }
+        await this.app.getControl('switch', 'Last visit').waitFor();
+    }
+
+    async returnToNote() {
+        if (this.isFullScreen()) {
+            await this.app.pressButton('Back');
+        }
+    }
+
+    async addMarkByName(regionName: string) {
+        await this.app.pressButton('Mark by name');
+        await this.app.fillField('Search muscles and joints', regionName);
+        await this.app.pressButton(new RegExp(`^${regionName},`, 'i'));
+    }
+
+    async pickImage(file: Parameters<FileChooser['setFiles']>[0]) {
+        const fileChooser = this.app.page.waitForEvent('filechooser');
+        await this.app.pressButton('Add image');
+        await this.app.pressButton('Choose from library');
+        await (await fileChooser).setFiles(file);
     }
 
     getMarks(layer: 'current' | 'previous' = 'current') {

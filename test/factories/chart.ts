@@ -8,9 +8,15 @@ import type { BodyView } from '../../src/database/tables/chart';
 import { getArtwork } from '../../src/features/chart/artwork';
 import { createChartImage } from '../../src/features/chart/chartImageRepository';
 import type { ChartMark } from '../../src/features/chart/chartMark';
+import { replaceChartMarks } from '../../src/features/chart/chartMarkRepository';
 import { buildChartSnapshot, type SnapshotImage } from '../../src/features/chart/chartSnapshot';
 import { getDefaultSymbol, SYMBOL_INDEXES } from '../../src/features/chart/chartSymbol';
 import { locateRegion } from '../../src/features/chart/markEditing';
+import type { NoteDraft } from '../../src/features/notes/note';
+import { signNote } from '../../src/features/notes/signNote';
+import { createDraftNote } from './notes';
+
+type ChartedNoteFields = Partial<NoteDraft> & { marks: ChartMark[] };
 
 export function getRegion(view: BodyView, regionId: string) {
     const region = getArtwork(view).regions.find(({ id }) => id === regionId);
@@ -72,4 +78,24 @@ export function createTestChartImage(
         name,
         content: { ...size, bytes, mimeType: 'image/png' },
     });
+}
+
+export async function createChartedDraft(
+    context: DataContext,
+    clientId: string,
+    { marks, ...fields }: ChartedNoteFields,
+) {
+    const draft = await createDraftNote(context, clientId, fields);
+    await replaceChartMarks(context, { noteId: draft.id, clientId }, marks);
+    return { id: draft.id };
+}
+
+export async function createChartedSignedNote(
+    context: DataContext,
+    clientId: string,
+    fields: ChartedNoteFields,
+) {
+    const note = await createChartedDraft(context, clientId, fields);
+    await signNote(context, note.id);
+    return note;
 }

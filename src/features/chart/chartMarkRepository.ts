@@ -1,5 +1,6 @@
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { ChartMarkTable } from '../../database/tables/chart';
 import type { CalendarDate } from '../../utils/dates';
 import { ARTWORK_VERSION } from './artwork';
@@ -61,16 +62,7 @@ export async function listPreviousChartMarks(
         .where('note.clientId', '=', clientId)
         .where('status', '=', 'signed')
         .where('visitDate', '<=', visitDate)
-        .where(({ not, exists, selectFrom }) =>
-            not(
-                exists(
-                    selectFrom('addendum')
-                        .select('addendum.id')
-                        .whereRef('addendum.noteId', '=', 'note.id')
-                        .where('addendum.kind', '=', 'enteredInError'),
-                ),
-            ),
-        )
+        .where(({ not }) => not(IS_ENTERED_IN_ERROR))
         .orderBy('visitDate', 'desc')
         .orderBy('createdAt', 'desc')
         .limit(1);

@@ -1,7 +1,11 @@
 import { createTestContext } from '../../../../test/createTestContext';
-import { buildImageMark, createTestChartImage } from '../../../../test/factories/chart';
+import {
+    buildImageMark,
+    createTestChartImage,
+    createChartedDraft,
+    createChartedSignedNote,
+} from '../../../../test/factories/chart';
 import { createTestClient } from '../../../../test/factories/clients';
-import { createDraftNote, createSignedNote } from '../../../../test/factories/notes';
 import { deleteClient } from '../../client-deletion/deleteClient';
 import { getStoredFileUri } from '../../file-storage/storedFiles';
 import { getNoteRecord } from '../../notes/noteRecordRepository';
@@ -41,8 +45,8 @@ it('deletes an unused image with its file', async () => {
 });
 
 it.each([
-    ['draft', createDraftNote],
-    ['signed note', createSignedNote],
+    ['draft', createChartedDraft],
+    ['signed note', createChartedSignedNote],
 ])('rejects the deletion of an image that a %s uses', async (_description, createNote) => {
     const { context, clientId, template } = await createImages();
     await createNote(context, clientId, { marks: [buildImageMark(template.id)] });
@@ -54,7 +58,7 @@ it.each([
 
 it('deletes a client’s images with the client, and keeps the templates', async () => {
     const { context, clientId, image, template } = await createImages();
-    await createSignedNote(context, clientId, {
+    await createChartedSignedNote(context, clientId, {
         marks: [buildImageMark(image.id), buildImageMark(template.id)],
     });
 
@@ -65,7 +69,9 @@ it('deletes a client’s images with the client, and keeps the templates', async
 
 it('keeps the signed name of an image that is renamed later', async () => {
     const { context, clientId, image } = await createImages();
-    const note = await createSignedNote(context, clientId, { marks: [buildImageMark(image.id)] });
+    const note = await createChartedSignedNote(context, clientId, {
+        marks: [buildImageMark(image.id)],
+    });
 
     await renameChartImage(context, { id: image.id, name: 'Right ear' });
 

@@ -1,11 +1,13 @@
 import { createTestContext } from '../../../../test/createTestContext';
-import { buildLabelMark, buildStrokeMark, buildSymbolMark } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
 import {
-    createDraftNote,
-    createSignedNote,
-    createTestAddendum,
-} from '../../../../test/factories/notes';
+    buildLabelMark,
+    buildStrokeMark,
+    buildSymbolMark,
+    createChartedDraft,
+    createChartedSignedNote,
+} from '../../../../test/factories/chart';
+import { createTestClient } from '../../../../test/factories/clients';
+import { createTestAddendum } from '../../../../test/factories/notes';
 import { listChartMarks, listPreviousChartMarks, replaceChartMarks } from '../chartMarkRepository';
 
 async function createClientContext() {
@@ -16,7 +18,7 @@ async function createClientContext() {
 describe('replaceChartMarks', () => {
     it('stores every kind of mark unchanged and in order', async () => {
         const { context, clientId } = await createClientContext();
-        const { id: noteId } = await createDraftNote(context, clientId, {
+        const { id: noteId } = await createChartedDraft(context, clientId, {
             marks: [buildSymbolMark('back', 'sacrum')],
         });
         const marks = [
@@ -37,7 +39,7 @@ describe('replaceChartMarks', () => {
     it('keeps the stored marks if a new mark is rejected', async () => {
         const { context, clientId } = await createClientContext();
         const marks = [buildSymbolMark('back', 'sacrum')];
-        const { id: noteId } = await createDraftNote(context, clientId, { marks });
+        const { id: noteId } = await createChartedDraft(context, clientId, { marks });
 
         const result = replaceChartMarks(context, { noteId, clientId }, [...marks, ...marks]);
 
@@ -50,7 +52,7 @@ describe('replaceChartMarks', () => {
         ['adding', [], [buildSymbolMark('back', 'sacrum')]],
     ])('rejects %s a mark after signing', async (_operation, marks, newMarks) => {
         const { context, clientId } = await createClientContext();
-        const { id: noteId } = await createSignedNote(context, clientId, { marks });
+        const { id: noteId } = await createChartedSignedNote(context, clientId, { marks });
 
         const result = replaceChartMarks(context, { noteId, clientId }, newMarks);
 
@@ -62,7 +64,7 @@ describe('listPreviousChartMarks', () => {
     async function createHistory() {
         const { context, clientId } = await createClientContext();
         const expectedMarks = [buildSymbolMark('back', 'left-soleus')];
-        await createSignedNote(context, clientId, {
+        await createChartedSignedNote(context, clientId, {
             visitDate: '2026-12-15',
             marks: expectedMarks,
         });
@@ -78,9 +80,9 @@ describe('listPreviousChartMarks', () => {
     }
 
     it.each([
-        ['an earlier visit', createSignedNote, '2026-12-01'],
-        ['a later visit', createSignedNote, '2027-01-05'],
-        ['a draft', createDraftNote, '2026-12-22'],
+        ['an earlier visit', createChartedSignedNote, '2026-12-01'],
+        ['a later visit', createChartedSignedNote, '2027-01-05'],
+        ['a draft', createChartedDraft, '2026-12-22'],
     ])('ignores %s', async (_description, createNote, visitDate) => {
         const { context, clientId, expectedMarks, listMarks, marks } = await createHistory();
         await createNote(context, clientId, { visitDate, marks });
@@ -90,7 +92,10 @@ describe('listPreviousChartMarks', () => {
 
     it('ignores a note that was entered in error', async () => {
         const { context, clientId, expectedMarks, listMarks, marks } = await createHistory();
-        const note = await createSignedNote(context, clientId, { visitDate: '2026-12-22', marks });
+        const note = await createChartedSignedNote(context, clientId, {
+            visitDate: '2026-12-22',
+            marks,
+        });
         await createTestAddendum(context, note.id, { kind: 'enteredInError' });
 
         expect(await listMarks()).toEqual(expectedMarks);
@@ -99,7 +104,7 @@ describe('listPreviousChartMarks', () => {
     it('ignores another client’s note', async () => {
         const { context, expectedMarks, listMarks, marks } = await createHistory();
         const otherClient = await createTestClient(context, { firstName: 'Tom' });
-        await createSignedNote(context, otherClient.id, { visitDate: '2026-12-22', marks });
+        await createChartedSignedNote(context, otherClient.id, { visitDate: '2026-12-22', marks });
 
         expect(await listMarks()).toEqual(expectedMarks);
     });

@@ -5,9 +5,12 @@ import { darkTheme } from '../../../../designs/darkTheme';
 import { lightTheme } from '../../../../designs/lightTheme';
 import { markColors } from '../../../../designs/markColors';
 import { createTestContext } from '../../../../test/createTestContext';
-import { buildSymbolMark } from '../../../../test/factories/chart';
+import {
+    buildSymbolMark,
+    createChartedDraft,
+    createChartedSignedNote,
+} from '../../../../test/factories/chart';
 import { createTestClient } from '../../../../test/factories/clients';
-import { createDraftNote, createSignedNote } from '../../../../test/factories/notes';
 import { PROFESSIONS } from '../../../database/tables/core';
 import { getNoteRecord } from '../../notes/noteRecordRepository';
 import { getDefaultSymbol, SYMBOL_INDEXES } from '../chartSymbol';
@@ -43,10 +46,10 @@ it('keeps the symbols when the profession changes', async () => {
 });
 
 it.each([
-    ['a draft shows the new', createDraftNote, { name: 'Knot', color: markColors.green }],
+    ['a draft shows the new', createChartedDraft, { name: 'Knot', color: markColors.green }],
     [
         'a signed note keeps the signed',
-        createSignedNote,
+        createChartedSignedNote,
         { name: 'Trigger point', color: markColors.orange },
     ],
 ])(

@@ -87,7 +87,7 @@ describe('the eraser', () => {
 
 describe('the region list', () => {
     it.each([
-        ['  Upper TRAP left ', ['Left upper trapezius']],
+        ['  Lev SCAP left ', ['Left levator scapulae']],
         ['R. QL', ['Right quadratus lumborum']],
         ['masseter', ['Left masseter', 'Right masseter']],
         ['l4', ['Left L4', 'L4', 'Right L4']],
