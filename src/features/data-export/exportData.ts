@@ -6,7 +6,7 @@ import { getTimestamp, getToday } from '../../utils/dates';
 import type { ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { readStoredFile } from '../file-storage/storedFiles';
-import { createTemporaryFileUri } from '../file-storage/temporaryFiles';
+import { createOutgoingFileUri } from '../file-storage/temporaryFiles';
 import { writeCsvExport } from './csvExport';
 import {
     createZipWriter,
@@ -112,7 +112,7 @@ export async function exportData(
 ): Promise<ExportResult> {
     const { services } = context;
     const extension = isArchive(options) ? 'zip' : 'json';
-    const uri = createTemporaryFileUri(
+    const uri = createOutgoingFileUri(
         services,
         `Thenar-export-${getToday(services.clock)}.${extension}`,
     );

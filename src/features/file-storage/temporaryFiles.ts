@@ -47,18 +47,25 @@ export async function writeTemporaryFile(
 }
 
 /**
- * Writes a file for the share sheet or the printer and returns its URI. On Android the target reads
- * it after the call resolves, so `deleteExpiredOutgoingFiles` deletes it instead of the caller.
+ * Returns a cache URI for the share sheet or the printer. On Android the target reads the file
+ * after the call resolves, so `deleteExpiredOutgoingFiles` deletes it instead of the caller.
  */
-export async function writeOutgoingFile(
+export function createOutgoingFileUri(
     { clock, cryptography, fileStore }: Services,
+    fileName: string,
+): string {
+    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
+    const entryName = `${clock.getCurrentDate().getTime()}_${cryptography.createUuid()}`;
+    return `${directoryUri}/${entryName}/${encodeURIComponent(fileName)}`;
+}
+
+export async function writeOutgoingFile(
+    services: Services,
     fileName: string,
     bytes: Uint8Array,
 ): Promise<string> {
-    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
-    const entryName = `${clock.getCurrentDate().getTime()}_${cryptography.createUuid()}`;
-    const uri = `${directoryUri}/${entryName}/${encodeURIComponent(fileName)}`;
-    await fileStore.writeFile(uri, bytes);
+    const uri = createOutgoingFileUri(services, fileName);
+    await services.fileStore.writeFile(uri, bytes);
     return uri;
 }
 
