@@ -1,1 +1,4 @@
-export type AttachmentRoutes = Record<never, never>;
+export type AttachmentRoutes = {
+    Attachment: { attachmentId: string };
+    PhotoComparison: { clientId: string; attachmentIds: [string, string] };
+};

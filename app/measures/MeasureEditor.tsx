@@ -26,7 +26,7 @@ import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
 import type { CalendarDate } from '../../src/utils/dates';
-import { MeasureHeader } from './MeasureHeader';
+import { ClientRecordHeader } from '../clients/ClientRecordHeader';
 
 interface MeasureEditorProps<Type extends MeasureType> {
     clientId: string;
@@ -51,7 +51,7 @@ export function MeasureEditor<Type extends MeasureType>({
     saveMeasure,
     onSaved,
 }: MeasureEditorProps<Type>): ReactNode {
-    const { t } = useTranslation('measures', { keyPrefix: 'form' });
+    const { t } = useTranslation('measures');
     const today = useToday();
     const showToast = useToast();
     const [takenDate, setTakenDate] = useState(initialDate);
@@ -68,7 +68,7 @@ export function MeasureEditor<Type extends MeasureType>({
     const { disableGuard } = useDiscardGuard(form.formState.isDirty || takenDate !== initialDate);
 
     const saveMutation = useDataMutation(saveMeasure, {
-        errorMessage: t('saveFailed'),
+        errorMessage: t('form.saveFailed'),
         onSuccess() {
             disableGuard();
             onSaved();
@@ -77,7 +77,11 @@ export function MeasureEditor<Type extends MeasureType>({
     const submitForm = form.handleSubmit(
         (content) => saveMutation.mutate({ content, takenDate }),
         (errors) => {
-            const message: string = get(errors, `${FORM_ERROR_PATH}.message`, t('fieldErrors'));
+            const message: string = get(
+                errors,
+                `${FORM_ERROR_PATH}.message`,
+                t('form.fieldErrors'),
+            );
             showToast({ message, tone: 'error' });
         },
     );
@@ -86,17 +90,17 @@ export function MeasureEditor<Type extends MeasureType>({
         <Screen
             width="form"
             header={
-                <MeasureHeader
+                <ClientRecordHeader
+                    title={t(`types.${type}.shortTitle`)}
                     clientId={clientId}
-                    type={type}
-                    takenDate={isDateFixed ? takenDate : undefined}
+                    date={isDateFixed ? takenDate : undefined}
                 />
             }
             footer={
                 <>
                     {Score && <Score form={form} />}
                     <Button
-                        label={t('save')}
+                        label={t('form.save')}
                         isLoading={saveMutation.isPending}
                         onPress={() => void submitForm()}
                     />
@@ -105,7 +109,7 @@ export function MeasureEditor<Type extends MeasureType>({
         >
             {!isDateFixed && (
                 <DateField
-                    label={t('date')}
+                    label={t('form.date')}
                     value={takenDate}
                     maxDate={today}
                     onChange={setTakenDate}

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
-import { IconButton } from '../../src/components/ui/IconButton';
-import { useConfirmation, useToast } from '../../src/components/ui/overlayContexts';
 import { Screen } from '../../src/components/ui/Screen';
 import { MeasureResults } from '../../src/features/measures/components/MeasureResults';
 import {
@@ -13,45 +11,12 @@ import {
     findMeasure,
     type MeasureDetails,
 } from '../../src/features/measures/measureRepository';
-import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
+import { ClientRecordHeader } from '../clients/ClientRecordHeader';
+import { DeleteRecordButton } from '../clients/DeleteRecordButton';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
-import { MeasureHeader } from './MeasureHeader';
-
-function DeleteMeasureButton({ measureId }: { measureId: string }): ReactNode {
-    const { t } = useTranslation('measures', { keyPrefix: 'details' });
-    const navigation = useStackNavigation();
-    const requestConfirmation = useConfirmation();
-    const showToast = useToast();
-    const deleteMutation = useDataMutation((context) => deleteMeasure(context, measureId), {
-        errorMessage: t('deleteFailed'),
-        onSuccess() {
-            navigation.goBack();
-            showToast({ message: t('deleted') });
-        },
-    });
-
-    async function confirmDeletion(): Promise<void> {
-        const text = {
-            title: t('deleteTitle'),
-            message: t('deleteMessage'),
-            confirmLabel: t('delete'),
-        };
-        if (await requestConfirmation({ ...text, isDestructive: true })) {
-            deleteMutation.mutate();
-        }
-    }
-
-    return (
-        <IconButton
-            icon="trash-outline"
-            accessibilityLabel={t('delete')}
-            onPress={() => void confirmDeletion()}
-        />
-    );
-}
 
 interface MeasureViewProps {
     measure: MeasureDetails;
@@ -60,25 +25,32 @@ interface MeasureViewProps {
 }
 
 function MeasureView({ measure, linksToNote }: MeasureViewProps): ReactNode {
-    const { t } = useTranslation('measures', { keyPrefix: 'details' });
+    const { t } = useTranslation('measures');
     const navigation = useStackNavigation();
     const { id: measureId, clientId, noteId, type, takenDate, isLocked } = measure;
+    const deleteButton = (
+        <DeleteRecordButton
+            text={t('deletion', { returnObjects: true })}
+            deleteRecord={(context) => deleteMeasure(context, measureId)}
+        />
+    );
+
     return (
         <Screen
             width="form"
             header={
-                <MeasureHeader
+                <ClientRecordHeader
+                    title={t(`types.${type}.shortTitle`)}
                     clientId={clientId}
-                    type={type}
-                    takenDate={takenDate}
-                    actions={!isLocked && <DeleteMeasureButton measureId={measureId} />}
+                    date={takenDate}
+                    actions={!isLocked && deleteButton}
                 />
             }
             footer={
                 !isLocked && (
                     <Button
                         icon="create-outline"
-                        label={t('correct')}
+                        label={t('details.correct')}
                         onPress={() => navigation.navigate('EditMeasure', { clientId, measureId })}
                     />
                 )
@@ -88,11 +60,11 @@ function MeasureView({ measure, linksToNote }: MeasureViewProps): ReactNode {
                 <Banner
                     tone={isLocked ? 'success' : 'neutral'}
                     icon={isLocked ? 'lock-closed' : 'document-text-outline'}
-                    message={t(isLocked ? 'locked' : 'inDraft')}
+                    message={t(isLocked ? 'details.locked' : 'details.inDraft')}
                     action={
                         linksToNote
                             ? {
-                                  label: t('openNote'),
+                                  label: t('details.openNote'),
                                   onPress: () => navigation.navigate('Note', { noteId }),
                               }
                             : undefined

@@ -23,9 +23,9 @@ import { TrendSummary } from '../../src/features/measures/components/TrendSummar
 import type { Measure } from '../../src/features/measures/measure';
 import { buildMeasureHistory } from '../../src/features/measures/measureHistory';
 import { useClientMeasures } from '../../src/features/measures/useClientMeasures';
+import { ClientRecordHeader } from '../clients/ClientRecordHeader';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
-import { MeasureHeader } from './MeasureHeader';
 
 const PLOT_HEIGHT = 190;
 
@@ -106,7 +106,9 @@ export function MeasureTrendScreen({
         <Screen
             isScrollable={false}
             width="form"
-            header={<MeasureHeader clientId={clientId} type={type} />}
+            header={
+                <ClientRecordHeader title={t(`types.${type}.shortTitle`)} clientId={clientId} />
+            }
             footer={
                 <Button
                     icon={isEmpty ? 'add' : 'repeat'}

@@ -6,6 +6,7 @@ export const SECRET_KEYS = [
     'backupPasswordAttempts',
     'backupKey',
     'kioskSession',
+    'pendingImageTarget',
 ] as const;
 
 export type SecretKey = (typeof SECRET_KEYS)[number];

@@ -1,5 +1,6 @@
 import { PNG } from 'pngjs';
 
+import { buildTextPdf } from '../../dev/sample-practice/textPdf';
 import type { DataContext } from '../../src/database/dataContext';
 import type { ImageKind } from '../../src/features/attachments/attachment';
 import {
@@ -8,14 +9,7 @@ import {
 } from '../../src/features/attachments/attachmentRepository';
 import type { EncodedImage } from '../../src/services/media';
 
-/** One blank page. It has no cross-reference table, which PDF readers rebuild. */
-export const TEST_PDF_BYTES = new TextEncoder().encode(`%PDF-1.4
-1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
-2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
-3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 612 792]>> endobj
-trailer <</Root 1 0 R>>
-%%EOF
-`);
+export const TEST_PDF_BYTES = buildTextPdf([[{ text: 'Referral' }]]);
 
 /** A valid, uniformly grey PNG. */
 export function buildTestImage(width = 30, height = 40): EncodedImage {

@@ -60,8 +60,13 @@ export function listComparablePhotos(
         .execute();
 }
 
-export function getAttachment(context: DataContext, attachmentId: string): Promise<Attachment> {
-    return selectAttachments(context).where('id', '=', attachmentId).executeTakeFirstOrThrow();
+/** Resolves to null if the attachment has been deleted. */
+export async function findAttachment(
+    context: DataContext,
+    attachmentId: string,
+): Promise<Attachment | null> {
+    const query = selectAttachments(context).where('id', '=', attachmentId);
+    return (await query.executeTakeFirst()) ?? null;
 }
 
 /** Oldest first. */

@@ -11,6 +11,7 @@ import { migrateToLatestSchema } from '../../database/migrate';
 import { openDatabase } from '../../database/openDatabase';
 import { SECRET_KEYS } from '../../services/keyValueStores';
 import type { Services } from '../../services/services';
+import { readPendingImageTarget } from '../attachments/pendingImagePick';
 import { deleteUnreferencedFiles } from '../file-storage/storedFiles';
 import { deletePlaintextCache } from '../file-storage/temporaryFiles';
 
@@ -58,7 +59,10 @@ export async function openDataContext(services: Services): Promise<DataContext> 
 
     const context = { database, dataDirectory, services };
     try {
-        await deletePlaintextCache(services);
+        // After an interrupted pick the cache holds the picture. `recoverPendingImages` clears it.
+        if ((await readPendingImageTarget(services)) === null) {
+            await deletePlaintextCache(services);
+        }
         await deleteUnreferencedFiles(context);
     } catch (error) {
         // A failed cleanup must not block access to records. It runs again at the next launch.

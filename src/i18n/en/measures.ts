@@ -63,12 +63,13 @@ export const measures = {
         locked: 'Locked with a signed note.',
         inDraft: 'Part of a draft note. It locks when you sign.',
         openNote: 'Open note',
-        delete: 'Delete measure',
-        deleteTitle: 'Delete this measure?',
-        deleteMessage:
-            'It will be removed from the client file and its trend. This can’t be undone.',
-        deleted: 'Measure deleted',
-        deleteFailed: 'Couldn’t delete this measure. Try again.',
+    },
+    deletion: {
+        label: 'Delete measure',
+        title: 'Delete this measure?',
+        message: 'It will be removed from the client file and its trend. This can’t be undone.',
+        succeeded: 'Measure deleted',
+        failed: 'Couldn’t delete this measure. Try again.',
     },
     form: {
         date: 'Date taken',
@@ -237,6 +238,7 @@ export const measures = {
     },
     part: {
         criteria: { P: 'Pain', A: 'Asymmetry', R: 'Range of motion', T: 'Tissue or tone' },
+        legend: 'P pain or tenderness, A asymmetry, R range of motion, T tissue or tone.',
         spinal: 'Spinal',
         extraspinal: 'Extraspinal',
         levels: 'Levels',

@@ -10,7 +10,7 @@ export function EarlierValue({ value }: { value: string | number | null | undefi
         return null;
     }
     return (
-        <Typography variant="captionMedium" color="accentText">
+        <Typography variant="captionMedium" color="textSecondary">
             {t('form.earlierValue', { value })}
         </Typography>
     );

@@ -6,13 +6,7 @@ import { HelpText } from '../../../components/ui/HelpText';
 import { OptionCard } from '../../../components/ui/OptionCard';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import {
-    EXTRASPINAL_REGIONS,
-    PART_CRITERIA,
-    PART_REGIONS,
-    SPINAL_REGIONS,
-    type PartRegion,
-} from '../measure';
+import { EXTRASPINAL_REGIONS, PART_REGIONS, SPINAL_REGIONS, type PartRegion } from '../measure';
 import type { MeasureFieldsProps, MeasureFormProps } from './measureForm';
 import { hasPartEntry } from './partForm';
 import { PartRegionField } from './PartRegionField';
@@ -37,7 +31,6 @@ function NoFindingsField({ form }: MeasureFormProps<'PART'>): ReactNode {
 
 export function PartFields({ form, earlierData }: MeasureFieldsProps<'PART'>): ReactNode {
     const { t } = useTranslation('measures', { keyPrefix: 'part' });
-    const legend = PART_CRITERIA.map((criterion) => `${criterion}: ${t(`criteria.${criterion}`)}`);
 
     function renderRegion(region: PartRegion): ReactNode {
         const earlierRow = earlierData.at(-1)?.rows.find((row) => row.region === region);
@@ -55,7 +48,7 @@ export function PartFields({ form, earlierData }: MeasureFieldsProps<'PART'>): R
 
     return (
         <>
-            <HelpText text={legend.join(' · ')} />
+            <HelpText text={t('legend')} />
             <SectionLabel text={t('spinal')} />
             <RowGroup>{SPINAL_REGIONS.map(renderRegion)}</RowGroup>
             <SectionLabel text={t('extraspinal')} />

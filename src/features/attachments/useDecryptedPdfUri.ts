@@ -1,0 +1,36 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
+
+import { useDataContext } from '../../hooks/useDataContext';
+import { readStoredFile } from '../file-storage/storedFiles';
+import { writeTemporaryFile } from '../file-storage/temporaryFiles';
+
+/** Decrypts a stored PDF to a cache file, which is deleted when the caller unmounts. */
+export function useDecryptedPdfUri(fileId: string): UseQueryResult<string> {
+    const context = useDataContext();
+    const { crashReporter, fileStore } = context.services;
+    const query = useQuery({
+        // Each caller deletes its own copy, so two callers must not share a result.
+        queryKey: ['decryptedPdf', fileId, useId()],
+        async queryFn({ signal }) {
+            const { bytes } = await readStoredFile(context, fileId);
+            const uri = await writeTemporaryFile(context.services, 'attachment.pdf', bytes);
+            if (signal.aborted) {
+                await fileStore.deleteFile(uri);
+            }
+            return uri;
+        },
+        staleTime: 'static',
+    });
+
+    const uri = query.data;
+    useEffect(() => {
+        if (uri === undefined) {
+            return;
+        }
+        return () =>
+            void fileStore.deleteFile(uri).catch((error: unknown) => crashReporter.capture(error));
+    }, [crashReporter, fileStore, uri]);
+
+    return query;
+}
