@@ -90,6 +90,7 @@ export function Sheet({
                 enableContentPanningGesture={isContentDraggable}
                 enableDynamicSizing={!isFullHeight}
                 enableOverDrag={false}
+                overDragResistanceFactor={0}
                 enablePanDownToClose={!hasUnsavedInput}
                 snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
                 topInset={insets.top + spacing.xl}
