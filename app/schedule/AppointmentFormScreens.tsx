@@ -8,31 +8,24 @@ import { Screen } from '../../src/components/ui/Screen';
 import { formatClientName } from '../../src/features/clients/client';
 import { getClient } from '../../src/features/clients/clientRepository';
 import { usePreference } from '../../src/features/preferences/usePreferences';
-import {
-    DEFAULT_DURATION_MIN,
-    type Booking,
-    type NewAppointment,
-} from '../../src/features/schedule/appointment';
+import type { Booking, NewAppointment } from '../../src/features/schedule/appointment';
 import { rescheduleAppointment } from '../../src/features/schedule/appointmentChanges';
 import {
     appointmentFormSchema,
-    suggestStart,
     toAppointmentFormValues,
 } from '../../src/features/schedule/appointmentFormSchema';
 import {
     createWeeklyAppointments,
-    findLatestAppointment,
     getAppointment,
 } from '../../src/features/schedule/appointmentRepository';
 import { AppointmentFields } from '../../src/features/schedule/components/AppointmentFields';
-import { toTimeOfDay } from '../../src/features/schedule/scheduleDates';
+import { suggestSlot } from '../../src/features/schedule/suggestSlot';
 import { useChangeToast } from '../../src/features/schedule/useChangeToast';
 import { useReminderPermission } from '../../src/features/schedule/useReminderPermission';
 import { useVisitFormatter } from '../../src/features/schedule/useVisitFormatter';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
-import { getTimestamp, getToday } from '../../src/utils/dates';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
@@ -106,15 +99,9 @@ function AppointmentEditor({ appointment, clientName }: AppointmentEditorProps):
 export function NewAppointmentScreen({ route }: StackScreenProps<'NewAppointment'>): ReactNode {
     const { clientId = '', date } = route.params;
     const reminderMin = usePreference('defaultReminderMinutes');
-    const slotQuery = useDataQuery(['suggestedSlot', clientId, date], async (context) => {
-        const { clock } = context.services;
-        const latest = await findLatestAppointment(context, clientId);
-        const usualTime = latest ? toTimeOfDay(latest.start) : undefined;
-        return {
-            start: suggestStart(date ?? getToday(clock), getTimestamp(clock), usualTime),
-            durationMin: latest?.durationMin ?? DEFAULT_DURATION_MIN,
-        };
-    });
+    const slotQuery = useDataQuery(['suggestedSlot', clientId, date], (context) =>
+        suggestSlot(context, clientId, date),
+    );
     return (
         <QueryScreen query={slotQuery}>
             {(slot) => <AppointmentEditor appointment={{ ...slot, clientId, reminderMin }} />}

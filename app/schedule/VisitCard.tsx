@@ -45,6 +45,8 @@ export function VisitCard({
         : visit.clientName;
     const nextStatus = visit.start <= now ? 'now' : 'next';
     const statusText = t(`statuses.${isNext ? nextStatus : visit.status}`);
+    // Today prompts for unfinished drafts, so this card offers to rebook once a note exists.
+    const actionName = visit.note && needsRebooking(visit) ? 'rebook' : getNextAction(visit, now);
 
     return (
         <Card style={styles.card}>
@@ -81,7 +83,7 @@ export function VisitCard({
                 <VisitActionButton
                     variant="link"
                     visit={visit}
-                    actionName={needsRebooking(visit) ? 'rebook' : getNextAction(visit, now)}
+                    actionName={actionName}
                     style={styles.action}
                 />
             </Row>

@@ -66,18 +66,18 @@ export function TodaySections(overview: TodayOverview): ReactNode {
                 <VisitSections {...overview} />
                 <TruncatedSection listName="drafts" page={overview.drafts} ItemRow={DraftRow} />
                 <TruncatedSection
-                    listName="visitsWithoutNote"
-                    page={overview.visitsWithoutNote}
-                    ItemRow={VisitRow}
-                />
-            </Column>
-            <Column gap="md" flex={columnFlex}>
-                <TruncatedSection
                     listName="dueClients"
                     page={overview.dueClients}
                     ItemRow={DueClientRow}
                 />
+            </Column>
+            <Column gap="md" flex={columnFlex}>
                 <BackupReminder />
+                <TruncatedSection
+                    listName="visitsWithoutNote"
+                    page={overview.visitsWithoutNote}
+                    ItemRow={VisitRow}
+                />
                 {overview.recentClients.length > 0 && (
                     <TodaySection title={t('recent.title')}>
                         {overview.recentClients.map((client) => (

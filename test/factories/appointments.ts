@@ -1,6 +1,8 @@
 import type { DataContext } from '../../src/database/dataContext';
 import type { Appointment } from '../../src/features/schedule/appointment';
 import { createAppointment } from '../../src/features/schedule/appointmentRepository';
+import { createTestContext } from '../createTestContext';
+import { createTestClient } from './clients';
 
 /** `start` may be a local time such as "2027-01-12T10:30", which is the default. */
 export function createTestAppointment(
@@ -15,4 +17,14 @@ export function createTestAppointment(
         reminderMin: null,
         ...details,
     });
+}
+
+/** A practice with one client, Maya Okafor, who has one appointment. */
+export async function createAppointmentFixture(
+    details?: Parameters<typeof createTestAppointment>[2],
+) {
+    const context = await createTestContext();
+    const { id: clientId } = await createTestClient(context);
+    const appointment = await createTestAppointment(context, clientId, details);
+    return { context, clientId, appointment };
 }

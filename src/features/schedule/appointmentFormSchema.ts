@@ -1,15 +1,12 @@
-import dayjs from 'dayjs';
 import { z } from 'zod';
 
 import { i18n } from '../../i18n/i18n';
-import { toCalendarDate, type CalendarDate, type Timestamp } from '../../utils/dates';
+import { toCalendarDate } from '../../utils/dates';
 import { MAX_DURATION_MIN, type Booking, type NewAppointment, type TimeSlot } from './appointment';
-import { buildTimestamp, listWeeklyStarts, toTimeOfDay, type TimeOfDay } from './scheduleDates';
+import { buildTimestamp, listWeeklyStarts, toTimeOfDay } from './scheduleDates';
 
 const MIN_DURATION_MIN = 5;
 const MAX_VISIT_COUNT = 52;
-const DEFAULT_TIME: TimeOfDay = '09:00';
-const START_STEP_MIN = 30;
 
 export function createIntegerTextSchema(min: number, max: number): z.ZodType<number, string> {
     const error = i18n.t('schedule:form.integerRange', { min, max });
@@ -61,19 +58,4 @@ export function listFormSlots(
     const visitCount = visitCountSchema.safeParse(values.visitCount).data ?? 1;
     const starts = listWeeklyStarts(buildTimestamp(values.date, values.time), visitCount);
     return starts.map((start) => ({ start, durationMin }));
-}
-
-/** Suggests `usualTime` on `date`, or the next half hour if that time has passed today. */
-export function suggestStart(
-    date: CalendarDate,
-    now: Timestamp,
-    usualTime: TimeOfDay = DEFAULT_TIME,
-): Timestamp {
-    const start = buildTimestamp(date, usualTime);
-    if (start > now || date !== toCalendarDate(now)) {
-        return start;
-    }
-    const currentMinute = dayjs(now).startOf('minute');
-    const remainingMinutes = START_STEP_MIN - (currentMinute.minute() % START_STEP_MIN);
-    return currentMinute.add(remainingMinutes, 'minute').toISOString();
 }

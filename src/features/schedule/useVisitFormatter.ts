@@ -9,7 +9,7 @@ import { hasVisitEnded, isActiveVisit, type Visit } from './visit';
 interface VisitFormatter {
     /** "Tuesday, 26 Jan at 10:30" */
     formatStart: (start: Timestamp) => string;
-    /** "Draft saved at 10:04" or "Draft saved 8 Jan" */
+    /** "Draft saved 10:04" or "Draft saved 8 Jan" */
     formatDraftTime: (updatedAt: Timestamp) => string;
     /** "Rebook 26 Jan", or "Rebook" without an interval. */
     formatRebookLabel: (visit: Pick<Visit, 'start' | 'rebookDays'>) => string;
@@ -24,9 +24,11 @@ export function useVisitFormatter(): VisitFormatter {
     const today = toCalendarDate(now);
 
     function formatDraftTime(updatedAt: Timestamp): string {
-        return toCalendarDate(updatedAt) === today
-            ? t('visit.draftSavedAt', { time: formatter.formatTime(updatedAt) })
-            : t('visit.draftSavedOn', { date: formatter.formatCompactDate(updatedAt, today) });
+        const dateOrTime =
+            toCalendarDate(updatedAt) === today
+                ? formatter.formatTime(updatedAt)
+                : formatter.formatCompactDate(updatedAt, today);
+        return t('visit.draftSaved', { dateOrTime });
     }
 
     return {

@@ -39,8 +39,7 @@ export const schedule = {
     visit: {
         first: 'First visit',
         previous: 'Previous visit {{date}}',
-        draftSavedAt: 'Draft saved at {{time}}',
-        draftSavedOn: 'Draft saved {{date}}',
+        draftSaved: 'Draft saved {{dateOrTime}}',
         signed: 'Note signed',
         noNote: 'No note yet',
         noShow: 'Didn’t attend',

@@ -49,10 +49,10 @@ export const today = {
         message: 'Tap New note and type a client’s name. That’s all it takes to start.',
         section: 'Or set up first',
         addClient: 'Add a client',
-        addClientHint: 'Contact details, alerts and how often they visit',
+        addClientHint: 'Contact details and alerts',
         importClients: 'Import your clients',
         importClientsHint: 'From a spreadsheet or another app',
         book: 'Book a visit',
-        bookHint: 'Optional. Notes work without the schedule.',
+        bookHint: 'Optional: notes work without it',
     },
 } as const;

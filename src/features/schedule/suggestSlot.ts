@@ -1,0 +1,53 @@
+import dayjs from 'dayjs';
+
+import type { DataContext } from '../../database/dataContext';
+import {
+    getTimestamp,
+    getToday,
+    toCalendarDate,
+    type CalendarDate,
+    type Timestamp,
+} from '../../utils/dates';
+import { DEFAULT_DURATION_MIN, type TimeSlot } from './appointment';
+import { findLatestAppointment } from './appointmentRepository';
+import { buildTimestamp, getDayRange, getSlotEnd, toTimeOfDay } from './scheduleDates';
+import { isActiveVisit } from './visit';
+import { listVisits } from './visitRepository';
+
+const DEFAULT_TIME = '09:00';
+const HALF_HOUR_MIN = 30;
+
+function getNextHalfHour(now: Timestamp): Timestamp {
+    const currentMinute = dayjs(now).startOf('minute');
+    const remainingMinutes = HALF_HOUR_MIN - (currentMinute.minute() % HALF_HOUR_MIN);
+    return currentMinute.add(remainingMinutes, 'minute').toISOString();
+}
+
+/** `occupiedSlots` must be chronological. */
+function findFreeSlot(preferredSlot: TimeSlot, occupiedSlots: readonly TimeSlot[]): TimeSlot {
+    let slot = preferredSlot;
+    for (const occupiedSlot of occupiedSlots) {
+        if (occupiedSlot.start < getSlotEnd(slot) && slot.start < getSlotEnd(occupiedSlot)) {
+            slot = { ...slot, start: getSlotEnd(occupiedSlot) };
+        }
+    }
+    return slot;
+}
+
+/** The first free slot from the client's usual time, or from now if that has passed today. */
+export async function suggestSlot(
+    context: DataContext,
+    clientId: string,
+    date: CalendarDate = getToday(context.services.clock),
+): Promise<TimeSlot> {
+    const now = getTimestamp(context.services.clock);
+    const latest = await findLatestAppointment(context, clientId);
+    const usualStart = buildTimestamp(date, latest ? toTimeOfDay(latest.start) : DEFAULT_TIME);
+    const hasPassedToday = usualStart <= now && date === toCalendarDate(now);
+    const preferredSlot = {
+        start: hasPassedToday ? getNextHalfHour(now) : usualStart,
+        durationMin: latest?.durationMin ?? DEFAULT_DURATION_MIN,
+    };
+    const visits = await listVisits(context, getDayRange(date));
+    return findFreeSlot(preferredSlot, visits.filter(isActiveVisit));
+}
