@@ -5,7 +5,7 @@ import { Button } from '../../src/components/ui/Button';
 import { Column } from '../../src/components/ui/Flex';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SectionLabel } from '../../src/components/ui/SectionLabel';
-import type { CountedPage } from '../../src/features/schedule/dueClientRepository';
+import type { CountedPage } from '../../src/database/page';
 import { useStackNavigation } from '../navigation/stack';
 import type { TodayListName } from '../schedule/routes';
 

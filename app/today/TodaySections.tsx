@@ -9,6 +9,7 @@ import { ReminderBanner } from '../../src/features/schedule/components/ReminderB
 import type { TodayOverview } from '../../src/features/today/todayOverview';
 import { useIsTablet } from '../../src/hooks/useIsTablet';
 import { BackupReminder } from '../backup/BackupReminder';
+import { FormsToReview } from '../forms/FormsToReview';
 import { useStackNavigation } from '../navigation/stack';
 import { DueClientRow, RecentClientRow } from './ClientRows';
 import { DraftRow } from './DraftRow';
@@ -73,6 +74,7 @@ export function TodaySections(overview: TodayOverview): ReactNode {
             </Column>
             <Column gap="md" flex={columnFlex}>
                 <BackupReminder />
+                <FormsToReview />
                 <TruncatedSection
                     listName="visitsWithoutNote"
                     page={overview.visitsWithoutNote}

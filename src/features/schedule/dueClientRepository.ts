@@ -1,7 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
-import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
-import type { Page } from '../../database/page';
+import { LAST_DONE_VISIT_DATE } from '../../database/lastVisitDate';
+import type { CountedPage, Page } from '../../database/page';
 import { getToday } from '../../utils/dates';
 import type { Client } from '../clients/client';
 import { getDayRange } from './scheduleDates';
@@ -10,26 +10,6 @@ export interface DueClient extends Pick<Client, 'id' | 'firstName' | 'lastName' 
     /** 0 on the due date. */
     overdueDays: number;
 }
-
-export interface CountedPage<Item> {
-    items: Item[];
-    /** The item count of all pages. */
-    totalCount: number;
-}
-
-/** Empty text for a client without a visit, for which julianday() returns NULL. */
-const LAST_DONE_VISIT_DATE = sql`max(
-    coalesce((
-        SELECT date(max(start), 'localtime') FROM appointment
-        WHERE client_id = client.id AND status = 'done'
-    ), ''),
-    coalesce((
-        SELECT visit_date FROM note
-        WHERE client_id = client.id AND status = 'signed' AND NOT ${IS_ENTERED_IN_ERROR}
-        ORDER BY visit_date DESC LIMIT 1
-    ), ''),
-    coalesce(imported_last_visit_date, '')
-)`;
 
 /**
  * Lists the active clients whose last done visit plus `rebookDays` is today or earlier, most

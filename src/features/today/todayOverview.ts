@@ -1,8 +1,8 @@
 import type { DataContext } from '../../database/dataContext';
-import type { Page } from '../../database/page';
+import type { CountedPage, Page } from '../../database/page';
 import type { Clock } from '../../services/system';
 import { addDays, getTimestamp, getToday } from '../../utils/dates';
-import { listDueClients, type CountedPage, type DueClient } from '../schedule/dueClientRepository';
+import { listDueClients, type DueClient } from '../schedule/dueClientRepository';
 import { getDayRange, type TimeRange } from '../schedule/scheduleDates';
 import { findNextVisit, type Visit } from '../schedule/visit';
 import {

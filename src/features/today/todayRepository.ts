@@ -1,13 +1,12 @@
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
-import type { Page } from '../../database/page';
+import type { CountedPage, Page } from '../../database/page';
 import type { CalendarDate, Timestamp } from '../../utils/dates';
 import type { ClientName } from '../clients/client';
 import type { NoteFields } from '../notes/note';
 import { getPlanText } from '../notes/noteFormats';
 import { parseNoteFields } from '../notes/noteRow';
-import type { CountedPage } from '../schedule/dueClientRepository';
 
 export interface DraftListItem extends ClientName {
     id: string;
