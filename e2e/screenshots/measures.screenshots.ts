@@ -83,3 +83,17 @@ test('PART grid', async ({ app }) => {
     await app.pressControl('checkbox', 'L5');
     await app.captureScreenshots('measure-form-part');
 });
+
+test('measures in a note', async ({ app }) => {
+    await app.openSamplePractice();
+    await app.openClientFile('Maya Okafor');
+    await app.pressButton('New note');
+    await app.pressButton('Add a measure');
+    await app.pressButton(/^Range of motion/);
+    await app.fillField('Cervical rotation, active, left', '58');
+    await app.fillField('Cervical rotation, active, right', '62');
+    await app.pressButton('Save measure');
+    await expect(app.getText('58°')).toBeVisible();
+    await app.getControl('button', 'Add a measure').scrollIntoViewIfNeeded();
+    await app.captureScreenshots('note-editor-measures');
+});

@@ -37,3 +37,11 @@ export function createTestPdf(
 ) {
     return createPdfAttachment(context, { caption: 'Referral', bytes: TEST_PDF_BYTES, ...details });
 }
+
+/** Writes `bytes` to the picker's cache directory and returns the URI. */
+export async function writePickedFile({ services }: DataContext, bytes = buildTestImage().bytes) {
+    const { cryptography, fileStore } = services;
+    const uri = `${fileStore.cacheDirectoryUri}/ImagePicker/${cryptography.createUuid()}`;
+    await fileStore.writeFile(uri, bytes);
+    return uri;
+}

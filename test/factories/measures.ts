@@ -59,7 +59,7 @@ export function buildPartContent(rows: Partial<PartRow>[] = [{}]): MeasureConten
 }
 
 /** Unstored measures, one week apart from 1 December 2026. */
-export function buildMeasureHistory(contents: MeasureContent[]): Measure[] {
+export function buildWeeklyMeasures(contents: MeasureContent[]): Measure[] {
     return contents.map((content, index) => {
         const takenDate = addDays('2026-12-01', index * 7);
         return {

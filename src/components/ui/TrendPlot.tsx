@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies } from '../../../designs/typography';
 import type { Point } from '../../utils/strokePath';
+import type { Size } from '../../utils/viewport';
 import { Column, Row } from './Flex';
+import { MeasuredView } from './MeasuredView';
 import {
     getSeriesStyle,
     layoutTrendPlot,
@@ -73,14 +74,7 @@ function LegendItem({
     );
 }
 
-function PlotArea({
-    data,
-    ...size
-}: {
-    data: TrendPlotData;
-    width: number;
-    height: number;
-}): ReactNode {
+function PlotArea({ data, size }: { data: TrendPlotData; size: Size }): ReactNode {
     const { colors } = useTheme();
     const { series, gridPath, stemPath, tickLabels } = layoutTrendPlot(data, size);
     return (
@@ -119,7 +113,6 @@ function PlotArea({
 
 /** A plot under a row with `yAxisLabel` and the legend. It fills the width of a Card. */
 export function TrendPlot({ data, height = 110, formatValue = String }: TrendPlotProps): ReactNode {
-    const [width, setWidth] = useState(0);
     return (
         <Column accessible role="img" aria-label={describePlot(data, formatValue)} gap="xs">
             <Row justify="space-between" gap="sm" wraps>
@@ -139,9 +132,9 @@ export function TrendPlot({ data, height = 110, formatValue = String }: TrendPlo
                     )}
                 </Row>
             </Row>
-            <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
-                {width > 0 && <PlotArea data={data} width={width} height={height} />}
-            </View>
+            <MeasuredView style={{ height }}>
+                {(size) => <PlotArea data={data} size={size} />}
+            </MeasuredView>
         </Column>
     );
 }

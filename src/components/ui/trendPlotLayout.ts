@@ -3,6 +3,7 @@ import { line, symbol, symbolCircle, symbolSquare, symbolTriangle } from 'd3-sha
 
 import type { ColorName } from '../../../designs/theme';
 import type { Point } from '../../utils/strokePath';
+import { clampValue, type Size } from '../../utils/viewport';
 
 export const PLOT_FONT_SIZE = 12;
 
@@ -101,15 +102,12 @@ export function getSeriesStyle({ variant = 'lines' }: TrendPlotData, index: numb
 function layoutXLabels(
     xLabels: readonly string[],
     xPositions: readonly number[],
-    { width, height }: { width: number; height: number },
+    { width, height }: Size,
 ): TrendPlotLayout['tickLabels'] {
     const labelWidth = Math.max(0, ...xLabels.map((text) => text.length)) * CHARACTER_WIDTH;
     const tickLabels: TrendPlotLayout['tickLabels'] = [];
     for (const [index, text] of [...xLabels.entries()].reverse()) {
-        const x = Math.min(
-            Math.max(xPositions[index] ?? 0, labelWidth / 2),
-            width - labelWidth / 2,
-        );
+        const x = clampValue(xPositions[index] ?? 0, labelWidth / 2, width - labelWidth / 2);
         if ((tickLabels[0]?.x ?? Infinity) - x >= labelWidth + MIN_X_LABEL_GAP) {
             tickLabels.unshift({ x, y: height - PLOT_FONT_SIZE / 2, text, anchor: 'middle' });
         }
@@ -118,10 +116,7 @@ function layoutXLabels(
 }
 
 /** Computes the geometry of a plot, for the TrendPlot component and for PDFs. */
-export function layoutTrendPlot(
-    data: TrendPlotData,
-    size: { width: number; height: number },
-): TrendPlotLayout {
+export function layoutTrendPlot(data: TrendPlotData, size: Size): TrendPlotLayout {
     const right = size.width - MARGINS.right;
     const bottom = size.height - MARGINS.bottom;
     const indexes = data.xLabels.map((_, index) => index);

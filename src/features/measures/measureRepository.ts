@@ -2,6 +2,7 @@ import type { SelectQueryBuilder } from 'kysely';
 
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { Schema } from '../../database/schema';
 import type { MeasureTable } from '../../database/tables/measures';
 import { getTimestamp, type CalendarDate } from '../../utils/dates';
@@ -23,7 +24,7 @@ export interface NewMeasure extends MeasureInput {
 export type MeasureDetails = Measure & { isLocked: boolean };
 
 const IS_NOT_ENTERED_IN_ERROR = sql<boolean>`NOT EXISTS (
-    SELECT 1 FROM addendum WHERE note_id = measure.note_id AND kind = 'enteredInError'
+    SELECT 1 FROM note WHERE note.id = measure.note_id AND ${IS_ENTERED_IN_ERROR}
 )`;
 
 function toMeasure(row: MeasureTable): Measure {

@@ -101,6 +101,7 @@ export const measures = {
         help: 'Enter degrees; negative values are allowed. Blank boxes aren’t recorded. Reference values differ between published tables.',
         errors: {
             degrees: 'Use −{{minMagnitude}} to {{max}}.',
+            precision: 'Use one decimal.',
             duplicate: 'This movement is already listed with the same motion.',
             empty: 'Enter degrees for at least one movement.',
         },

@@ -14,7 +14,8 @@ import { findDuplicateIndexes, FORM_ERROR_PATH, groupRows } from './formRules';
 
 const MIN_DEGREES = -180;
 const MAX_DEGREES = 360;
-const DEGREES_PATTERN = /^([+-]?(?:\d+\.?\d*|\.\d+))(?:[°º˚]|deg(?:rees?)?)?$/i;
+/** At most one decimal, the precision at which changes are shown. */
+const DEGREES_PATTERN = /^([+-]?\d+(?:\.\d?)?)(?:[°º˚]|deg(?:rees?)?)?$/i;
 
 const ROM_MODES = ['active', 'passive'] as const;
 
@@ -76,6 +77,7 @@ function toRomRows({ items }: RomFormValues): RomRow[] {
 
 const degreesText = z
     .string()
+    .refine((text) => !/[.,]\d\d/.test(text), i18n.t('measures:rom.errors.precision'))
     .refine(
         (text) => text.trim() === '' || parseDegrees(text) !== null,
         i18n.t('measures:rom.errors.degrees', { minMagnitude: -MIN_DEGREES, max: MAX_DEGREES }),
