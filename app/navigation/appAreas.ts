@@ -2,9 +2,9 @@ import { attachmentsArea } from '../attachments/area';
 import { backupArea } from '../backup/area';
 import { billingArea } from '../billing/area';
 import { chartArea } from '../chart/area';
+import { clientImportArea } from '../client-import/area';
 import { clientsArea } from '../clients/area';
 import { dataExportArea } from '../data-export/area';
-import { dataTransferArea } from '../data-transfer/area';
 import { formsArea } from '../forms/area';
 import { legalArea } from '../legal/area';
 import { measuresArea } from '../measures/area';
@@ -20,9 +20,9 @@ export const APP_AREAS: readonly AppArea[] = [
     backupArea,
     billingArea,
     chartArea,
+    clientImportArea,
     clientsArea,
     dataExportArea,
-    dataTransferArea,
     formsArea,
     legalArea,
     measuresArea,

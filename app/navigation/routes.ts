@@ -5,7 +5,6 @@ import type { AttachmentRoutes } from '../attachments/routes';
 import type { BackupRoutes } from '../backup/routes';
 import type { BillingRoutes } from '../billing/routes';
 import type { ClientRoutes } from '../clients/routes';
-import type { DataTransferRoutes } from '../data-transfer/routes';
 import type { FormRoutes } from '../forms/routes';
 import type { MeasureRoutes } from '../measures/routes';
 import type { NoteRoutes } from '../notes/routes';
@@ -25,7 +24,6 @@ export type StackRoutes = {
     BackupRoutes &
     BillingRoutes &
     ClientRoutes &
-    DataTransferRoutes &
     FormRoutes &
     MeasureRoutes &
     NoteRoutes &

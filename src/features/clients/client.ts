@@ -16,18 +16,21 @@ export function formatClientName({ firstName, lastName }: ClientName): string {
     return `${firstName} ${lastName}`.trim();
 }
 
-/** Splits "Last, First" at the comma and any other name at its last space. */
+const NAME_SUFFIX_PATTERN = /,? ([js]r\.?|ii|iii|iv)$/i;
+const LAST_NAME_PATTERN = / (?:(?:da|de|del|den|der|di|dos|du|la|le|st\.?|van|von) )*\S+$/i;
+
+/**
+ * Splits "Last, First" at the comma and any other name before its last word. Particles such as
+ * "van der" and suffixes such as "Jr." stay with the last name.
+ */
 export function parseFullName(text: string): ClientName {
     const fullName = text.trim().replace(/\s+/g, ' ');
-    const commaIndex = fullName.indexOf(',');
-    if (commaIndex !== -1) {
-        return {
-            firstName: fullName.slice(commaIndex + 1).trim(),
-            lastName: fullName.slice(0, commaIndex).trim(),
-        };
-    }
-    const spaceIndex = fullName.lastIndexOf(' ');
-    return spaceIndex === -1
-        ? { firstName: fullName, lastName: '' }
-        : { firstName: fullName.slice(0, spaceIndex), lastName: fullName.slice(spaceIndex + 1) };
+    const [name = '', suffix = ''] = fullName.split(NAME_SUFFIX_PATTERN);
+    const commaIndex = name.indexOf(',');
+    const lastNameIndex = LAST_NAME_PATTERN.exec(name)?.index ?? name.length;
+    const [firstName, lastName] =
+        commaIndex === -1
+            ? [name.slice(0, lastNameIndex), name.slice(lastNameIndex)]
+            : [name.slice(commaIndex + 1), name.slice(0, commaIndex)];
+    return { firstName: firstName.trim(), lastName: `${lastName.trim()} ${suffix}`.trim() };
 }

@@ -28,7 +28,7 @@ export function isValidBirthDate(date: CalendarDate, today: CalendarDate): boole
     return date >= EARLIEST_BIRTH_DATE && date <= today;
 }
 
-function isValidRebookDays(text: string): boolean {
+export function isValidRebookDays(text: string): boolean {
     return /^\d+$/.test(text) && Number(text) >= 1 && Number(text) <= MAX_REBOOK_DAYS;
 }
 

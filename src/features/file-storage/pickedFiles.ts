@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n/i18n';
+import type { FileStore } from '../../services/fileStore';
 import type { EncodedImage, ImageEncodingOptions } from '../../services/media';
 import type { Services } from '../../services/services';
 import { getErrorMessage } from '../../utils/errorMessage';
@@ -9,7 +10,7 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Rejects with a UserFacingError if the file is empty or too large. It reads no content. */
 export async function validateFileSize(
-    { fileStore }: Services,
+    { fileStore }: { fileStore: Pick<FileStore, 'getFileSize'> },
     uri: string,
     maxMegabytes: number,
 ): Promise<void> {

@@ -1,3 +1,0 @@
-import type { AppArea } from '../navigation/appArea';
-
-export const dataTransferArea: AppArea = {};

@@ -1,1 +1,0 @@
-export type DataTransferRoutes = Record<never, never>;
