@@ -25,15 +25,15 @@ test('an abbreviation from Settings expands in the middle of the text', async ({
     await expect(section).toHaveValue('Headache since Monday.');
 });
 
-test('backspace reverts an expansion', async ({ app }) => {
+test('backspace reverts an expansion, and a second space does not repeat it', async ({ app }) => {
     const section = await openSubjectiveSection(app);
     await section.pressSequentially('Full ROM ');
     await expect(section).toHaveValue('Full range of motion ');
 
     await section.press('Backspace');
-    await app.page.keyboard.type('today ');
+    await app.page.keyboard.type(' today');
 
-    await expect(section).toHaveValue('Full ROM today ');
+    await expect(section).toHaveValue('Full ROM  today');
 });
 
 test('a quick phrase from Settings is inserted at the cursor', async ({ app }) => {

@@ -40,9 +40,12 @@ export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
 
 export function NewNoteScreen({ route }: StackScreenProps<'NewNote'>): ReactNode {
     const { cryptography } = useServices();
-    const [noteId] = useState(() => cryptography.createUuid());
+    const [{ noteId, options }] = useState(() => ({
+        noteId: cryptography.createUuid(),
+        options: route.params,
+    }));
     const query = useDataQuery(['newNote', noteId], (context) =>
-        loadNewNote(context, noteId, route.params),
+        loadNewNote(context, noteId, options),
     );
     return <QueryScreen query={query}>{(note) => <NoteView note={note} />}</QueryScreen>;
 }

@@ -11,6 +11,9 @@ test('a return visit', async ({ app }) => {
     await app.tapSlider('Pain before', 5);
     await app.tapSlider('Pain after', 2);
     await app.captureScreenshots('note-editor-copied');
+    await app.pressButton('View');
+    await app.captureScreenshots('note-editor-copy-source');
+    await app.pressButton('Close');
     await app.fillField('Subjective', 'Neck easier this week. One headache, down from three.');
     await app.captureScreenshots('note-editor-typing');
     await app.pressButton('Compose');

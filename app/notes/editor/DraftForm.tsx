@@ -4,6 +4,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Row } from '../../../src/components/ui/Flex';
 import { Screen } from '../../../src/components/ui/Screen';
+import {
+    CopyLastNoteButton,
+    CopySourceNotice,
+} from '../../../src/features/notes/editor/components/CopyControls';
 import { PainCard } from '../../../src/features/notes/editor/components/PainCard';
 import type { SectionHandle } from '../../../src/features/notes/editor/components/SectionCard';
 import { VisitDetails } from '../../../src/features/notes/editor/components/VisitDetails';
@@ -12,9 +16,9 @@ import { useSignDraft } from '../../../src/features/notes/editor/useSignDraft';
 import type { LoadedDraft } from '../../../src/features/notes/loadNote';
 import { QuickPhraseBar } from '../../../src/features/phrases/components/QuickPhraseBar';
 import { ClientAlerts } from '../../clients/ClientAlerts';
-import { CopyLastNoteButton, CopySourceNotice } from './CopyControls';
 import { SaveDraftButton, SignButton } from './DraftButtons';
 import { DraftHeader } from './DraftHeader';
+import { DraftMenu } from './DraftMenu';
 import { DraftSections } from './DraftSections';
 
 /** From this window width, at the default text size, the header has room for both buttons. */
@@ -40,12 +44,14 @@ export function DraftForm({ loadedDraft, chartSummary }: DraftFormProps): ReactN
     const signDraft = useSignDraft(copySource);
 
     const isWide = width >= WIDE_WINDOW_WIDTH * fontScale;
-    const isSignInHeader = isWide || (hasFocusedSection && isKeyboardVisible);
+    const isTyping = hasFocusedSection && isKeyboardVisible;
+    const isSignInHeader = isWide || isTyping;
 
-    const headerButtons = isSignInHeader && (
+    const headerActions = (
         <>
             {isWide && <SaveDraftButton />}
-            <SignButton isCompact={!isWide} onPress={signDraft} />
+            {isSignInHeader && <SignButton isCompact={!isWide} onPress={signDraft} />}
+            {(isWide || !isTyping) && <DraftMenu mostRecentNote={mostRecentNote} />}
         </>
     );
     const phraseBar = hasFocusedSection && (
@@ -63,13 +69,7 @@ export function DraftForm({ loadedDraft, chartSummary }: DraftFormProps): ReactN
 
     return (
         <Screen
-            header={
-                <DraftHeader
-                    client={client}
-                    mostRecentNote={mostRecentNote}
-                    buttons={headerButtons}
-                />
-            }
+            header={<DraftHeader client={client} actions={headerActions} />}
             footer={
                 (phraseBar || footerButtons) && (
                     <>

@@ -3,23 +3,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../src/components/ui/Banner';
-import { formatClientName } from '../../../src/features/clients/client';
+import { formatClientName, type ClientName } from '../../../src/features/clients/client';
 import {
     useDraftField,
     useEditorState,
     useNoteEditor,
 } from '../../../src/features/notes/editor/NoteEditorContext';
-import type { LoadedDraft } from '../../../src/features/notes/loadNote';
 import { getFormatLabel } from '../../../src/features/notes/noteFormats';
 import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
 import { useDiscardConfirmation } from '../../../src/hooks/useUnsavedInput';
 import { getErrorMessage } from '../../../src/utils/errorMessage';
 import { useStackNavigation } from '../../navigation/stack';
 import { StackHeader } from '../../navigation/StackHeader';
-import { DraftMenu } from './DraftMenu';
 
-interface DraftHeaderProps extends Pick<LoadedDraft, 'client' | 'mostRecentNote'> {
-    buttons: ReactNode;
+interface DraftHeaderProps {
+    client: ClientName;
+    actions: ReactNode;
 }
 
 /** While it is mounted, leaving the screen requires confirmation. */
@@ -48,7 +47,7 @@ function SaveFailureBanner(): ReactNode {
     );
 }
 
-export function DraftHeader({ client, mostRecentNote, buttons }: DraftHeaderProps): ReactNode {
+export function DraftHeader({ client, actions }: DraftHeaderProps): ReactNode {
     const { t } = useTranslation('notes');
     const formatVisitDate = useVisitDateFormatter();
     const saveStatus = useEditorState((state) => state.saveStatus);
@@ -62,12 +61,7 @@ export function DraftHeader({ client, mostRecentNote, buttons }: DraftHeaderProp
             <StackHeader
                 title={formatClientName(client)}
                 subtitle={details.join(' · ')}
-                actions={
-                    <>
-                        {buttons}
-                        <DraftMenu mostRecentNote={mostRecentNote} />
-                    </>
-                }
+                actions={actions}
             />
             {saveStatus === 'failed' && <SaveFailureBanner />}
         </>

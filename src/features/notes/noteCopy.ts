@@ -1,7 +1,7 @@
 import type { Services } from '../../services/services';
 import { copyChartMarks } from '../chart/chartMark';
 import type { DraftContent, NoteDraft, NoteRecord } from './note';
-import { listFilledSections, type FilledSection } from './noteFormats';
+import { listFilledSections, type FilledSection, type SectionKey } from './noteFormats';
 
 /** Takes the format, sections, chips and marks of `source`, and everything else from `draft`. */
 export function copyNoteContent(
@@ -25,8 +25,12 @@ export function copyNoteContent(
     };
 }
 
+export function isSectionUnchanged(source: NoteRecord, key: SectionKey, text: string): boolean {
+    return text.trim() !== '' && text.trim() === source.content.sections[key]?.trim();
+}
+
 export function listUnchangedSections(draft: NoteDraft, source: NoteRecord): FilledSection[] {
-    return listFilledSections(draft).filter(
-        ({ key, text }) => text === source.content.sections[key]?.trim(),
+    return listFilledSections(draft).filter(({ key, text }) =>
+        isSectionUnchanged(source, key, text),
     );
 }

@@ -6,7 +6,7 @@ const MAX_MINUTES = 600;
 const MINUTES_PATTERN = /^(\d+ ?(m|mins?|minutes?)?)?$/i;
 const INVALID_MESSAGE = i18n.t('notes:visit.minutesInvalid', { maxMinutes: MAX_MINUTES });
 
-export const COMMON_TREATMENT_MINUTES = [15, 20, 30, 45, 60, 75, 90, 120];
+export const COMMON_TREATMENT_MINUTES = [15, 20, 30, 45, 60, 75, 90];
 
 /** Empty text parses to null. */
 export const treatmentMinutesSchema = z.object({

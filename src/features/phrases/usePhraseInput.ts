@@ -40,7 +40,11 @@ export function usePhraseInput(value: string, onChangeText: (text: string) => vo
     function handleChangeText(text: string): void {
         const lastExpansion = lastExpansionRef.current;
         const reversal = lastExpansion && revertExpansion(lastExpansion, text);
-        lastExpansionRef.current = reversal ? null : expandAbbreviation(value, text, abbreviations);
+        // A second space must not expand an abbreviation that was just restored.
+        const followsAppliedEdit = value === appliedEdit?.text;
+        lastExpansionRef.current = followsAppliedEdit
+            ? null
+            : expandAbbreviation(value, text, abbreviations);
         const edit = reversal ?? lastExpansionRef.current;
         if (edit === null) {
             onChangeText(text);

@@ -76,6 +76,7 @@ export const notes = {
         replace: 'Replace',
         source: 'Copied from {{date}}',
         viewSource: 'View',
+        sourceTitle: 'Note of {{date}}',
         sourceAddenda: 'Added to the note of {{date}}',
         unchanged: 'Same as {{date}}',
     },
@@ -100,7 +101,7 @@ export const notes = {
     },
     signature: {
         title: 'Signed and locked',
-        signer: 'Signed by {{signerName}}',
+        signer: 'By {{signerName}}',
         hashInvalid:
             'This note no longer matches its signature. Its stored content has changed since it was signed.',
         hashInvalidTitle: 'Signature doesn’t match',

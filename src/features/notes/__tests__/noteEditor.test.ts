@@ -2,6 +2,7 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { buildSymbolMark } from '../../../../test/factories/chart';
 import { createTestClient } from '../../../../test/factories/clients';
 import { rejectWrites } from '../../../../test/rejectWrites';
+import { saveDraft } from '../draftRepository';
 import { createNoteEditor } from '../editor/noteEditor';
 import { loadNewNote, type LoadedDraft } from '../loadNote';
 import { findNoteRecord } from '../noteRecordRepository';
@@ -91,6 +92,28 @@ describe('saving', () => {
         await editor.flushChanges();
 
         expect(await findStoredNote()).toBeNull();
+    });
+});
+
+describe('reloadContent', () => {
+    it('adopts text that another screen stored', async () => {
+        const { context, editor } = await openNewNote();
+        await saveDraft(context, { ...editor.store.getState().draft, sections: { plan: 'Rest.' } });
+
+        await editor.reloadContent();
+
+        expect(editor.store.getState().draft.sections).toEqual({ plan: 'Rest.' });
+    });
+
+    it('keeps text that could not be saved', async () => {
+        const { context, editor } = await openNewNote();
+        await editor.ensureSaved();
+        await rejectWrites(context, 'note');
+        editor.updateSections({ plan: 'Rest.' });
+
+        await editor.reloadContent();
+
+        expect(editor.store.getState().draft.sections).toEqual({ plan: 'Rest.' });
     });
 });
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/ui/Button';
 import { InputField } from '../../../components/ui/InputField';
@@ -47,6 +48,8 @@ export function AddendumForm({ noteId, kind, onSaved }: AddendumFormProps): Reac
                 label={t(`${kind}.field`)}
                 hint={t(`${kind}.hint`)}
                 error={isSubmitted ? error : undefined}
+                scrollEnabled
+                style={styles.input}
                 characterLimit={TEXT_LIMITS.document}
             />
             <Button
@@ -58,3 +61,6 @@ export function AddendumForm({ noteId, kind, onSaved }: AddendumFormProps): Reac
         </>
     );
 }
+
+// Longer text scrolls, so that the cursor and the button stay above the keyboard.
+const styles = StyleSheet.create({ input: { maxHeight: 160 } });

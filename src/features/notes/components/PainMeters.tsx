@@ -1,25 +1,27 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../../../designs/tokens';
 import { Column, Row } from '../../../components/ui/Flex';
 import { TickBar } from '../../../components/ui/TickBar';
-import { Typography } from '../../../components/ui/Typography';
+import { MAX_FONT_SCALE, Typography } from '../../../components/ui/Typography';
 import { MAX_PAIN_SCORE, PAIN_FIELD_NAMES, type PainScores } from '../note';
 
 export const BLANK_SCORE = '–';
 
-const LABEL_MIN_WIDTH = 48;
+const LABEL_MIN_WIDTH = 52;
 
 export function PainRow({
     fieldName,
     children,
 }: PropsWithChildren<{ fieldName: keyof PainScores }>): ReactNode {
     const { t } = useTranslation('notes', { keyPrefix: 'pain' });
+    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const labelStyle = { minWidth: LABEL_MIN_WIDTH * fontScale, flexShrink: 0 };
     return (
         <Row gap="xs">
-            <Typography variant="caption" color="textSecondary" style={styles.label}>
+            <Typography variant="caption" color="textSecondary" style={labelStyle}>
                 {t(`${fieldName}.label`)}
             </Typography>
             {children}
@@ -46,6 +48,5 @@ export function PainMeters({ scores }: { scores: PainScores }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    label: { minWidth: LABEL_MIN_WIDTH, flexShrink: 0 },
     score: { minWidth: spacing.xl, flexShrink: 0 },
 });

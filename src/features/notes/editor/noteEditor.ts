@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { runInTransaction, type DataContext } from '../../../database/dataContext';
 import type { NoteFormat } from '../../../database/tables/core';
 import type { ChartMark } from '../../chart/chartMark';
-import { replaceChartMarks } from '../../chart/chartMarkRepository';
-import { discardDraft, saveDraft } from '../draftRepository';
+import { listChartMarks, replaceChartMarks } from '../../chart/chartMarkRepository';
+import { discardDraft, findDraft, saveDraft } from '../draftRepository';
 import type { LoadedDraft } from '../loadNote';
 import type { DraftContent, NoteDraft, NoteRecord } from '../note';
 import { copyNoteContent } from '../noteCopy';
@@ -29,6 +29,8 @@ export interface NoteEditor extends Pick<Autosaver, 'flushChanges' | 'cancelTime
     copyNote: (source: NoteRecord) => void;
     /** Stores the draft even if it is untouched. Resolves to false if the write fails. */
     ensureSaved: () => Promise<boolean>;
+    /** Adopts changes that another screen has stored. Unsaved changes take precedence. */
+    reloadContent: () => Promise<void>;
     /** Stores the latest content and signs it in one transaction. */
     signDraft: () => Promise<void>;
     discardDraft: () => Promise<void>;
@@ -84,8 +86,26 @@ export function createNoteEditor(context: DataContext, loadedDraft: LoadedDraft)
         updateContent({ draft: { ...store.getState().draft, ...changes } });
     }
 
+    async function reloadContent(): Promise<void> {
+        const initialState = store.getState();
+        if (!(await flushChanges())) {
+            return;
+        }
+        const draft = await findDraft(context, noteId);
+        const marks = await listChartMarks(context, noteId);
+        const state = store.getState();
+        if (draft === null) {
+            storedMarks = null;
+            store.setState({ saveStatus: 'new' });
+        } else if (state.draft === initialState.draft && state.marks === initialState.marks) {
+            storedMarks = marks;
+            store.setState({ draft, marks });
+        }
+    }
+
     return {
         store,
+        reloadContent,
         flushChanges,
         cancelTimer,
         updateDraft,

@@ -1,9 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from '../../../components/ui/overlayContexts';
 import { useDataContext } from '../../../hooks/useDataContext';
+import { useErrorHandler } from '../../../hooks/useErrorHandler';
 import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useLifecycleListener } from '../../../hooks/useLifecycleListener';
 import type { LoadedDraft } from '../loadNote';
@@ -16,6 +17,8 @@ export function useEditorLifecycle(loadedDraft: LoadedDraft): NoteEditor {
     const queryClient = useQueryClient();
     const requestConfirmation = useConfirmation();
     const isVisible = useIsVisible();
+    const handleReloadError = useErrorHandler(t('common:loadFailedTitle'));
+    const wasCoveredRef = useRef(false);
     const [editor] = useState(() => createNoteEditor(context, loadedDraft));
 
     const saveInitialCopy = useEffectEvent(() => {
@@ -45,11 +48,15 @@ export function useEditorLifecycle(loadedDraft: LoadedDraft): NoteEditor {
         return () => void saveOnUnmount();
     }, []);
 
+    // While this screen is covered, another one can edit the same draft.
     useEffect(() => {
         if (!isVisible) {
+            wasCoveredRef.current = true;
             void editor.flushChanges();
+        } else if (wasCoveredRef.current) {
+            editor.reloadContent().catch(handleReloadError);
         }
-    }, [editor, isVisible]);
+    }, [editor, handleReloadError, isVisible]);
 
     useLifecycleListener(() => void editor.flushChanges());
 

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { layout } from '../../../../designs/tokens';
+import { layout, spacing } from '../../../../designs/tokens';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { Row } from '../../../components/ui/Flex';
 import { IconButton } from '../../../components/ui/IconButton';
+import { createStyleHook } from '../../../components/ui/useTheme';
 import { useQuickPhrases } from '../usePhrases';
 
 const MAX_LABEL_LENGTH = 36;
@@ -24,9 +25,10 @@ function truncateLabel(phrase: string): string {
 
 export function QuickPhraseBar({ onSelect, onDismiss }: QuickPhraseBarProps): ReactNode {
     const { t } = useTranslation('phrases', { keyPrefix: 'quickPhrases' });
+    const styles = useStyles();
     const { data: phrases = [] } = useQuickPhrases();
     return (
-        <Row>
+        <Row style={styles.bar}>
             <View style={styles.phrases}>
                 <ChipGroup isScrollable accessibilityLabel={t('title')}>
                     {phrases.map(({ id, text }) => (
@@ -49,5 +51,18 @@ export function QuickPhraseBar({ onSelect, onDismiss }: QuickPhraseBarProps): Re
     );
 }
 
-// The padding cancels the negative margin of a scrollable ChipGroup.
-const styles = StyleSheet.create({ phrases: { flex: 1, paddingRight: layout.gutter } });
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+    bar: {
+        marginHorizontal: -layout.gutter,
+        paddingVertical: spacing.xs,
+        backgroundColor: colors.card,
+        boxShadow: shadows.card,
+    },
+    // The padding cancels the negative margin of a scrollable ChipGroup.
+    phrases: {
+        flex: 1,
+        paddingHorizontal: layout.gutter,
+        borderRightWidth: 1,
+        borderColor: colors.track,
+    },
+}));

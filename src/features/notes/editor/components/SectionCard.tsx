@@ -11,7 +11,7 @@ import { TEXT_LIMITS } from '../../../../utils/textLimits';
 import { usePhraseInput } from '../../../phrases/usePhraseInput';
 import { usePractice } from '../../../practice/usePractice';
 import type { NoteRecord } from '../../note';
-import { listUnchangedSections } from '../../noteCopy';
+import { isSectionUnchanged } from '../../noteCopy';
 import { getSectionLabel, type SectionKey } from '../../noteFormats';
 import { useVisitDateFormatter } from '../../useVisitDateFormatter';
 import { useEditorState, useNoteEditor } from '../NoteEditorContext';
@@ -41,11 +41,6 @@ export function SectionCard({
     const editor = useNoteEditor();
     const text = useEditorState((state) => state.draft.sections[sectionKey] ?? '');
     const isFocused = useEditorState((state) => state.focusedSectionKey === sectionKey);
-    const isUnchanged = useEditorState(
-        ({ draft }) =>
-            copySource &&
-            listUnchangedSections(draft, copySource).some(({ key }) => key === sectionKey),
-    );
     const { inputProps, insertAtCursor } = usePhraseInput(text, (nextText) =>
         editor.updateSections({ [sectionKey]: nextText }),
     );
@@ -58,7 +53,7 @@ export function SectionCard({
             style={isFocused && styles.focusedCard}
             accessory={
                 <Row gap="sm" wraps style={styles.accessory}>
-                    {copySource && isUnchanged && (
+                    {copySource && isSectionUnchanged(copySource, sectionKey, text) && (
                         <Typography variant="footnote" color="textSecondary">
                             {t('copy.unchanged', {
                                 date: formatVisitDate(copySource.content.visitDate),
