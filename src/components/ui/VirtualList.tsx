@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../../designs/tokens';
@@ -13,11 +13,31 @@ export function CardGap(): ReactNode {
     return <View style={styles.gap} />;
 }
 
+/**
+ * A layout event can arrive after its item was removed, and FlashList 2.0 throws on the stale index.
+ * This cell delivers the event to its current handler, and drops it once unmounted.
+ */
+function ListCell({
+    index: _index,
+    onLayout,
+    ...viewProps
+}: ViewProps & { index: number }): ReactNode {
+    const onLayoutRef = useRef(onLayout);
+    useLayoutEffect(() => {
+        onLayoutRef.current = onLayout;
+        return () => {
+            onLayoutRef.current = undefined;
+        };
+    }, [onLayout]);
+    return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
+
 /** A virtualised list with the screen gutters. Use it in a Screen with `isScrollable={false}`. */
 export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactNode {
     const insets = useSafeAreaInsets();
     return (
         <FlashList
+            CellRendererComponent={ListCell}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={POSITION_MAINTENANCE}
