@@ -170,3 +170,15 @@ test('removing a question leaves the others intact and can be undone', async ({ 
     await expect(app.getControl('group', /^Which areas/).getByRole('checkbox')).toHaveCount(5);
     await expect(app.getControl('radiogroup', /^What does/).getByRole('radio')).toHaveCount(2);
 });
+
+test('pins a flagged answer that was opened from Today', async ({ app }) => {
+    await app.openSamplePractice();
+    await app.pressButton('Harold Finch, Massage health history · 1 flag');
+
+    await app.getControl('button', 'Pin as alert').first().click();
+
+    await expect(app.getControl('button', 'Pinned')).toBeDisabled();
+    await app.pressButton('Back');
+    await app.openClientFile('Harold Finch');
+    await expect(app.getText(/Light pressure only\.\s.*Left knee replaced in 2019/)).toBeVisible();
+});

@@ -15,7 +15,7 @@ import { useStackNavigation } from '../navigation/stack';
 
 const ROWS_PER_PAGE = 5;
 
-/** The section of Today that lists responses with unreviewed flags. Renders nothing if there are none. */
+/** Lists the responses with unreviewed flags. Renders nothing if there are none. */
 export function FormsToReview(): ReactNode {
     const { t } = useTranslation(['forms', 'common']);
     const navigation = useStackNavigation();

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Column } from '../../src/components/ui/Flex';
+import { HelpText } from '../../src/components/ui/HelpText';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { NoticeCard } from '../../src/components/ui/NoticeCard';
 import { OptionCard } from '../../src/components/ui/OptionCard';
@@ -109,6 +110,7 @@ function TemplatePicker({
                 title={t('privacyTitle')}
                 body={t(Platform.OS === 'android' ? 'privacyAndroid' : 'privacyIos')}
             />
+            <HelpText text={t('localRules')} />
             <Button variant="link" label={t('editTemplates')} onPress={openTemplates} />
         </Screen>
     );

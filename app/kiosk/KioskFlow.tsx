@@ -17,13 +17,16 @@ interface KioskFlowProps {
 export function KioskFlow({ session, onExitRequest }: KioskFlowProps): ReactNode {
     const [hasStarted, setHasStarted] = useState(false);
     const [outcome, setOutcome] = useState<KioskOutcome | null>(null);
-    const { data, isError } = useDataQuery(['kioskResponses', session], async (context) => ({
+    const { data, isPending } = useDataQuery(['kioskResponses', session], async (context) => ({
         client: await getClient(context, session.clientId),
         responses: await listResponsesById(context, session.responseIds),
     }));
 
-    if (data === undefined) {
-        return isError && <HandBackScreen outcome="failed" onExitRequest={onExitRequest} />;
+    if (isPending) {
+        return null;
+    }
+    if (data === undefined || data.responses.length === 0) {
+        return <HandBackScreen outcome="failed" onExitRequest={onExitRequest} />;
     }
     const { client, responses } = data;
     // After a restart, only the stored responses show that the client has already signed.

@@ -1,9 +1,12 @@
+import type { JsonText } from '../../database/columnTypes';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
 import type { FormResponseTable } from '../../database/tables/forms';
 import type { CalendarDate, Timestamp } from '../../utils/dates';
-import type { FormTemplate } from './formTemplate';
+import { listFlaggedQuestions } from './answers';
+import type { Answers } from './formResponse';
+import type { FormTemplate, Question } from './formTemplate';
 import { listTemplates } from './templateRepository';
 
 export interface ResponseListItem extends Pick<
@@ -12,6 +15,8 @@ export interface ResponseListItem extends Pick<
 > {
     flagCount: number;
     unreviewedFlagCount: number;
+    /** Flagged answers in a draft, which become flags when it is signed. */
+    draftFlagCount: number;
     withdrawalDate: CalendarDate | null;
 }
 
@@ -22,12 +27,12 @@ export interface SendableTemplate extends FormTemplate {
 }
 
 /** Drafts first, then newest first. */
-export function listClientResponses(
+export async function listClientResponses(
     { database }: DataContext,
     clientId: string,
     { offset, limit }: Page,
 ): Promise<ResponseListItem[]> {
-    return database
+    const rows = await database
         .selectFrom('formResponse as response')
         .leftJoin('consentWithdrawal as withdrawal', 'withdrawal.responseId', 'response.id')
         .leftJoin('formFlag as flag', 'flag.responseId', 'response.id')
@@ -40,6 +45,8 @@ export function listClientResponses(
             'withdrawalDate',
         ])
         .select([
+            sql<JsonText>`iif(status = 'draft', questions, '[]')`.as('draftQuestions'),
+            sql<JsonText>`iif(status = 'draft', answers, '{}')`.as('draftAnswers'),
             sql<number>`count(flag.id)`.as('flagCount'),
             sql<number>`count(flag.id) - count(flag.reviewed_at)`.as('unreviewedFlagCount'),
         ])
@@ -51,6 +58,13 @@ export function listClientResponses(
         .limit(limit)
         .offset(offset)
         .execute();
+    return rows.map(({ draftQuestions, draftAnswers, ...columns }) => ({
+        ...columns,
+        draftFlagCount: listFlaggedQuestions(
+            JSON.parse(draftQuestions) as Question[],
+            JSON.parse(draftAnswers) as Answers,
+        ).length,
+    }));
 }
 
 export async function countClientResponses(

@@ -6,7 +6,7 @@ import { isValidSignature, type SignatureStroke } from '../../utils/signature';
 import { formatClientName, type Client } from '../clients/client';
 import type { SignatureInput } from './signResponses';
 
-/** Below this age a guardian is the default signer. The age of consent varies, so it is not enforced. */
+/** Selects only the default signer: the age of consent varies by jurisdiction. */
 const ADULT_AGE = 18;
 
 export interface SignatureFormValues {

@@ -29,6 +29,7 @@ export const forms = {
             'Your records stay locked until you unlock them. To keep your other apps private too, turn on Guided Access.',
         privacyAndroid:
             'Your records stay locked until you unlock them. To keep your other apps private too, turn on app pinning.',
+        localRules: 'Check the wording against the rules where you practise.',
         editTemplates: 'Edit form templates',
         emptyTitle: 'No forms to send',
         emptyMessage: 'All your templates are archived. Bring one back, or write a new one.',
@@ -42,6 +43,8 @@ export const forms = {
         unreviewed_other: '{{count}} flagged answers to review',
         reviewed_one: '{{count}} flagged answer reviewed',
         reviewed_other: '{{count}} flagged answers reviewed',
+        inDraft_one: '{{count}} flagged answer so far',
+        inDraft_other: '{{count}} flagged answers so far',
         loadFailed: 'Couldn’t check for flagged answers.',
         review: 'Review',
         needsReview: 'Needs review',

@@ -8,11 +8,11 @@ import { maskNumericDate, maskPhoneNumber } from '../../../components/ui/inputMa
 import { OptionCard } from '../../../components/ui/OptionCard';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useServices } from '../../../services/ServicesContext';
+import { toggleItem } from '../../../utils/toggleItem';
 import { acceptsDetails, listAnswerOptions } from '../answers';
 import type { Answer } from '../formResponse';
 import type { ContactField, Question, QuestionType } from '../formTemplate';
 import { KIOSK_INPUT_PROPS } from './kioskInputProps';
-import { toggleItem } from '../../../utils/toggleItem';
 
 const CONTACT_INPUT_PROPS: Record<ContactField, Partial<InputFieldProps>> = {
     firstName: { autoCapitalize: 'words' },

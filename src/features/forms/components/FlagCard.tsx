@@ -91,7 +91,7 @@ export function FlagCard({
                 <Button
                     variant="link"
                     isCompact
-                    icon={isPinned ? 'checkmark' : 'pin-outline'}
+                    icon={isPinned ? 'checkmark' : 'warning-outline'}
                     label={t(isPinned ? 'flags.pinned' : 'flags.pin')}
                     isDisabled={isPinned}
                     onPress={pinMutation.mutate}

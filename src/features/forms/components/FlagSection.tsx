@@ -4,8 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { HelpText } from '../../../components/ui/HelpText';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import type { FormResponse } from '../formResponse';
+import type { FormFlag, FormResponse } from '../formResponse';
+import type { Question } from '../formTemplate';
 import { FlagCard } from './FlagCard';
+
+function sortUnreviewedFirst(questions: Question[], flags: FormFlag[]): Question[] {
+    const reviewedIds = flags
+        .filter((flag) => flag.reviewedAt !== null)
+        .map((flag) => flag.questionId);
+    return [
+        ...questions.filter(({ id }) => !reviewedIds.includes(id)),
+        ...questions.filter(({ id }) => reviewedIds.includes(id)),
+    ];
+}
 
 interface FlagSectionProps {
     response: FormResponse;
@@ -18,6 +29,8 @@ export function FlagSection({
 }: FlagSectionProps): ReactNode {
     const { t } = useTranslation('forms');
     const [commentsByFlagId, setCommentsByFlagId] = useState<Record<string, string>>({});
+    // Sorted once, so that a card does not move when it is marked as reviewed.
+    const [sortedQuestions] = useState(() => sortUnreviewedFirst(questions, flags));
     useDiscardGuard(
         flags.some(({ id, reviewedAt }) => reviewedAt === null && commentsByFlagId[id]?.trim()),
     );
@@ -25,7 +38,7 @@ export function FlagSection({
     return (
         <>
             <SectionLabel text={t('flags.title')} />
-            {questions.map((question) => {
+            {sortedQuestions.map((question) => {
                 const flag = flags.find(({ questionId }) => questionId === question.id);
                 return (
                     flag && (

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +19,21 @@ function getStatus({
     return withdrawalDate === null ? 'signed' : 'withdrawn';
 }
 
+function buildFlagLine(
+    { draftFlagCount, unreviewedFlagCount, flagCount }: ResponseListItem,
+    t: TFunction<'forms'>,
+): StatusLineProps | null {
+    if (draftFlagCount > 0) {
+        return { status: 'flagged', text: t('flags.inDraft', { count: draftFlagCount }) };
+    }
+    if (unreviewedFlagCount > 0) {
+        return { status: 'flagged', text: t('flags.unreviewed', { count: unreviewedFlagCount }) };
+    }
+    return flagCount > 0
+        ? { status: 'reviewed', text: t('flags.reviewed', { count: flagCount }) }
+        : null;
+}
+
 interface ResponseCardProps {
     response: ResponseListItem;
     onPress: () => void;
@@ -25,26 +41,23 @@ interface ResponseCardProps {
 
 export function ResponseCard({ response, onPress }: ResponseCardProps): ReactNode {
     const { t } = useTranslation('forms');
-    const { title, flagCount, unreviewedFlagCount } = response;
+    const { title } = response;
     const date = useDateFormatter().formatDate(response.signedAt ?? response.createdAt);
     const status = getStatus(response);
     const statusText = t(`statuses.${status}`);
-    const flagLine: StatusLineProps =
-        unreviewedFlagCount > 0
-            ? { status: 'flagged', text: t('flags.unreviewed', { count: unreviewedFlagCount }) }
-            : { status: 'reviewed', text: t('flags.reviewed', { count: flagCount }) };
+    const flagLine = buildFlagLine(response, t);
 
     return (
         <Card
             label={date}
             accessory={<StatusLine status={status} text={statusText} />}
-            accessibilityLabel={[title, statusText, date, flagCount > 0 && flagLine.text]
+            accessibilityLabel={[title, statusText, date, flagLine?.text]
                 .filter(Boolean)
                 .join(', ')}
             onPress={onPress}
         >
             <Typography variant="bodyStrong">{title}</Typography>
-            {flagCount > 0 && (
+            {flagLine && (
                 <>
                     <Separator />
                     <StatusLine {...flagLine} />

@@ -1,4 +1,4 @@
-/** Suggestions, autofill and the clipboard could reveal what the practitioner or another client typed. */
+/** Suggestions, autofill and the clipboard could reveal text that another user typed. */
 export const KIOSK_INPUT_PROPS = {
     autoComplete: 'off',
     autoCorrect: false,

@@ -56,6 +56,13 @@ export const INTAKE_TEMPLATE: TemplateContent = {
             id: 'accident',
             type: 'yesNo',
             text: 'Did it start with a road or work accident?',
+            contraFlagValues: ['yes'],
+        }),
+        buildQuestion({
+            id: 'restrictions',
+            type: 'yesNo',
+            text: 'Has a doctor told you to avoid any treatment or activity?',
+            contraFlagValues: ['yes'],
         }),
         buildQuestion({
             id: 'otherCare',
