@@ -70,7 +70,7 @@ describe('the clinical layout', () => {
         await createTestAddendum(context, note.id, { text: 'Client phoned.' });
 
         expect((await printNote(note)).text).toContain(
-            'Addendum Client phoned. Electronically signed by Dana Whitfield, LMT',
+            'Addendum to the note of Jan 12, 2027 Client phoned. Electronically signed by Dana',
         );
     });
 

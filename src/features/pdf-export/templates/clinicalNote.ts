@@ -1,26 +1,39 @@
 import { i18n } from '../../../i18n/i18n';
-import type { NoteRecord } from '../../notes/note';
+import type { NoteContent, NoteRecord } from '../../notes/note';
 import { getFormatLabel, listFilledSections } from '../../notes/noteFormats';
 import { formatSignerName } from '../../practice/practice';
 import type { DocumentContext } from '../documentContext';
 import { formatMinutes, listIdentityFacts, renderFactList } from './factList';
 import { getHeadline, renderHeadline } from './headline';
-import { renderMeasureTable } from './measureTables';
+import { renderMeasureRows } from './measureTables';
 import { renderNoteBody, type NoteAssets } from './noteBody';
-import { renderListSection, renderTextSection } from './noteSections';
+import { renderTextSection } from './noteSections';
 import { renderNoteNotices } from './notice';
 import { renderPainMeter } from './painMeter';
 import { renderTemplate } from './renderTemplate';
 
 const CHIP_FIELDS = ['areas', 'techniques', 'homeCare'] as const;
 
-const TEMPLATE = `
+const TREATMENT_TEMPLATE = `
+<section>
+    <h2>{{labels.note.treatment}}</h2>
+    {{#groups}}
+    <div class="chip-group unbroken">
+        <span class="secondary">{{label}}</span>
+        <ul class="chips">{{#chips}}<li><bdi>{{.}}</bdi></li>{{/chips}}</ul>
+    </div>
+    {{/groups}}
+</section>`;
+
+// The signature stays with the last row of measures, so that it is not alone on a page.
+const NOTE_TEMPLATE = `
 <article>
     {{{letterheadHtml}}}{{{headlineHtml}}}{{{noticesHtml}}}{{{factsHtml}}}
     {{{bodyHtml}}}{{{measuresHtml}}}
-    {{#signature}}
-    <div class="signature unbroken">
-        <div class="row">
+    <div class="unbroken">
+        {{{lastMeasuresHtml}}}
+        {{#signature}}
+        <div class="signature row">
             <p>{{labels.signature.signedBy}} <strong>{{signerName}}</strong></p>
             <p class="nowrap">{{time}}</p>
         </div>
@@ -28,8 +41,8 @@ const TEMPLATE = `
             <p>{{labels.note.hash}} {{contentHash}}</p>
             <p>{{labels.note.serviceDate}} {{serviceDate}}</p>
         </div>
+        {{/signature}}
     </div>
-    {{/signature}}
     {{#addenda}}
     <section class="addendum unbroken">
         <h2>{{heading}}</h2>
@@ -38,6 +51,14 @@ const TEMPLATE = `
     </section>
     {{/addenda}}
 </article>`;
+
+function renderTreatment(content: NoteContent): string {
+    const groups = CHIP_FIELDS.filter((field) => content[field].length > 0).map((field) => ({
+        label: i18n.t(`documents:note.${field}`),
+        chips: content[field],
+    }));
+    return groups.length > 0 ? renderTemplate(TREATMENT_TEMPLATE, { groups }) : '';
+}
 
 export function renderClinicalNote(
     { client, formatter }: DocumentContext,
@@ -49,13 +70,12 @@ export function renderClinicalNote(
     const treatmentTime = formatMinutes(content.treatmentMinutes);
     const sectionsHtml = [
         ...listFilledSections(content).map(({ label, text }) => renderTextSection(label, text)),
-        ...CHIP_FIELDS.map((field) =>
-            renderListSection(i18n.t(`documents:note.${field}`), content[field]),
-        ),
+        renderTreatment(content),
     ].join('');
+    const measureRows = renderMeasureRows(content.measures);
     const painHtml = renderPainMeter(content, i18n.t('documents:pain.title'));
 
-    return renderTemplate(TEMPLATE, {
+    return renderTemplate(NOTE_TEMPLATE, {
         letterheadHtml,
         serviceDate,
         headlineHtml: renderHeadline(getHeadline('clinicalNote'), getFormatLabel(content.format)),
@@ -67,7 +87,8 @@ export function renderClinicalNote(
             { label: i18n.t('documents:note.treatmentTime'), value: treatmentTime },
         ]),
         bodyHtml: renderNoteBody({ sectionsHtml, painHtml, chart: content.chart, imageUris }),
-        measuresHtml: content.measures.map((measure) => renderMeasureTable(measure)).join(''),
+        measuresHtml: measureRows.slice(0, -1).join(''),
+        lastMeasuresHtml: measureRows.at(-1),
         signature: signature && {
             signerName: formatSignerName(signature),
             contentHash: signature.contentHash,
@@ -78,7 +99,7 @@ export function renderClinicalNote(
         },
         addenda: addenda.map((addendum) => ({
             ...addendum,
-            heading: i18n.t(`documents:note.${addendum.kind}`),
+            heading: i18n.t(`documents:note.${addendum.kind}`, { serviceDate }),
             time: formatter.formatDateTimeWithOffset(addendum.createdAt, addendum.utcOffsetMinutes),
         })),
     });

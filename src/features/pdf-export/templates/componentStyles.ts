@@ -24,7 +24,7 @@ const PAGE_STYLES = `
     border-radius: 8pt;
 }
 .notice .label { margin-right: 6pt; font-size: 9pt; color: ${colors.dangerText}; }
-.signature { clear: both; margin-top: 16pt; padding-top: 8pt; border-top: ${STRONG_RULE}; }
+.signature { margin-top: 16pt; padding-top: 8pt; border-top: ${STRONG_RULE}; }
 .signature-space { height: 54pt; padding-top: 14pt; }
 .signature-space img { width: 200pt; height: 40pt; object-fit: contain; object-position: left; }
 .signature-space + .signature { margin-top: 4pt; }
@@ -42,6 +42,8 @@ aside { float: right; width: 186pt; margin: 0 0 4pt 24pt; }
 .pain-row strong { width: 18pt; font-size: 13pt; line-height: 1.35; }
 .chips { display: flex; flex-wrap: wrap; gap: 3pt; padding-top: 1pt; }
 .chips li { padding: 1pt 7pt; border: ${HAIRLINE}; border-radius: 9pt; font-size: 0.92em; }
+.chip-group { display: flex; align-items: baseline; margin-top: 2pt; }
+.chip-group > span { flex: 0 0 70pt; }
 .surfaces { text-align: center; }
 .surfaces figure { display: inline-block; margin: 4pt 8pt 0; vertical-align: bottom; }
 aside .surfaces figure { margin: 4pt 0 0; }
@@ -53,7 +55,7 @@ aside .surfaces figure { margin: 4pt 0 0; }
 .legend svg { flex: none; }
 .measure .columns { align-items: flex-start; }
 .measure td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
-.score { font-size: 13pt; }
+.score { padding-top: 3pt; border-top: ${HAIRLINE}; }
 .hash { margin-top: 2pt; font-size: 6.5pt; }
 .addendum { padding-left: 10pt; border-left: 2pt solid ${colors.accent}; }
 .clean { font-size: 11pt; }
@@ -71,15 +73,15 @@ const RECORD_STYLES = `
 .statistics { margin: 14pt 12pt 0; }
 .statistics dd { font-size: 15pt; font-weight: 600; letter-spacing: -0.3pt; white-space: nowrap; }
 .contents td { padding-top: 3pt; padding-bottom: 3pt; }
-.plot { width: 100%; height: auto; margin-top: 4pt; }
+.plot { width: 100%; height: auto; padding-top: 4pt; }
 .plot-legend { min-height: 12pt; margin-top: 0; }
 .trends { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 18pt; }
 .trends figure { display: flex; flex-direction: column; }
-.trends .caption { flex: 1; }
-.answer { padding: 4pt 0; font-weight: 600; }
-.answer + .answer { border-top: 0.5pt dotted ${colors.rule}; }
+.trends .plot { margin-top: auto; }
+.answer { padding: 3pt 0; font-weight: 600; }
+section .answer { border-bottom: 0.5pt dotted ${colors.rule}; }
 .answer .question { flex: 1; }
-.answer .value { width: 40%; }
+.answer .value { width: 36%; }
 .answer .question, .answer .secondary, .flag { font-weight: 400; }
 .flag {
     margin: 3pt 0 2pt; padding: 4pt 9pt; border-left: 2pt solid ${colors.accent};
@@ -93,6 +95,7 @@ const RECORD_STYLES = `
 .party { font-size: 11.5pt; }
 .lines { margin-top: 22pt; border-bottom: ${HAIRLINE}; }
 .lines td { padding-top: 7pt; padding-bottom: 7pt; }
+.lines th + th, .lines td + td { padding-left: 16pt; }
 .lines .description { width: 100%; }
 .totals { flex: 0 0 200pt; margin-top: 8pt; }
 .totals .row { padding: 2.5pt 0; }

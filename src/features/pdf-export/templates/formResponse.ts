@@ -9,26 +9,29 @@ import { renderCompactLetterhead } from './letterhead';
 import { renderNotice } from './notice';
 import { renderTemplate } from './renderTemplate';
 
-const TEMPLATE = `
+const ANSWER_TEMPLATE = `
+<div class="answer unbroken">
+    <div class="row">
+        <p class="question text">{{question}}</p>
+        <p class="{{^isStatement}}value{{/isStatement}} {{#isBlank}}secondary{{/isBlank}}">
+            <span class="text">{{answer}}</span>
+        </p>
+    </div>
+    {{#flag}}
+    <p class="flag">
+        <strong>{{labels.form.flagged}}</strong> · {{reviewText}}
+        {{#comment}}<br><span class="text">{{.}}</span>{{/comment}}
+    </p>
+    {{/flag}}
+</div>`;
+
+// The signature stays with the last answer, so that it is not alone on a page.
+const FORM_TEMPLATE = `
 <article>
     {{{letterheadHtml}}}{{{headlineHtml}}}{{{withdrawalHtml}}}{{{factsHtml}}}
-    <section>
-        {{#rows}}
-        <div class="answer unbroken">
-            <div class="row">
-                <p class="question text">{{question}}</p>
-                <p class="text {{^isStatement}}value{{/isStatement}} {{#isBlank}}secondary{{/isBlank}}">{{answer}}</p>
-            </div>
-            {{#flag}}
-            <p class="flag">
-                <strong>{{labels.form.flagged}}</strong> · {{reviewText}}
-                {{#comment}}<br><span class="text">{{.}}</span>{{/comment}}
-            </p>
-            {{/flag}}
-        </div>
-        {{/rows}}
-    </section>
+    <section>{{{answersHtml}}}</section>
     <div class="unbroken">
+        {{{lastAnswerHtml}}}
         <div class="signature-space">
             {{#signatureUri}}<img src="{{.}}" alt="">{{/signatureUri}}
         </div>
@@ -63,7 +66,7 @@ export function renderFormResponse(
     const { signerName, signerRelationship, signedAt, utcOffsetMinutes } = signature;
     const rows = questions.map((question) => {
         const flag = flags.find(({ questionId }) => questionId === question.id);
-        return {
+        return renderTemplate(ANSWER_TEMPLATE, {
             question: question.text,
             answer: formatAnswer(question, answers, formatter),
             isStatement: question.type === 'statement',
@@ -72,14 +75,15 @@ export function renderFormResponse(
                 reviewText: describeReview(flag, formatter),
                 comment: flag.reviewComment,
             },
-        };
+        });
     });
-    return renderTemplate(TEMPLATE, {
+    return renderTemplate(FORM_TEMPLATE, {
         letterheadHtml: renderCompactLetterhead(letterhead),
         headlineHtml: renderHeadline({ text: title }),
         withdrawalHtml: withdrawal && renderWithdrawal(withdrawal, formatter),
         factsHtml: renderFactList(listIdentityFacts(client, formatter)),
-        rows,
+        answersHtml: rows.slice(0, -1).join(''),
+        lastAnswerHtml: rows.at(-1),
         signatureUri,
         signerName,
         signerRelationship,

@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n/i18n';
-import { getDiagnosisLetter, getInvoiceStatus, type Invoice } from '../../billing/invoice';
+import { formatPlaceOfService, getDiagnosisLetter, getInvoiceStatus, type Invoice } from '../../billing/invoice';
 import { formatClientName } from '../../clients/client';
 import { formatSignerName } from '../../practice/practice';
 import type { DocumentContext } from '../documentContext';
@@ -50,7 +50,7 @@ const TEMPLATE = `
         {{#placeOfService}}
         <section>
             <h2>{{labels.invoice.placeOfService}}</h2>
-            <p><strong>{{.}}</strong> {{placeOfServiceName}}</p>
+            <p>{{.}}</p>
         </section>
         {{/placeOfService}}
     </div>
@@ -111,8 +111,7 @@ export function renderInvoice(
             code,
             letter: getDiagnosisLetter(index),
         })),
-        placeOfService,
-        placeOfServiceName: placeOfService && i18n.t(`billing:placesOfService.${placeOfService}`),
+        placeOfService: placeOfService && formatPlaceOfService(placeOfService),
         linesHtml: renderInvoiceLines(invoice, formatter),
         status: i18n.t(`billing:statuses.${getInvoiceStatus(invoice)}`),
         payment: payment && {

@@ -7,33 +7,53 @@ import { renderCompactLetterhead } from './letterhead';
 import { renderTemplate } from './renderTemplate';
 
 const LEFS_COLUMN_COUNT = 3;
+const MEASURES_PER_ROW = 2;
 
-const TEMPLATE = `
-<section class="measure unbroken">
-    <h2>{{title}}{{#dateText}} · {{.}}{{/dateText}}</h2>
-    {{#score}}
-    <p><strong class="score">{{value}}</strong> {{scale}} <span class="caption">{{detail}}</span></p>
-    {{/score}}
-    <div class="columns">
-        {{#columns}}
-        <div><table>
-            {{#rows}}
-            <tr>
-                <td><bdi>{{label}}</bdi>&ensp;<span class="caption text">{{detail}}</span></td>
-                <td class="numeric"><strong>{{value}}</strong></td>
-            </tr>
-            {{/rows}}
-        </table></div>
-        {{/columns}}
-    </div>
-</section>`;
+type PrintedMeasure = MeasureSnapshot & { dateText?: string };
 
-export function renderMeasureTable(measure: MeasureSnapshot, dateText = ''): string {
+const ROW_TEMPLATE = `
+<div class="columns">
+    {{#measures}}
+    <section class="measure">
+        <h2>{{title}}</h2>
+        {{#dateText}}<p class="caption">{{.}}</p>{{/dateText}}
+        <div class="columns">
+            {{#columns}}
+            <div><table>
+                {{#rows}}
+                <tr>
+                    <td><bdi>{{label}}</bdi>&ensp;<span class="caption text">{{detail}}</span></td>
+                    <td class="numeric"><strong>{{value}}</strong></td>
+                </tr>
+                {{/rows}}
+            </table></div>
+            {{/columns}}
+        </div>
+        {{#score}}
+        <div class="score row">
+            <p><strong>{{labels.note.score}}</strong>&ensp;<span class="caption">{{detail}}</span></p>
+            <p class="numeric"><strong>{{value}}</strong> {{scale}}</p>
+        </div>
+        {{/score}}
+    </section>
+    {{/measures}}
+</div>`;
+
+function buildMeasureView(measure: PrintedMeasure): object {
     const { title, score, rows: allRows } = describeMeasure(measure);
     const columnCount = measure.type === 'LEFS' ? LEFS_COLUMN_COUNT : 1;
     const rowsPerColumn = Math.ceil(allRows.length / columnCount);
     const columns = splitIntoBatches(allRows, rowsPerColumn).map((rows) => ({ rows }));
-    return renderTemplate(TEMPLATE, { title, dateText, score, columns });
+    return { title, dateText: measure.dateText, score, columns };
+}
+
+/** Returns the HTML of each row of tables. A LEFS takes a whole row, after the other measures. */
+export function renderMeasureRows(measures: readonly PrintedMeasure[]): string[] {
+    const narrowMeasures = measures.filter((measure) => measure.type !== 'LEFS');
+    const lefsRows = measures.filter(({ type }) => type === 'LEFS').map((measure) => [measure]);
+    return [...splitIntoBatches(narrowMeasures, MEASURES_PER_ROW), ...lefsRows].map((row) =>
+        renderTemplate(ROW_TEMPLATE, { measures: row.map(buildMeasureView) }),
+    );
 }
 
 export function renderMeasuresPage(
@@ -42,8 +62,11 @@ export function renderMeasuresPage(
 ): string {
     const headerHtml =
         renderCompactLetterhead(letterhead) + renderHeadline(getHeadline('measures'));
-    const tables = measures.map((measure) =>
-        renderMeasureTable(measure, formatter.formatDate(measure.takenDate)),
+    const rows = renderMeasureRows(
+        measures.map((measure) => ({
+            ...measure,
+            dateText: formatter.formatDate(measure.takenDate),
+        })),
     );
-    return `<article>${headerHtml}${tables.join('')}</article>`;
+    return `<article>${headerHtml}${rows.join('')}</article>`;
 }

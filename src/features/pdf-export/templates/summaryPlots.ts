@@ -14,7 +14,7 @@ import { renderTemplate } from './renderTemplate';
 import { renderTrendPlot } from './trendPlot';
 
 const PAIN_PLOT_SIZE = { width: 800, height: 140 };
-const MEASURE_PLOT_SIZE = { width: 256, height: 116 };
+const MEASURE_PLOT_SIZE = { width: 256, height: 130 };
 const MEASURE_PLOTS_PER_ROW = 3;
 
 const PAIN_TEMPLATE = `
@@ -27,7 +27,8 @@ const MEASURE_ROW_TEMPLATE = `
         {{#trends}}
         <figure>
             <h3>{{title}}</h3>
-            <p class="caption">{{caption}}</p>
+            <p class="caption">{{subtitle}}</p>
+            <p class="caption"><strong>{{changes}}</strong></p>
             {{{plotHtml}}}
         </figure>
         {{/trends}}
@@ -77,7 +78,8 @@ export function renderMeasurePlots(measures: readonly Measure[], formatDate: For
         .filter(({ entries }) => entries.filter((entry) => entry.readings.length > 0).length > 1)
         .map((trend) => ({
             title: trend.title,
-            caption: [trend.subtitle, ...describeChanges(trend)].filter(Boolean).join(' · '),
+            subtitle: [i18n.t(`measures:types.${trend.type}.shortTitle`), trend.subtitle].filter(Boolean).join(' · '),
+ changes: describeChanges(trend).join(' · '),
             plotHtml: renderTrendPlot(buildTrendPlotData(trend, formatDate), MEASURE_PLOT_SIZE),
         }));
     return splitIntoBatches(figures, MEASURE_PLOTS_PER_ROW)
