@@ -9,6 +9,8 @@ body {
     font: 400 9.5pt/1.45 '${documentFontFamilies.sans}', sans-serif; color: ${colors.text};
     overflow-wrap: anywhere; font-variant-ligatures: no-common-ligatures; orphans: 2; widows: 2;
 }
+/* Without the padding, rounding clips a border at the edge of the printable area. */
+article { padding: 0 1px; }
 article + article { break-before: page; page-break-before: always; }
 section { margin-top: 13pt; }
 figure, tr, li, .unbroken { break-inside: avoid; }
@@ -30,11 +32,11 @@ h2 {
 }
 h2::after { content: ''; flex: 1; border-top: 0.5pt solid ${colors.rule}; }
 
-table { width: 100%; border-collapse: collapse; }
+table { width: 100%; border-spacing: 0; }
 th, td { padding: 4pt 0 4pt 12pt; text-align: left; vertical-align: baseline; }
 th:first-child, td:first-child { padding-left: 0; }
 th { white-space: nowrap; border-bottom: 0.75pt solid ${colors.text}; }
-tr + tr td { border-top: 0.5pt dotted ${colors.rule}; }
+tr + tr td { border-top: 0.5pt solid ${colors.rowRule}; }
 
 .text { white-space: pre-wrap; unicode-bidi: plaintext; }
 .secondary { color: ${colors.textSecondary}; }

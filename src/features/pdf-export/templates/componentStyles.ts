@@ -30,7 +30,7 @@ const PAGE_STYLES = `
 .signature-space + .signature { margin-top: 4pt; }
 .page-footer { padding-top: 6pt; border-top: ${HAIRLINE}; font-size: 7.5pt; line-height: 1.2; }
 .page-footer .section-title {
-    flex: 1; overflow: hidden; text-align: right; text-overflow: ellipsis; white-space: nowrap;
+    flex: 1 0 120pt; overflow: hidden; text-align: right; text-overflow: ellipsis; white-space: nowrap;
 }
 `;
 
@@ -79,7 +79,7 @@ const RECORD_STYLES = `
 .trends figure { display: flex; flex-direction: column; }
 .trends .plot { margin-top: auto; }
 .answer { padding: 3pt 0; font-weight: 600; }
-section .answer { border-bottom: 0.5pt dotted ${colors.rule}; }
+section .answer { border-bottom: 0.5pt solid ${colors.rowRule}; }
 .answer .question { flex: 1; }
 .answer .value { width: 36%; }
 .answer .question, .answer .secondary, .flag { font-weight: 400; }
@@ -94,7 +94,7 @@ section .answer { border-bottom: 0.5pt dotted ${colors.rule}; }
 .photo figcaption { margin-top: 4pt; }
 .party { font-size: 11.5pt; }
 .lines { margin-top: 22pt; border-bottom: ${HAIRLINE}; }
-.lines td { padding-top: 7pt; padding-bottom: 7pt; }
+.lines td { padding-top: 6pt; padding-bottom: 6pt; }
 .lines th + th, .lines td + td { padding-left: 16pt; }
 .lines .description { width: 100%; }
 .totals { flex: 0 0 200pt; margin-top: 8pt; }

@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+
+import { test } from '@playwright/test';
+
+import type { AppPage } from './AppPage';
+
+const RENDER_TIMEOUT_MS = 120_000;
+
+export async function enterPdfPassword(app: AppPage, password: string) {
+    await app.pressControl('switch', 'Protect with a password');
+    await app.page.getByLabel('PDF password', { exact: true }).fill(password);
+}
+
+/** From the print options. Resolves when the first page is drawn. */
+export async function openPdfPreview(app: AppPage) {
+    await app.pressButton('Preview PDF');
+    await app.page
+        .locator('canvas[aria-label="PDF page 1"][aria-busy=false]')
+        .waitFor({ timeout: RENDER_TIMEOUT_MS });
+}
+
+/** From the print options, previews and shares the PDF. `fileName` keeps it in artifacts/. */
+export async function exportPdf(app: AppPage, fileName?: string) {
+    await openPdfPreview(app);
+    const downloadPromise = app.page.waitForEvent('download');
+    await app.pressButton('Share');
+    const path = fileName ? `artifacts/documents/${fileName}` : test.info().outputPath('note.pdf');
+    await (await downloadPromise).saveAs(path);
+    return readFile(path);
+}
