@@ -70,7 +70,7 @@ test('a symbol on a custom image prints at its position', async ({ app }) => {
     await chart.pickImage({ name: 'ear.png', mimeType: 'image/png', buffer: PNG.sync.write(png) });
     await app.fillField('Image name', 'Left ear');
     await app.pressButton('Save');
-    await app.page.getByTestId('chart-canvas').tap({ position: { x: 90, y: 220 } });
+    await app.getControl('img', 'Left ear chart').tap({ position: { x: 90, y: 220 } });
     const position = await readMarkPosition(chart);
 
     const image = rasterizeFirstPage(await signAndExportNote(app, chart));

@@ -78,6 +78,7 @@ export const documents = {
         firstVisit: 'First visit',
         latestVisit: 'Latest visit',
         painPlot: 'Pain by visit',
+        latestPainPlot: 'Pain at the latest {{visitCount}} visits',
         measures: 'Measures over time',
         valueChange: '{{firstValue}} to {{latestValue}}',
         contents: 'Contents',

@@ -36,6 +36,7 @@ table { width: 100%; border-spacing: 0; }
 th, td { padding: 4pt 0 4pt 12pt; text-align: left; vertical-align: baseline; }
 th:first-child, td:first-child { padding-left: 0; }
 th { white-space: nowrap; border-bottom: 0.75pt solid ${colors.text}; }
+.compact td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
 tr + tr td { border-top: 0.5pt solid ${colors.rowRule}; }
 
 .text { white-space: pre-wrap; unicode-bidi: plaintext; }

@@ -45,7 +45,7 @@ aside { float: right; width: 186pt; margin: 0 0 4pt 24pt; }
 .chip-group { display: flex; align-items: baseline; margin-top: 2pt; }
 .chip-group > span { flex: 0 0 70pt; }
 .surfaces { text-align: center; }
-.surfaces figure { display: inline-block; margin: 4pt 8pt 0; vertical-align: bottom; }
+.surfaces figure { display: inline-block; margin: 4pt 6pt 0; vertical-align: bottom; }
 aside .surfaces figure { margin: 4pt 0 0; }
 .surfaces figure > svg { margin: 0 auto 3pt; }
 .surfaces figcaption { display: flex; justify-content: center; align-items: baseline; gap: 7pt; }
@@ -53,8 +53,6 @@ aside .surfaces figure { margin: 4pt 0 0; }
 .legend { display: flex; flex-wrap: wrap; justify-content: center; gap: 2pt 11pt; margin-top: 6pt; }
 .legend li { display: flex; align-items: center; gap: 4pt; font-size: 8.5pt; }
 .legend svg { flex: none; }
-.measure .columns { align-items: flex-start; }
-.measure td { padding-top: 2.5pt; padding-bottom: 2.5pt; }
 .score { padding-top: 3pt; border-top: ${HAIRLINE}; }
 .hash { margin-top: 2pt; font-size: 6.5pt; }
 .addendum { padding-left: 10pt; border-left: 2pt solid ${colors.accent}; }
@@ -72,7 +70,6 @@ aside .surfaces figure { margin: 4pt 0 0; }
 const RECORD_STYLES = `
 .statistics { margin: 14pt 12pt 0; }
 .statistics dd { font-size: 15pt; font-weight: 600; letter-spacing: -0.3pt; white-space: nowrap; }
-.contents td { padding-top: 3pt; padding-bottom: 3pt; }
 .plot { width: 100%; height: auto; padding-top: 4pt; }
 .plot-legend { min-height: 12pt; margin-top: 0; }
 .trends { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); gap: 18pt; }

@@ -14,12 +14,12 @@ type PrintedMeasure = MeasureSnapshot & { dateText?: string };
 const ROW_TEMPLATE = `
 <div class="columns">
     {{#measures}}
-    <section class="measure">
+    <section>
         <h2>{{title}}</h2>
         {{#dateText}}<p class="caption">{{.}}</p>{{/dateText}}
         <div class="columns">
             {{#columns}}
-            <div><table>
+            <div><table class="compact">
                 {{#rows}}
                 <tr>
                     <td><bdi>{{label}}</bdi>&ensp;<span class="caption text">{{detail}}</span></td>

@@ -6,7 +6,7 @@ import { renderTemplate } from './renderTemplate';
 // Lengths in CSS pixels.
 const SIDEBAR_WIDTH = 246;
 const SIDEBAR_FIGURE_HEIGHTS = { min: 220, max: 360 };
-const FULL_WIDTH_FIGURE = { height: 320, maxWidth: 480 };
+const FULL_WIDTH_FIGURE = { height: 270, maxWidth: 440 };
 const LEGEND_SYMBOL_SIZE = 14;
 
 /** From stored file id to data URI. Null if the file could not be read. */

@@ -38,7 +38,7 @@ const TEMPLATE = `
     {{#sections.length}}
     <section>
         <h2>{{labels.summary.contents}}</h2>
-        <table class="contents">
+        <table class="compact">
             {{#sections}}
             <tr><td>{{title}}</td><td class="numeric"><strong>{{pageNumber}}</strong></td></tr>
             {{/sections}}

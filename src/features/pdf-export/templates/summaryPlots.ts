@@ -16,9 +16,11 @@ import { renderTrendPlot } from './trendPlot';
 const PAIN_PLOT_SIZE = { width: 800, height: 140 };
 const MEASURE_PLOT_SIZE = { width: 256, height: 130 };
 const MEASURE_PLOTS_PER_ROW = 3;
+/** More markers would overlap. The visit table lists every score. */
+const MAX_PLOTTED_VISIT_COUNT = 50;
 
 const PAIN_TEMPLATE = `
-<section class="unbroken"><h2>{{labels.summary.painPlot}}</h2>{{{plotHtml}}}</section>`;
+<section class="unbroken"><h2>{{heading}}</h2>{{{plotHtml}}}</section>`;
 
 const MEASURE_ROW_TEMPLATE = `
 <section class="unbroken">
@@ -42,11 +44,13 @@ export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate)
     if (scoredVisits.length === 0) {
         return '';
     }
-    const beforeScores = scoredVisits.map((visit) => visit.painBefore);
-    const afterScores = scoredVisits.map((visit) => visit.painAfter);
+    const plottedVisits = scoredVisits.slice(-MAX_PLOTTED_VISIT_COUNT);
+    const heading = plottedVisits.length < scoredVisits.length ? i18n.t('documents:summary.latestPainPlot', { visitCount: plottedVisits.length }) : i18n.t('documents:summary.painPlot');
+    const beforeScores = plottedVisits.map((visit) => visit.painBefore);
+    const afterScores = plottedVisits.map((visit) => visit.painAfter);
     const plotHtml = renderTrendPlot(
         {
-            xLabels: scoredVisits.map((visit) => formatDate(visit.visitDate)),
+            xLabels: plottedVisits.map((visit) => formatDate(visit.visitDate)),
             series: [
                 { label: i18n.t('documents:pain.before'), values: beforeScores },
                 { label: i18n.t('documents:pain.after'), values: afterScores },
@@ -57,7 +61,7 @@ export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate)
         },
         PAIN_PLOT_SIZE,
     );
-    return renderTemplate(PAIN_TEMPLATE, { plotHtml });
+    return renderTemplate(PAIN_TEMPLATE, { heading, plotHtml });
 }
 
 /** "Left 45° to 68°" for each side of the latest entry. */

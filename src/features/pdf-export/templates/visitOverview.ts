@@ -16,7 +16,7 @@ const STATISTICS_TEMPLATE = `
 const TABLE_TEMPLATE = `
 <section>
     <h2>{{labels.summary.visits}}</h2>
-    <table>
+    <table class="compact">
         <thead><tr>
             <th>{{labels.summary.date}}</th>
             <th>{{labels.note.areas}}</th>
