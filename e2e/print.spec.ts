@@ -57,7 +57,9 @@ test('acceptance 4: a renamed symbol prints at its position, with the new name i
         0,
     );
     expect(Math.abs(x - (position.x - outline.x) / outline.width)).toBeLessThan(POSITION_TOLERANCE);
-    expect(Math.abs(y - (position.y - outline.y) / outline.height)).toBeLessThan(POSITION_TOLERANCE);
+    expect(Math.abs(y - (position.y - outline.y) / outline.height)).toBeLessThan(
+        POSITION_TOLERANCE,
+    );
     expect((await readPageTexts(bytes))[0]).toContain('Myofascial knot');
 });
 
@@ -75,12 +77,18 @@ test('a symbol on a custom image prints at its position', async ({ app }) => {
 
     const image = rasterizeFirstPage(await signAndExportNote(app, chart));
 
-    const { x, y } = findRelativeCenter(image, markColors.orange, findColorBounds(image, '#C8F0DC'));
+    const { x, y } = findRelativeCenter(
+        image,
+        markColors.orange,
+        findColorBounds(image, '#C8F0DC'),
+    );
     expect(Math.abs(x - position.x / png.width)).toBeLessThan(POSITION_TOLERANCE);
     expect(Math.abs(y - position.y / png.height)).toBeLessThan(POSITION_TOLERANCE);
 });
 
-test('acceptance 8: the PDF of a superbill with 97140 × 2 at 60.00 totals 120.00', async ({ app }) => {
+test('acceptance 8: the PDF of a superbill with 97140 × 2 at 60.00 totals 120.00', async ({
+    app,
+}) => {
     await app.openClientFile('Wei Zhang', 'Billing');
     await app.pressButton('New invoice');
     await app.pressControl('radio', 'Superbill');
@@ -102,7 +110,9 @@ test('acceptance 8: the PDF of a superbill with 97140 × 2 at 60.00 totals 120.0
     expect(text).toContain('Total (USD) $120.00');
 });
 
-test('acceptance 9: a full record with a password opens only with that password', async ({ app }) => {
+test('acceptance 9: a full record with a password opens only with that password', async ({
+    app,
+}) => {
     await app.openClientFile('Maya Okafor');
     await app.pressButton('Print record');
     await enterPdfPassword(app, 'harbour-2027');

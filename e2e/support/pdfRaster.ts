@@ -22,7 +22,8 @@ export function findColorBounds(image: PNG, hexColor: string, searchArea?: Rect)
         for (let x = area.x; x < area.x + area.width; x += 1) {
             const offset = (y * image.width + x) * 4;
             const isMatch = channels.every(
-                (value, index) => Math.abs(image.data[offset + index]! - value) <= CHANNEL_TOLERANCE,
+                (value, index) =>
+                    Math.abs(image.data[offset + index]! - value) <= CHANNEL_TOLERANCE,
             );
             if (isMatch) {
                 [left, right] = [Math.min(left, x), Math.max(right, x + 1)];

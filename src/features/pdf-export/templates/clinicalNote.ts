@@ -10,7 +10,7 @@ import { renderNoteBody, type NoteAssets } from './noteBody';
 import { renderTextSection } from './noteSections';
 import { renderNoteNotices } from './notice';
 import { renderPainMeter } from './painMeter';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 const CHIP_FIELDS = ['areas', 'techniques', 'homeCare'] as const;
 
@@ -54,7 +54,7 @@ const NOTE_TEMPLATE = `
 
 function renderTreatment(content: NoteContent): string {
     const groups = CHIP_FIELDS.filter((field) => content[field].length > 0).map((field) => ({
-        label: i18n.t(`documents:note.${field}`),
+        label: getLabels().note[field],
         chips: content[field],
     }));
     return groups.length > 0 ? renderTemplate(TREATMENT_TEMPLATE, { groups }) : '';
@@ -65,6 +65,7 @@ export function renderClinicalNote(
     note: NoteRecord,
     { letterheadHtml, imageUris }: NoteAssets,
 ): string {
+    const labels = getLabels();
     const { content, signature, addenda } = note;
     const serviceDate = formatter.formatDate(content.visitDate);
     const treatmentTime = formatMinutes(content.treatmentMinutes);
@@ -73,7 +74,7 @@ export function renderClinicalNote(
         renderTreatment(content),
     ].join('');
     const measureRows = renderMeasureRows(content.measures);
-    const painHtml = renderPainMeter(content, i18n.t('documents:pain.title'));
+    const painHtml = renderPainMeter(content, labels.pain.title);
 
     return renderTemplate(NOTE_TEMPLATE, {
         letterheadHtml,
@@ -82,9 +83,9 @@ export function renderClinicalNote(
         noticesHtml: renderNoteNotices(note),
         factsHtml: renderFactList([
             ...listIdentityFacts(content.client, formatter),
-            { label: i18n.t('documents:identity.memberId'), value: client.insuranceMemberId },
-            { label: i18n.t('documents:note.serviceDate'), value: serviceDate },
-            { label: i18n.t('documents:note.treatmentTime'), value: treatmentTime },
+            { label: labels.identity.memberId, value: client.insuranceMemberId },
+            { label: labels.note.serviceDate, value: serviceDate },
+            { label: labels.note.treatmentTime, value: treatmentTime },
         ]),
         bodyHtml: renderNoteBody({ sectionsHtml, painHtml, chart: content.chart, imageUris }),
         measuresHtml: measureRows.slice(0, -1).join(''),

@@ -35,7 +35,8 @@ const PAGE_STYLES = `
 `;
 
 const NOTE_STYLES = `
-aside { float: right; width: 186pt; margin: 0 0 4pt 24pt; }
+/* Without a position, a float is painted first and precedes the letterhead in extracted text. */
+aside { position: relative; float: right; width: 186pt; margin-left: 24pt; }
 .clear { clear: both; }
 .pain-row { display: flex; align-items: center; gap: 6pt; }
 .pain-row .secondary { flex: 1; white-space: nowrap; }
@@ -84,7 +85,7 @@ section .answer { border-bottom: 0.5pt solid ${colors.rowRule}; }
     margin: 3pt 0 2pt; padding: 4pt 9pt; border-left: 2pt solid ${colors.accent};
     background: ${colors.card}; font-size: 8.5pt;
 }
-.photo { display: inline-block; width: 50%; padding: 10pt 6pt 0; vertical-align: top; }
+.photo { display: inline-block; width: 50%; padding: 10pt 4pt 0; vertical-align: top; }
 .photo img { width: 100%; height: 232pt; object-fit: contain; background: ${colors.card}; }
 .photo.scan { width: 100%; }
 .photo.scan img { height: 500pt; }

@@ -1,7 +1,7 @@
 import { i18n } from '../../../i18n/i18n';
 import type { DateFormatter } from '../../../utils/dateFormatter';
 import { formatClientName, type Client } from '../../clients/client';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 export type ClientIdentity = Pick<Client, 'firstName' | 'lastName' | 'dob'>;
 
@@ -19,8 +19,8 @@ const TEMPLATE = `
 export function listIdentityFacts(client: ClientIdentity, formatter: DateFormatter): Fact[] {
     const birthDate = client.dob && formatter.formatDate(client.dob);
     return [
-        { label: i18n.t('documents:identity.client'), value: formatClientName(client) },
-        { label: i18n.t('documents:identity.birthDate'), value: birthDate },
+        { label: getLabels().identity.client, value: formatClientName(client) },
+        { label: getLabels().identity.birthDate, value: birthDate },
     ];
 }
 

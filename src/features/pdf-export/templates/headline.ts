@@ -1,7 +1,6 @@
 import type { documents } from '../../../i18n/en/documents';
-import { i18n } from '../../../i18n/i18n';
 import type { RecordRequest } from '../documentRequest';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 type HeadlineKey = keyof typeof documents.headlines;
 
@@ -17,10 +16,7 @@ const TEMPLATE = `
 </div>`;
 
 export function getHeadline(key: HeadlineKey): Required<Headline> {
-    return {
-        text: i18n.t(`documents:headlines.${key}.text`),
-        emphasis: i18n.t(`documents:headlines.${key}.emphasis`),
-    };
+    return getLabels().headlines[key];
 }
 
 export function getHeadlineText(key: HeadlineKey): string {

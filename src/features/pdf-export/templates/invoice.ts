@@ -1,5 +1,10 @@
 import { i18n } from '../../../i18n/i18n';
-import { formatPlaceOfService, getDiagnosisLetter, getInvoiceStatus, type Invoice } from '../../billing/invoice';
+import {
+    formatPlaceOfService,
+    getDiagnosisLetter,
+    getInvoiceStatus,
+    type Invoice,
+} from '../../billing/invoice';
 import { formatClientName } from '../../clients/client';
 import { formatSignerName } from '../../practice/practice';
 import type { DocumentContext } from '../documentContext';

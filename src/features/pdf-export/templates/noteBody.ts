@@ -1,12 +1,14 @@
+import type { Size } from '../../../utils/viewport';
 import type { ChartSnapshot } from '../../chart/chartSnapshot';
 import { listMarkedSurfaces, type MarkedSurface } from '../../chart/chartSurface';
 import { renderSurfaceSvg, renderSymbolSvg } from '../../chart/chartSvg';
 import { renderTemplate } from './renderTemplate';
 
+const MAX_SIDEBAR_FIGURE_COUNT = 2;
+
 // Lengths in CSS pixels.
-const SIDEBAR_WIDTH = 246;
-const SIDEBAR_FIGURE_HEIGHTS = { min: 220, max: 360 };
-const FULL_WIDTH_FIGURE = { height: 270, maxWidth: 440 };
+const SIDEBAR_CHART_SIZE = { width: 246, height: 310 };
+const FULL_WIDTH_FIGURE_SIZE = { width: 440, height: 270 };
 const LEGEND_SYMBOL_SIZE = 14;
 
 /** From stored file id to data URI. Null if the file could not be read. */
@@ -46,10 +48,10 @@ const BODY_TEMPLATE = `
 <div class="clear"></div>
 {{{fullWidthChartHtml}}}`;
 
-function buildFigureView(surface: MarkedSurface, maxHeight: number, imageUris: ImageUris): object {
+function buildFigureView(surface: MarkedSurface, bounds: Size, imageUris: ImageUris): object {
     const { imageFileId, sideLabels, title } = surface;
     const imageUri = imageFileId === null ? undefined : (imageUris.get(imageFileId) ?? undefined);
-    const scale = Math.min(maxHeight / surface.height, FULL_WIDTH_FIGURE.maxWidth / surface.width);
+    const scale = Math.min(bounds.height / surface.height, bounds.width / surface.width);
     const maxSize = Math.max(surface.width, surface.height) * scale;
     return {
         title,
@@ -66,12 +68,12 @@ export function renderNoteBody({ sectionsHtml, painHtml, chart, imageUris }: Not
     if (surfaces.length === 0) {
         return renderTemplate(BODY_TEMPLATE, { sectionsHtml, sidebarHtml: painHtml });
     }
-    const aspectRatioSum = surfaces.reduce((sum, { width, height }) => sum + width / height, 0);
-    const sidebarHeight = Math.min(SIDEBAR_FIGURE_HEIGHTS.max, SIDEBAR_WIDTH / aspectRatioSum);
-    const fitsSidebar = sidebarHeight >= SIDEBAR_FIGURE_HEIGHTS.min;
-    const figureHeight = fitsSidebar ? sidebarHeight : FULL_WIDTH_FIGURE.height;
+    const fitsSidebar = surfaces.length <= MAX_SIDEBAR_FIGURE_COUNT && chart.images.length === 0;
+    const bounds = fitsSidebar
+        ? { ...SIDEBAR_CHART_SIZE, width: SIDEBAR_CHART_SIZE.width / surfaces.length }
+        : FULL_WIDTH_FIGURE_SIZE;
     const chartHtml = renderTemplate(CHART_TEMPLATE, {
-        figures: surfaces.map((surface) => buildFigureView(surface, figureHeight, imageUris)),
+        figures: surfaces.map((surface) => buildFigureView(surface, bounds, imageUris)),
         legend: chart.legend.map((symbol) => ({
             name: symbol.name,
             symbolSvg: renderSymbolSvg(symbol, LEGEND_SYMBOL_SIZE),

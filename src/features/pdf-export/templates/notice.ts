@@ -1,6 +1,5 @@
-import { i18n } from '../../../i18n/i18n';
 import type { NoteRecord } from '../../notes/note';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 const TEMPLATE = `
 <p class="notice unbroken">
@@ -19,6 +18,6 @@ export function renderNoteNotices({ signature, isEnteredInError }: NoteRecord): 
     ] as const;
     return noticeKeys
         .filter((key) => key !== false)
-        .map((key) => renderNotice(i18n.t(`documents:notices.${key}`, { returnObjects: true })))
+        .map((key) => renderNotice(getLabels().notices[key]))
         .join('');
 }

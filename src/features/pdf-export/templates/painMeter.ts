@@ -1,7 +1,6 @@
 import { documentColors } from '../../../../designs/documentTheme';
-import { i18n } from '../../../i18n/i18n';
 import type { PainScores } from '../../notes/note';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 /** The dash pattern draws two ticks in this many viewBox units. */
 const UNITS_PER_PAIN_POINT = 12;
@@ -28,8 +27,8 @@ export function renderPainMeter(
     description: string | null = null,
 ): string {
     const rows = [
-        { label: i18n.t('documents:pain.before'), score: painBefore },
-        { label: i18n.t('documents:pain.after'), score: painAfter },
+        { label: getLabels().pain.before, score: painBefore },
+        { label: getLabels().pain.after, score: painAfter },
     ].flatMap(({ label, score }) =>
         score === null ? [] : [{ label, score, filledWidth: score * UNITS_PER_PAIN_POINT }],
     );

@@ -1,5 +1,6 @@
 import Mustache from 'mustache';
 
+import type { documents } from '../../../i18n/en/documents';
 import { i18n } from '../../../i18n/i18n';
 
 /** Mustache's default also escapes "/" and "=", which are frequent in large data URIs. */
@@ -7,11 +8,16 @@ function escapeHtml(value: unknown): string {
     return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
+/** The `documents` catalogue. In a long record, i18n.t for each fixed label is measurably slow. */
+export function getLabels(): typeof documents {
+    return i18n.getResourceBundle(i18n.language, 'documents');
+}
+
 /**
  * `{{name}}` is escaped. Use `{{{name}}}` only for the output of another template, whose name ends
  * in "Html" or "Svg". Every template can read the `documents` catalogue as `labels`.
  */
 export function renderTemplate(template: string, view: object): string {
-    const labels: unknown = i18n.getResourceBundle(i18n.language, 'documents');
+    const labels = getLabels();
     return Mustache.render(template, { labels, ...view }, undefined, { escape: escapeHtml });
 }

@@ -45,7 +45,10 @@ export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate)
         return '';
     }
     const plottedVisits = scoredVisits.slice(-MAX_PLOTTED_VISIT_COUNT);
-    const heading = plottedVisits.length < scoredVisits.length ? i18n.t('documents:summary.latestPainPlot', { visitCount: plottedVisits.length }) : i18n.t('documents:summary.painPlot');
+    const heading =
+        plottedVisits.length < scoredVisits.length
+            ? i18n.t('documents:summary.latestPainPlot', { visitCount: plottedVisits.length })
+            : i18n.t('documents:summary.painPlot');
     const beforeScores = plottedVisits.map((visit) => visit.painBefore);
     const afterScores = plottedVisits.map((visit) => visit.painAfter);
     const plotHtml = renderTrendPlot(
@@ -82,8 +85,10 @@ export function renderMeasurePlots(measures: readonly Measure[], formatDate: For
         .filter(({ entries }) => entries.filter((entry) => entry.readings.length > 0).length > 1)
         .map((trend) => ({
             title: trend.title,
-            subtitle: [i18n.t(`measures:types.${trend.type}.shortTitle`), trend.subtitle].filter(Boolean).join(' · '),
- changes: describeChanges(trend).join(' · '),
+            subtitle: [i18n.t(`measures:types.${trend.type}.shortTitle`), trend.subtitle]
+                .filter(Boolean)
+                .join(' · '),
+            changes: describeChanges(trend).join(' · '),
             plotHtml: renderTrendPlot(buildTrendPlotData(trend, formatDate), MEASURE_PLOT_SIZE),
         }));
     return splitIntoBatches(figures, MEASURE_PLOTS_PER_ROW)

@@ -1,8 +1,7 @@
-import { i18n } from '../../../i18n/i18n';
 import type { DateFormatter } from '../../../utils/dateFormatter';
 import type { Visit } from '../visitRepository';
 import { formatMinutes } from './factList';
-import { renderTemplate } from './renderTemplate';
+import { getLabels, renderTemplate } from './renderTemplate';
 
 const BLANK_VALUE = '–';
 
@@ -53,7 +52,7 @@ export function renderVisitTable(visits: readonly Visit[], formatter: DateFormat
         time: formatMinutes(visit.treatmentMinutes) ?? BLANK_VALUE,
         painBefore: visit.painBefore ?? BLANK_VALUE,
         painAfter: visit.painAfter ?? BLANK_VALUE,
-        status: i18n.t(`documents:summary.statuses.${visit.status}`),
+        status: getLabels().summary.statuses[visit.status],
     }));
     return rows.length > 0 ? renderTemplate(TABLE_TEMPLATE, { rows }) : '';
 }
