@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { findFirstChangeAfter } from '../../src/features/backup/backupStatusRepository';
+import { hasNewerRecords } from '../../src/features/backup/newerRecords';
 import type { OpenedBackup } from '../../src/features/backup/openBackup';
 import type { RestoreOrigin } from '../../src/features/backup/restoreBackup';
 import { useBackupFile } from '../../src/features/backup/useBackupFile';
@@ -28,10 +28,10 @@ export function RestoreFlow({ origin, shouldStayUnlocked, onBack }: RestoreFlowP
     useHardwareBack(goBack);
 
     async function showSummary(backup: OpenedBackup): Promise<void> {
-        const hasNewerRecords =
+        const discardsNewerRecords =
             origin.screen === 'settings' &&
-            (await findFirstChangeAfter(origin.context, backup.manifest.createdAt)) !== null;
-        setSummary({ backup, hasNewerRecords });
+            (await hasNewerRecords(origin.context, backup.manifest));
+        setSummary({ backup, discardsNewerRecords });
     }
 
     async function openRestoredRecords(): Promise<void> {

@@ -18,7 +18,7 @@ import { TaskScreen } from './TaskScreen';
 
 export interface RestoreSummary {
     backup: OpenedBackup;
-    hasNewerRecords: boolean;
+    discardsNewerRecords: boolean;
 }
 
 interface RestoreSummaryStepProps extends RestoreSummary {
@@ -29,7 +29,7 @@ interface RestoreSummaryStepProps extends RestoreSummary {
 
 export function RestoreSummaryStep({
     backup,
-    hasNewerRecords,
+    discardsNewerRecords,
     origin,
     onRestored,
     onBack,
@@ -70,7 +70,7 @@ export function RestoreSummaryStep({
             progressMessage={t('keepOpen')}
             errorMessage={t('restore.failed')}
         >
-            {hasNewerRecords && <Banner message={t('restore.newerRecords')} />}
+            {discardsNewerRecords && <Banner message={t('restore.newerRecords')} />}
             <BackupSummaryCard
                 label={t('restore.summaryLabel')}
                 title={date}

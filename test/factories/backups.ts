@@ -43,7 +43,7 @@ export async function createBackupBytes(context: DataContext) {
     return context.services.fileStore.readFile(uri);
 }
 
-export async function writePickedFile({ cryptography, fileStore }: Services, bytes: Uint8Array) {
+async function writePickedFile({ cryptography, fileStore }: Services, bytes: Uint8Array) {
     const uri = `${fileStore.cacheDirectoryUri}/DocumentPicker/${cryptography.createUuid()}`;
     await fileStore.writeFile(uri, bytes);
     return uri;
@@ -52,6 +52,15 @@ export async function writePickedFile({ cryptography, fileStore }: Services, byt
 export async function setPickedBackup(services: TestServices, bytes: Uint8Array) {
     const uri = await writePickedFile(services, bytes);
     services.documentPicker.nextDocument = { uri, fileName: 'backup.thenar' };
+}
+
+export async function openBackupBytes(
+    services: Services,
+    bytes: Uint8Array,
+    password = TEST_BACKUP_PASSWORD,
+) {
+    const uri = await writePickedFile(services, bytes);
+    return openBackup(services, { uri, password }, ignoreProgress);
 }
 
 export async function restoreBytes(
@@ -63,8 +72,7 @@ export async function restoreBytes(
         reportProgress = ignoreProgress,
     } = {},
 ) {
-    const uri = await writePickedFile(context.services, bytes);
-    const backup = await openBackup(context.services, { uri, password }, ignoreProgress);
+    const backup = await openBackupBytes(context.services, bytes, password);
     await restoreBackup(context.services, backup, origin, reportProgress);
 }
 

@@ -29,6 +29,8 @@ export async function findFirstChangeAfter(
             WHERE type IN (${sql.join(RECORD_CHANGE_EVENT_TYPES)}) AND occurred_at > ${timestamp}
             UNION ALL SELECT min(updated_at) FROM client WHERE updated_at > ${timestamp}
             UNION ALL SELECT min(updated_at) FROM note WHERE updated_at > ${timestamp}
+            UNION ALL SELECT min(taken_at) FROM measure WHERE taken_at > ${timestamp}
+            UNION ALL SELECT min(created_at) FROM attachment WHERE created_at > ${timestamp}
         )
     `.execute(database);
     return rows[0]?.changedAt ?? null;

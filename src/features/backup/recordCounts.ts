@@ -1,6 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { getRowCount, type Manifest } from './format/manifest';
+import { countRows } from './tableRepository';
 
 export interface RecordCounts {
     clientCount: number;
@@ -8,14 +9,12 @@ export interface RecordCounts {
     fileCount: number;
 }
 
-export function countRecords({ database }: DataContext): Promise<RecordCounts> {
-    return database
-        .selectNoFrom([
-            sql<number>`(SELECT count(*) FROM client)`.as('clientCount'),
-            sql<number>`(SELECT count(*) FROM note)`.as('noteCount'),
-            sql<number>`(SELECT count(*) FROM stored_file)`.as('fileCount'),
-        ])
-        .executeTakeFirstOrThrow();
+export async function countRecords({ database }: DataContext): Promise<RecordCounts> {
+    return {
+        clientCount: await countRows(database, 'client'),
+        noteCount: await countRows(database, 'note'),
+        fileCount: await countRows(database, 'stored_file'),
+    };
 }
 
 export function getManifestCounts(manifest: Manifest): RecordCounts {

@@ -37,6 +37,14 @@ export async function listTables(database: Database): Promise<TableDefinition[]>
     return rows.map(({ name, columnsJson }) => ({ name, columns: JSON.parse(columnsJson) }));
 }
 
+export async function countRows(database: Database, tableName: string): Promise<number> {
+    const { rowCount } = await database
+        .selectFrom(sql.id(tableName).as('source'))
+        .select(sql<number>`count(*)`.as('rowCount'))
+        .executeTakeFirstOrThrow();
+    return rowCount;
+}
+
 export async function listRowBatches(
     database: Database,
     table: TableDefinition,

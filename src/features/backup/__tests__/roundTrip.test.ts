@@ -6,17 +6,16 @@ import {
     createBackupBytes,
     createBackupContext,
     ignoreProgress,
+    openBackupBytes,
     readAllRecords,
     readRestoredRecords,
     restoreOnNewDevice,
     splitFrames,
     TEST_BACKUP_PASSWORD,
-    writePickedFile,
 } from '../../../../test/factories/backups';
 import { createTestClient } from '../../../../test/factories/clients';
 import { sql } from '../../../database/kysely';
 import { setBackupPassword } from '../../backup-key/backupKeyStore';
-import { openBackup } from '../openBackup';
 import { insertRowsJson, listRowBatches, listTables, readRowsJson } from '../tableRepository';
 
 describe('a backup of the sample practice, restored on a new device', () => {
@@ -41,13 +40,7 @@ describe('a backup of the sample practice, restored on a new device', () => {
     });
 
     it('lists every table of the schema, empty ones included', async () => {
-        const uri = await writePickedFile(source.services, bytes);
-
-        const { manifest } = await openBackup(
-            source.services,
-            { uri, password: TEST_BACKUP_PASSWORD },
-            ignoreProgress,
-        );
+        const { manifest } = await openBackupBytes(source.services, bytes);
 
         const expectedNames = Object.keys((await readAllRecords(source)).rows);
         expect(manifest.tables.map((table) => table.name).sort()).toEqual(expectedNames.sort());
