@@ -5,6 +5,7 @@ import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { HelpText } from '../../src/components/ui/HelpText';
 import { ListRow } from '../../src/components/ui/ListRow';
+import { QueryView } from '../../src/components/ui/QueryView';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { readBackupKey } from '../../src/features/backup-key/backupKeyStore';
 import { getBackupStatus } from '../../src/features/backup/backupStatusRepository';
@@ -12,11 +13,11 @@ import { BackupStatusCard } from '../../src/features/backup/components/BackupSta
 import { countRecords } from '../../src/features/backup/recordCounts';
 import { useBackupTask } from '../../src/features/backup/useBackupTask';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
-import { QueryScreen } from '../navigation/QueryScreen';
 import { useStackNavigation } from '../navigation/stack';
 import { StackHeader } from '../navigation/StackHeader';
 import { TaskScreen } from './TaskScreen';
 
+/** The restore row is shown even if the query fails, so a corrupted database cannot hide it. */
 export function BackupPage(): ReactNode {
     const { t } = useTranslation('backup');
     const navigation = useStackNavigation();
@@ -48,44 +49,42 @@ export function BackupPage(): ReactNode {
     );
 
     return (
-        <QueryScreen query={query}>
-            {({ status, counts }) => (
-                <TaskScreen
-                    task={task}
-                    header={<StackHeader title={t('title')} />}
-                    heading={<BackupStatusCard status={status} counts={counts} />}
-                    footer={footer}
-                    progressTitle={t('create.progress')}
-                    progressMessage={t('keepOpen')}
-                    errorMessage={t('create.failed')}
-                >
-                    {result && (
-                        <Banner tone="success" message={t(`create.saved.${result.destination}`)} />
-                    )}
-                    {result && result.missingFileCount > 0 && (
-                        <Banner
-                            message={t('create.missingFiles', { count: result.missingFileCount })}
-                        />
-                    )}
-                    <RowGroup>
-                        {hasPassword && (
-                            <ListRow
-                                icon="key-outline"
-                                title={t('password.change')}
-                                subtitle={t('password.rowDescription')}
-                                onPress={openPasswordScreen}
-                            />
-                        )}
-                        <ListRow
-                            icon="refresh-outline"
-                            title={t('restore.action')}
-                            subtitle={t('restore.rowDescription')}
-                            onPress={() => navigation.navigate('Restore')}
-                        />
-                    </RowGroup>
-                    <HelpText text={t('create.help')} />
-                </TaskScreen>
+        <TaskScreen
+            task={task}
+            header={<StackHeader title={t('title')} />}
+            heading={
+                <QueryView query={query}>
+                    {({ status, counts }) => <BackupStatusCard status={status} counts={counts} />}
+                </QueryView>
+            }
+            footer={query.data && footer}
+            progressTitle={t('create.progress')}
+            progressMessage={t('keepOpen')}
+            errorMessage={t('create.failed')}
+        >
+            {result && <Banner tone="success" message={t(`create.saved.${result.destination}`)} />}
+            {result && result.missingFileCount > 0 && (
+                <Banner message={t('create.missingFiles', { count: result.missingFileCount })} />
             )}
-        </QueryScreen>
+            {!query.isPending && (
+                <RowGroup>
+                    {hasPassword && (
+                        <ListRow
+                            icon="key-outline"
+                            title={t('password.change')}
+                            subtitle={t('password.rowDescription')}
+                            onPress={openPasswordScreen}
+                        />
+                    )}
+                    <ListRow
+                        icon="refresh-outline"
+                        title={t('restore.action')}
+                        subtitle={t('restore.rowDescription')}
+                        onPress={() => navigation.navigate('Restore')}
+                    />
+                </RowGroup>
+            )}
+            <HelpText text={t('create.help')} />
+        </TaskScreen>
     );
 }

@@ -28,9 +28,10 @@ export function RestoreFlow({ origin, shouldStayUnlocked, onBack }: RestoreFlowP
     useHardwareBack(goBack);
 
     async function showSummary(backup: OpenedBackup): Promise<void> {
+        // If the current records cannot be read, the restore proceeds with the warning.
         const discardsNewerRecords =
             origin.screen === 'settings' &&
-            (await hasNewerRecords(origin.context, backup.manifest));
+            (await hasNewerRecords(origin.context, backup.manifest).catch(() => true));
         setSummary({ backup, discardsNewerRecords });
     }
 

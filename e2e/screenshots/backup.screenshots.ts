@@ -19,6 +19,7 @@ test('backup and restore', async ({ app }) => {
     await app.captureScreenshots('backup-password-error');
     await submitNewPassword(app);
     const backupFile = await downloadBackup(app, 'Back up and share');
+    await app.getText('Did you save the backup?').waitFor();
     await app.captureScreenshots('backup-confirmation');
     await app.pressButton('Yes, it’s saved');
     await app.captureScreenshots('backup-success');

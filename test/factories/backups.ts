@@ -1,4 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import { join } from 'node:path';
 
 import type { DataContext } from '../../src/database/dataContext';
 import { sql } from '../../src/database/kysely';
@@ -16,6 +17,7 @@ import type { TestServices } from '../createTestServices';
 import { createTestClient } from './clients';
 import { createSignedNote } from './notes';
 
+/** It also opens the committed fixtures, so it must not change. */
 export const TEST_BACKUP_PASSWORD = 'crème brûlée 42';
 
 export const ignoreProgress: ReportProgress = () => Promise.resolve();
@@ -35,6 +37,19 @@ export async function createBackupContext() {
     await storeTestFile(context, 'file-b');
     await setBackupPassword(context, TEST_BACKUP_PASSWORD, ignoreProgress);
     return { ...context, client };
+}
+
+export async function createSampleBackupContext() {
+    // Imported on demand, because few tests need the sample practice.
+    const { createSamplePractice } = await import('../../dev/sample-practice/createSamplePractice');
+    const context = await createEmptyContext();
+    await createSamplePractice(context);
+    await setBackupPassword(context, TEST_BACKUP_PASSWORD, ignoreProgress);
+    return context;
+}
+
+export function getBackupFixturePath(schemaVersion: number) {
+    return join(__dirname, `../fixtures/schema-${schemaVersion}.thenar`);
 }
 
 /** Requires a backup password. */

@@ -32,13 +32,13 @@ export async function recordAuditEvent(
         .execute();
 }
 
-/** In reverse order of insertion, which a change to the device clock cannot alter. */
 export function listAuditLog({ database }: DataContext, page: Page): Promise<AuditLogEntry[]> {
     return database
         .selectFrom('auditEvent')
         .leftJoin('client', 'client.id', 'auditEvent.clientId')
         .select(['auditEvent.id', 'type', 'occurredAt', 'clientId'])
         .select(sql<string | null>`trim(first_name || ' ' || last_name)`.as('clientName'))
+        .orderBy('occurredAt', 'desc')
         .orderBy('auditEvent.id', 'desc')
         .limit(page.limit)
         .offset(page.offset)

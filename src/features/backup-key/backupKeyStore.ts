@@ -42,6 +42,7 @@ export async function setBackupPassword(
         iterationCount: services.backupIterationCount,
     };
     const key = await deriveBackupKey(password, parameters, reportProgress);
+    await reportProgress(1);
     await runInTransaction(context, async (transactionContext) => {
         await recordAuditEvent(transactionContext, { type: 'backupPasswordChanged' });
         await writeBackupKey(services, key);

@@ -5,10 +5,10 @@ import type { ReportProgress } from '../../utils/task';
 
 export const SALT_BYTE_COUNT = 16;
 
-/** Each yield costs a frame in React Native, so the default of 10 ms would double the duration. */
+/** A yield can cost a whole frame in React Native, so the default of 10 ms is too short. */
 const YIELD_INTERVAL_MS = 80;
 const PROGRESS_INTERVAL_MS = 200;
-/** Hermes on a recent phone reaches 90% of the progress meter as the derivation ends. */
+/** The estimate reaches 90% after 0.045 ms per iteration, the approximate speed of Hermes. */
 const TIME_CONSTANT_MS_PER_ITERATION = 0.02;
 
 export interface KeyParameters {

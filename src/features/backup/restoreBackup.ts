@@ -32,6 +32,15 @@ const LOCK_SECRET_KEYS: SecretKey[] = [
 export type RestoreOrigin =
     { screen: 'settings' | 'firstRun'; context: DataContext } | { screen: 'recovery' };
 
+async function findNextInvoiceNumber(origin: RestoreOrigin): Promise<number | null> {
+    if (origin.screen !== 'settings') {
+        return null;
+    }
+    // A corrupted database must not prevent its own replacement.
+    const sequence = await getInvoiceSequence(origin.context).catch(() => null);
+    return sequence?.nextNumber ?? null;
+}
+
 /** Builds a complete data directory beside the active one. */
 async function stageBackup(
     services: Services,
@@ -104,8 +113,7 @@ export async function restoreBackup(
     const rowByteCount = Math.max(0, backupByteCount - fileByteCount);
     await requireFreeSpace(services, fileByteCount + rowByteCount * DATABASE_SIZE_FACTOR);
 
-    const replacedInvoiceNumber =
-        origin.screen === 'settings' ? (await getInvoiceSequence(origin.context)).nextNumber : null;
+    const replacedInvoiceNumber = await findNextInvoiceNumber(origin);
     const directory = await stageBackup(services, backup, replacedInvoiceNumber, reportProgress);
     await releaseActiveDirectory(services, origin);
     await activateDataDirectory(services, directory);

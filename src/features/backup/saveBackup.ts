@@ -79,7 +79,7 @@ export async function saveBackupToDirectory(
 
 /**
  * The share sheet does not report a cancellation, so `confirmSaved` asks the user. Resolves to
- * null if it answers false. The file stays in the cache, where the target may still be reading it.
+ * null if it answers false. A saved file stays in the cache: the target may still be reading it.
  */
 export async function shareBackup(
     context: DataContext,
@@ -89,6 +89,7 @@ export async function shareBackup(
     const backup = await writeBackup(context, reportProgress);
     await context.services.shareSheet.shareFile(backup.uri, MIME_TYPE);
     if (!(await confirmSaved())) {
+        await context.services.fileStore.deleteFile(backup.uri);
         return null;
     }
     await recordBackup(context, backup.createdAt);

@@ -66,7 +66,7 @@ export const backup = {
         chooseFile: 'Choose backup file',
         noFileTitle: 'Find your backup file',
         noFileMessage: 'Look in the folder or drive where you saved it. Its name ends in .thenar.',
-        passwordHint: 'The password you were using when this backup was made.',
+        passwordHint: 'The one you used when this backup was made.',
         changeFile: 'Choose a different file',
         open: 'Open backup',
         openFailed: 'Couldn’t read that file. Choose it again.',

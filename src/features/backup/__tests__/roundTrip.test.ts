@@ -1,21 +1,18 @@
 import fc from 'fast-check';
 
-import { createSamplePractice } from '../../../../dev/sample-practice/createSamplePractice';
 import { createEmptyContext, type TestContext } from '../../../../test/createTestContext';
 import {
     createBackupBytes,
     createBackupContext,
-    ignoreProgress,
+    createSampleBackupContext,
     openBackupBytes,
     readAllRecords,
     readRestoredRecords,
     restoreOnNewDevice,
     splitFrames,
-    TEST_BACKUP_PASSWORD,
 } from '../../../../test/factories/backups';
 import { createTestClient } from '../../../../test/factories/clients';
 import { sql } from '../../../database/kysely';
-import { setBackupPassword } from '../../backup-key/backupKeyStore';
 import { insertRowsJson, listRowBatches, listTables, readRowsJson } from '../tableRepository';
 
 describe('a backup of the sample practice, restored on a new device', () => {
@@ -24,9 +21,7 @@ describe('a backup of the sample practice, restored on a new device', () => {
     let bytes: Uint8Array;
 
     beforeAll(async () => {
-        source = await createEmptyContext();
-        await createSamplePractice(source);
-        await setBackupPassword(source, TEST_BACKUP_PASSWORD, ignoreProgress);
+        source = await createSampleBackupContext();
         bytes = await createBackupBytes(source);
         restored = await restoreOnNewDevice(bytes);
     });
@@ -59,6 +54,16 @@ describe('a backup of the sample practice, restored on a new device', () => {
 
         expect(hashes.length).toBeGreaterThan(0);
         expect(hashes).toEqual(notes.map((note) => note.contentHash));
+    });
+
+    it('rebuilds the search index', async () => {
+        const query = sql`SELECT rowid FROM search_note WHERE search_note MATCH 'neck'`;
+        const expectedRows = (await query.execute(source.database)).rows;
+
+        const { rows } = await query.execute(restored.database);
+
+        expect(rows.length).toBeGreaterThan(0);
+        expect(rows).toHaveLength(expectedRows.length);
     });
 
     it('keeps signed notes immutable', async () => {
