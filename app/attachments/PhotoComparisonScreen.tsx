@@ -34,7 +34,7 @@ export function PhotoComparisonScreen({ route }: StackScreenProps<'PhotoComparis
                 >
                     {photos.map((photo) => (
                         <Column key={photo.id} flex={1} gap="sm">
-                            <ImageCanvas attachment={photo} guides={guides} fillsHeight />
+                            <ImageCanvas attachment={photo} guides={guides} isSideBySide />
                             <Column>
                                 <Typography variant="bodyStrong" align="center" numberOfLines={1}>
                                     {formatter.formatDate(photo.createdAt)}

@@ -2,8 +2,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listAttachments } from '../../../src/features/attachments/attachmentRepository';
 import { getStoredFileUri } from '../../../src/features/file-storage/storedFiles';
+import type { EncodedImage } from '../../../src/services/media';
 import { createTestContext } from '../../../test/createTestContext';
 import {
+    buildTestImage,
     createTestPdf,
     createTestPhoto,
     writePickedFile,
@@ -53,6 +55,24 @@ describe('attachments', () => {
         await pressButton('Choose photos');
 
         expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+    });
+
+    it('stops after the current image when an import is cancelled', async () => {
+        const { context, services } = await openAttachmentsTab();
+        const uris = [await writePickedFile(context), await writePickedFile(context)];
+        services.imagePicker.nextResult = { status: 'picked', uris };
+        let resolveEncoding: (image: EncodedImage) => void;
+        const encodeImage = jest
+            .spyOn(services.imageEncoder, 'encodeImage')
+            .mockReturnValueOnce(new Promise((resolve) => (resolveEncoding = resolve)));
+        await pressButton('Add attachment');
+        await pressButton('Choose photos');
+        await waitFor(() => expect(encodeImage).toHaveBeenCalled());
+
+        await pressButton('Cancel');
+        resolveEncoding!(buildTestImage());
+
+        expect(await screen.findByText('Added 1 of 2.')).toBeOnTheScreen();
     });
 
     it('attaches a scan after Android destroys the activity behind the camera', async () => {

@@ -6,7 +6,7 @@ import { createTestClient } from '../../../test/factories/clients';
 import { createTestMeasure } from '../../../test/factories/measures';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
-import { fillField, openClientFile, pressButton } from '../../../test/userActions';
+import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
 
 const LEFT_ROTATION_LABEL = 'Cervical rotation, active, left';
 
@@ -57,6 +57,18 @@ describe('measures', () => {
         expect(await listClientMeasures(context, clientId)).toMatchObject([
             { takenDate: '2026-12-29', data: { rows: [{ degrees: 54 }] } },
         ]);
+    });
+
+    it('asks for the missing half of a typed movement', async () => {
+        await openSavedMeasure();
+        await pressButton('Correct this measure');
+        await pressButton('Add movements');
+        await pressControl('radio', 'Other');
+        await fillField('Joint name', 'Thumb MCP');
+
+        await pressButton('Add 1 movement');
+
+        expect(await screen.findByText('Name the movement.')).toBeOnTheScreen();
     });
 
     it('shows the empty trend after the only measure is deleted', async () => {

@@ -92,6 +92,7 @@ export const measures = {
         jointPlaceholder: 'Thumb MCP',
         movementName: 'Movement name',
         movementPlaceholder: 'flexion',
+        hasSides: 'Measure left and right',
         add: 'Add movements',
         addSelection_zero: 'Choose a movement',
         addSelection_one: 'Add 1 movement',
@@ -101,6 +102,8 @@ export const measures = {
         help: 'Enter degrees; negative values are allowed. Blank boxes aren’t recorded. Reference values differ between published tables.',
         errors: {
             degrees: 'Use −{{minMagnitude}} to {{max}}.',
+            joint: 'Name the joint.',
+            movement: 'Name the movement.',
             precision: 'Use one decimal.',
             duplicate: 'This movement is already listed with the same motion.',
             empty: 'Enter degrees for at least one movement.',

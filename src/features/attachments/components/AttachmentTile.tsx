@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../../designs/tokens';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Flex';
-import { Illustration } from '../../../components/ui/Illustration';
+import { Icon } from '../../../components/ui/Icon';
 import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useStoredImageUri } from '../../file-storage/useStoredImageUri';
 import { getAttachmentTitle, type Attachment } from '../attachment';
+
+const PAGE_LINE_WIDTHS = ['100%', '85%', '100%', '55%'] as const;
 
 interface AttachmentTileProps {
     attachment: Attachment;
@@ -24,7 +26,7 @@ interface AttachmentTileProps {
 function Thumbnail({ fileId }: { fileId: string }): ReactNode {
     const { data: uri, isError } = useStoredImageUri(fileId);
     if (isError) {
-        return <Illustration icon="alert-circle-outline" color="dangerText" />;
+        return <Icon name="alert-circle-outline" color="dangerText" size="xl" />;
     }
     return (
         uri !== undefined && (
@@ -36,6 +38,18 @@ function Thumbnail({ fileId }: { fileId: string }): ReactNode {
                 style={StyleSheet.absoluteFill}
             />
         )
+    );
+}
+
+function PageIllustration(): ReactNode {
+    const styles = useStyles();
+    return (
+        <View style={styles.page}>
+            <Icon name="document-text" color="accent" size="lg" />
+            {PAGE_LINE_WIDTHS.map((width, index) => (
+                <View key={index} style={[styles.pageLine, { width }]} />
+            ))}
+        </View>
     );
 }
 
@@ -68,7 +82,7 @@ export function AttachmentTile({
             >
                 <View style={styles.thumbnail}>
                     {attachment.kind === 'pdf' ? (
-                        <Illustration icon="document-text-outline" />
+                        <PageIllustration />
                     ) : (
                         <Thumbnail fileId={attachment.thumbnailFileId} />
                     )}
@@ -86,7 +100,7 @@ export function AttachmentTile({
     );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, shadows }) => ({
     cell: { flexGrow: 1, paddingBottom: spacing.md },
     card: { flexGrow: 1, padding: radii.lg - radii.md },
     thumbnail: {
@@ -97,5 +111,15 @@ const useStyles = createStyleHook(({ colors }) => ({
         borderRadius: radii.md,
         backgroundColor: colors.chip,
     },
+    page: {
+        width: '60%',
+        height: '64%',
+        justifyContent: 'space-between',
+        padding: spacing.md,
+        borderRadius: radii.sm,
+        backgroundColor: colors.chartFill,
+        boxShadow: shadows.button,
+    },
+    pageLine: { height: spacing.xs, borderRadius: radii.full, backgroundColor: colors.track },
     text: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
 }));

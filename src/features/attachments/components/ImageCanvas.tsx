@@ -30,8 +30,8 @@ const ZOOMED_VIEWPORT = { ...FITTED_VIEWPORT, zoom: 2 };
 interface ImageCanvasProps {
     attachment: ImageAttachment;
     guides: GuideVisibility;
-    /** Starts zoomed to the full height, which suits a standing figure in a narrow column. */
-    fillsHeight?: boolean;
+    /** For a narrow column: starts at full height, with no zoom button to cover the figure. */
+    isSideBySide?: boolean;
 }
 
 interface ZoomableImageProps extends ImageCanvasProps {
@@ -48,7 +48,7 @@ function getFullHeightViewport(viewportLayout: ViewportLayout): Viewport {
 function ZoomableImage({
     attachment,
     guides,
-    fillsHeight = false,
+    isSideBySide = false,
     uri,
     containerSize,
 }: ZoomableImageProps): ReactNode {
@@ -57,7 +57,7 @@ function ZoomableImage({
     const source = useMemo(() => ({ uri }), [uri]);
     const contentSize = { width: attachment.width, height: attachment.height };
     const viewportLayout = { containerSize, contentSize };
-    const initialViewport = fillsHeight ? getFullHeightViewport(viewportLayout) : FITTED_VIEWPORT;
+    const initialViewport = isSideBySide ? getFullHeightViewport(viewportLayout) : FITTED_VIEWPORT;
     const { gesture, animatedStyle, fittedRect, viewport, liveViewport, setViewport } = usePinchPan(
         viewportLayout,
         { initialViewport },
@@ -86,13 +86,15 @@ function ZoomableImage({
                     )}
                 </View>
             </GestureDetector>
-            <View style={styles.zoomButton}>
-                <IconButton
-                    icon={isZoomed ? 'contract-outline' : 'search-outline'}
-                    accessibilityLabel={t(isZoomed ? 'resetZoom' : 'zoomIn')}
-                    onPress={() => setViewport(isZoomed ? FITTED_VIEWPORT : ZOOMED_VIEWPORT)}
-                />
-            </View>
+            {!isSideBySide && (
+                <View style={styles.zoomButton}>
+                    <IconButton
+                        icon={isZoomed ? 'contract-outline' : 'search-outline'}
+                        accessibilityLabel={t(isZoomed ? 'resetZoom' : 'zoomIn')}
+                        onPress={() => setViewport(isZoomed ? FITTED_VIEWPORT : ZOOMED_VIEWPORT)}
+                    />
+                </View>
+            )}
         </>
     );
 }

@@ -5,7 +5,6 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
-import { InputField } from '../../../components/ui/InputField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useUnsavedInput } from '../../../hooks/useUnsavedInput';
@@ -17,6 +16,7 @@ import {
     type MovementOption,
 } from '../measureCatalogue';
 import { createRomItem, ROM_MODE_OPTIONS, type RomItem } from './romForm';
+import { TypedMovementFields } from './TypedMovementFields';
 
 interface MovementPickerProps {
     onAdd: (items: RomItem[]) => void;
@@ -56,15 +56,28 @@ function MovementPicker({ onAdd }: MovementPickerProps): ReactNode {
     // Null selects a typed joint and movement.
     const [jointKey, setJointKey] = useState<JointKey | null>('cervical');
     const [selection, setSelection] = useState<MovementOption[]>([]);
-    const [typedJoint, setTypedJoint] = useState('');
-    const [typedMovement, setTypedMovement] = useState('');
+    const [typedMovement, setTypedMovement] = useState({
+        joint: '',
+        movement: '',
+        isMidline: false,
+    });
     const [mode, setMode] = useState<RomMovement['mode']>('active');
-    useUnsavedInput(typedJoint !== '' || typedMovement !== '');
+    const [showsErrors, setShowsErrors] = useState(false);
+    const joint = typedMovement.joint.trim();
+    const movement = typedMovement.movement.trim();
+    const hasTypedText = joint !== '' || movement !== '';
+    useUnsavedInput(hasTypedText);
 
-    const items = selection.map((option) => createRomItem({ ...option, mode }, option.isMidline));
-    const typedNames = { joint: typedJoint.trim(), movement: typedMovement.trim() };
-    if (typedNames.joint !== '' && typedNames.movement !== '') {
-        items.push(createRomItem({ ...typedNames, mode, referenceDegrees: null }, false));
+    const typedOption = { ...typedMovement, joint, movement, referenceDegrees: null };
+    const options = hasTypedText ? [...selection, typedOption] : selection;
+
+    function addOptions(): void {
+        if (options.every((option) => option.joint !== '' && option.movement !== '')) {
+            onAdd(options.map((option) => createRomItem({ ...option, mode }, option.isMidline)));
+        } else {
+            setJointKey(null);
+            setShowsErrors(true);
+        }
     }
 
     return (
@@ -82,21 +95,11 @@ function MovementPicker({ onAdd }: MovementPickerProps): ReactNode {
             </ChipGroup>
             <Card label={t('movement')}>
                 {jointKey === null ? (
-                    <>
-                        <InputField
-                            label={t('jointName')}
-                            placeholder={t('jointPlaceholder')}
-                            value={typedJoint}
-                            onChangeText={setTypedJoint}
-                        />
-                        <InputField
-                            label={t('movementName')}
-                            placeholder={t('movementPlaceholder')}
-                            autoCapitalize="none"
-                            value={typedMovement}
-                            onChangeText={setTypedMovement}
-                        />
-                    </>
+                    <TypedMovementFields
+                        value={typedMovement}
+                        showsErrors={showsErrors}
+                        onChange={setTypedMovement}
+                    />
                 ) : (
                     <MovementChips
                         jointKey={jointKey}
@@ -112,9 +115,9 @@ function MovementPicker({ onAdd }: MovementPickerProps): ReactNode {
                 onChange={setMode}
             />
             <Button
-                label={t('addSelection', { count: items.length })}
-                isDisabled={items.length === 0}
-                onPress={() => onAdd(items)}
+                label={t('addSelection', { count: options.length })}
+                isDisabled={options.length === 0}
+                onPress={addOptions}
             />
         </>
     );
