@@ -9,7 +9,7 @@ import { Typography } from '../../src/components/ui/Typography';
 import { StartTime } from '../../src/features/schedule/components/StartTime';
 import { useVisitFormatter } from '../../src/features/schedule/useVisitFormatter';
 import { listRecordActions, type Visit } from '../../src/features/schedule/visit';
-import type { LastNoteSummary } from '../../src/features/today/todayRepository';
+import type { LastNoteSummary } from '../../src/features/today/todayOverview';
 import { describePain, formatCountdown } from '../../src/features/today/todayText';
 import { useCurrentMinute } from '../../src/hooks/useCurrentTime';
 import { ClientAlerts } from '../clients/ClientAlerts';

@@ -6,10 +6,15 @@ import type { Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
 import { getToday, type CalendarDate, type Timestamp } from '../../utils/dates';
 import { formatClientName } from '../clients/client';
-import { ACTIVE_STATUSES, MAX_DURATION_MIN, type TimeSlot } from './appointment';
-import { addMinutes, getDayRange, getSlotEnd, type TimeRange } from './scheduleDates';
+import { ACTIVE_STATUSES, type TimeSlot } from './appointment';
+import { getDayRange, type TimeRange } from './scheduleDates';
 import type { Visit } from './visit';
-import { DERIVED_VISIT_COLUMNS, VISIT_DATE, VISIT_NOTE_ID } from './visitSql';
+import {
+    buildOverlapCondition,
+    DERIVED_VISIT_COLUMNS,
+    VISIT_DATE,
+    VISIT_NOTE_ID,
+} from './visitSql';
 
 type VisitQuery = SelectQueryBuilder<Schema, 'appointment' | 'client', object>;
 
@@ -121,22 +126,17 @@ export async function countVisitsByDate(
 export async function listOverlappingVisits(
     context: DataContext,
     slots: readonly TimeSlot[],
-): Promise<Visit[]> {
-    const ranges = slots.map((slot) => ({ start: slot.start, end: getSlotEnd(slot) }));
-    const candidates = await readVisits(
-        selectVisits(context)
-            .where('status', 'in', ACTIVE_STATUSES)
-            .where(({ or, between }) =>
-                or(
-                    ranges.map(({ start, end }) =>
-                        between('start', addMinutes(start, -MAX_DURATION_MIN), end),
-                    ),
-                ),
-            )
-            .orderBy('start'),
-    );
-    return candidates.filter((visit) => {
-        const visitEnd = getSlotEnd(visit);
-        return ranges.some(({ start, end }) => visit.start < end && start < visitEnd);
-    });
+): Promise<Pick<Visit, 'id' | 'start' | 'clientName'>[]> {
+    const rows = await selectVisits(context)
+        .select(['appointment.id', 'start', 'firstName', 'lastName'])
+        .where('status', 'in', ACTIVE_STATUSES)
+        .where(({ or }) => or(slots.map(buildOverlapCondition)))
+        .execute();
+    // ORDER BY would make SQLite scan the whole index on `start` instead of each slot's range.
+    rows.sort((first, second) => Date.parse(first.start) - Date.parse(second.start));
+    return rows.map(({ id, start, ...name }) => ({
+        id,
+        start,
+        clientName: formatClientName(name),
+    }));
 }

@@ -1,7 +1,10 @@
+import type { RawBuilder } from 'kysely';
+
 import { sql } from '../../database/kysely';
 import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { CalendarDate } from '../../utils/dates';
-import { ACTIVE_STATUSES } from './appointment';
+import { ACTIVE_STATUSES, MAX_DURATION_MIN, type TimeSlot } from './appointment';
+import { addMinutes, getSlotEnd } from './scheduleDates';
 
 // Every expression in this module belongs in a query that joins `appointment` and `client`.
 
@@ -55,3 +58,11 @@ export const DERIVED_VISIT_COLUMNS = [
         SELECT 1 FROM note WHERE appointment_id = appointment.id
     )`.as('isDeletable'),
 ] as const;
+
+/** The lower bound on `start` is redundant, and limits the range of the index scan. */
+export function buildOverlapCondition(slot: TimeSlot): RawBuilder<boolean> {
+    return sql`(
+        start > ${addMinutes(slot.start, -MAX_DURATION_MIN)} AND start < ${getSlotEnd(slot)}
+        AND unixepoch(start, duration_min || ' minutes') > unixepoch(${slot.start})
+    )`;
+}

@@ -2,6 +2,9 @@ import type { DataContext } from '../../database/dataContext';
 import type { CountedPage, Page } from '../../database/page';
 import type { Clock } from '../../services/system';
 import { addDays, getTimestamp, getToday } from '../../utils/dates';
+import type { NoteFields } from '../notes/note';
+import { getPlanText } from '../notes/noteFormats';
+import { findMostRecentNote } from '../notes/noteHistoryRepository';
 import { listDueClients, type DueClient } from '../schedule/dueClientRepository';
 import { getDayRange, type TimeRange } from '../schedule/scheduleDates';
 import { findNextVisit, type Visit } from '../schedule/visit';
@@ -12,16 +15,20 @@ import {
     listVisitsWithoutNote,
 } from '../schedule/visitRepository';
 import {
-    findLastNoteSummary,
     listDrafts,
     listRecentClients,
     type DraftListItem,
-    type LastNoteSummary,
     type RecentClient,
 } from './todayRepository';
 
 const SECTION_PAGE: Page = { offset: 0, limit: 5 };
 const MISSING_NOTE_LOOKBACK_DAYS = 90;
+
+export interface LastNoteSummary extends Pick<NoteFields, 'painBefore' | 'painAfter'> {
+    planText: string | null;
+    /** An addendum may correct the plan. */
+    hasAddenda: boolean;
+}
 
 export interface TodayOverview {
     /** Chronological, without cancelled visits. */
@@ -45,6 +52,23 @@ export function getMissingNoteRange(clock: Clock): TimeRange {
     return getDayRange(firstDate, MISSING_NOTE_LOOKBACK_DAYS);
 }
 
+/** Summarises the note that Copy last note would copy for the visit. */
+async function findLastNoteSummary(
+    context: DataContext,
+    { clientId, note }: Visit,
+): Promise<LastNoteSummary | null> {
+    const lastNote = await findMostRecentNote(context, { clientId, id: note?.id ?? '' });
+    if (lastNote === null) {
+        return null;
+    }
+    return {
+        planText: getPlanText(lastNote.content),
+        painBefore: lastNote.content.painBefore,
+        painAfter: lastNote.content.painAfter,
+        hasAddenda: lastNote.addenda.length > 0,
+    };
+}
+
 export async function getTodayOverview(context: DataContext): Promise<TodayOverview> {
     const { clock } = context.services;
     const todayRange = getDayRange(getToday(clock));
@@ -58,9 +82,7 @@ export async function getTodayOverview(context: DataContext): Promise<TodayOverv
     return {
         visits,
         nextVisit,
-        lastNote:
-            nextVisit &&
-            (await findLastNoteSummary(context, nextVisit.clientId, nextVisit.note?.id ?? null)),
+        lastNote: nextVisit && (await findLastNoteSummary(context, nextVisit)),
         upcomingVisit: await findFirstBookedVisit(context, todayRange.end),
         drafts: await listDrafts(context, SECTION_PAGE, visitNoteIds),
         visitsWithoutNote: {

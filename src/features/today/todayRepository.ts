@@ -4,9 +4,6 @@ import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { CountedPage, Page } from '../../database/page';
 import type { CalendarDate, Timestamp } from '../../utils/dates';
 import type { ClientName } from '../clients/client';
-import type { NoteFields } from '../notes/note';
-import { getPlanText } from '../notes/noteFormats';
-import { parseNoteFields } from '../notes/noteRow';
 
 export interface DraftListItem extends ClientName {
     id: string;
@@ -70,40 +67,4 @@ export function listRecentClients(
         )
         .orderBy('sortKey', 'desc')
         .execute();
-}
-
-export interface LastNoteSummary extends Pick<NoteFields, 'painBefore' | 'painAfter'> {
-    planText: string | null;
-    /** An addendum may correct the plan. */
-    hasAddenda: boolean;
-}
-
-/** Summarises the client's most recent note, other than `excludedNoteId`. */
-export async function findLastNoteSummary(
-    { database }: DataContext,
-    clientId: string,
-    excludedNoteId: string | null,
-): Promise<LastNoteSummary | null> {
-    const row = await database
-        .selectFrom('note')
-        .selectAll()
-        .select(
-            sql<number>`EXISTS (SELECT 1 FROM addendum WHERE note_id = note.id)`.as('hasAddenda'),
-        )
-        .where('clientId', '=', clientId)
-        .where('id', 'is not', excludedNoteId)
-        .where(({ not }) => not(IS_ENTERED_IN_ERROR))
-        .orderBy('visitDate', 'desc')
-        .orderBy('createdAt', 'desc')
-        .limit(1)
-        .executeTakeFirst();
-    if (row === undefined) {
-        return null;
-    }
-    return {
-        planText: getPlanText(parseNoteFields(row)),
-        painBefore: row.painBefore,
-        painAfter: row.painAfter,
-        hasAddenda: row.hasAddenda === 1,
-    };
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { i18n } from '../../i18n/i18n';
 import type { Timestamp } from '../../utils/dates';
 import { MINUTES_PER_HOUR } from '../schedule/scheduleDates';
-import type { LastNoteSummary } from './todayRepository';
+import type { LastNoteSummary } from './todayOverview';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
