@@ -6,7 +6,7 @@ import { getArtwork } from '../../src/features/chart/artwork';
 import type { Point } from '../../src/utils/strokePath';
 import type { AppPage } from './AppPage';
 
-const GESTURE_STEP_COUNT = 10;
+const GESTURE_STEP_COUNT = 20;
 
 /** Drives the chart editor's canvas. Points are in page coordinates. */
 export class ChartPage {

@@ -1,7 +1,13 @@
 import { Gesture, PointerType, type ManualGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { applyTouchDown, applyTouchMove, IDLE_TRACE, type PointerTrace } from './pointerTrace';
+import {
+    applyTouchDown,
+    applyTouchMove,
+    applyTouchUp,
+    IDLE_TRACE,
+    type PointerTrace,
+} from './pointerTrace';
 
 /** Each must be a worklet. */
 interface TraceCallbacks {
@@ -17,20 +23,25 @@ export function createPointerGesture(
     sharedTrace: SharedValue<PointerTrace>,
     { onDragStart, onDragMove, onComplete, onCancel }: TraceCallbacks,
 ): ManualGesture {
+    /** Calls `onEnd` if `nextTrace` no longer tracks the pointer that was being tracked. */
+    function replaceTrace(nextTrace: PointerTrace, onEnd: (trace: PointerTrace) => void): void {
+        'worklet';
+        const trace = sharedTrace.get();
+        sharedTrace.set(nextTrace);
+        if (trace.pointerId !== null && trace.pointerId !== nextTrace.pointerId) {
+            onEnd(trace);
+        }
+    }
+
     return Gesture.Manual()
         .withTestId('chart-pointer')
         .onTouchesDown(({ changedTouches: [touch], numberOfTouches, pointerType }) => {
-            if (touch === undefined) {
-                return;
-            }
-            const trace = sharedTrace.get();
-            const nextTrace = applyTouchDown(trace, touch, {
+            const contact = {
                 touchCount: numberOfTouches,
                 isStylus: pointerType === PointerType.STYLUS,
-            });
-            sharedTrace.set(nextTrace);
-            if (nextTrace !== trace && trace.pointerId !== null) {
-                onCancel();
+            };
+            if (touch) {
+                replaceTrace(applyTouchDown(sharedTrace.get(), touch, contact), onCancel);
             }
         })
         .onTouchesMove(({ changedTouches }) => {
@@ -47,22 +58,13 @@ export function createPointerGesture(
             }
         })
         .onTouchesUp(({ changedTouches, numberOfTouches }, stateManager) => {
-            const trace = sharedTrace.get();
-            if (changedTouches.some(({ id }) => id === trace.pointerId)) {
-                sharedTrace.set({ ...trace, pointerId: null });
-                onComplete(trace);
-            }
+            replaceTrace(
+                applyTouchUp(sharedTrace.get(), changedTouches, numberOfTouches),
+                onComplete,
+            );
             if (numberOfTouches === 0) {
                 stateManager.end();
             }
         })
-        .onTouchesCancelled(({ changedTouches, numberOfTouches }, stateManager) => {
-            if (changedTouches.some(({ id }) => id === sharedTrace.get().pointerId)) {
-                sharedTrace.set(IDLE_TRACE);
-                onCancel();
-            }
-            if (numberOfTouches === 0) {
-                stateManager.fail();
-            }
-        });
+        .onTouchesCancelled(() => replaceTrace(IDLE_TRACE, onCancel));
 }

@@ -97,3 +97,14 @@ export function changeMarkRegion(mark: ChartMark, view: BodyView, region: Region
         ? { ...mark, region: toRegionName(region) }
         : { ...mark, ...locateRegion(view, region) };
 }
+
+/** A mark that `nextMarks` adds or replaces, or else one that it removes. */
+export function findChangedMark(
+    marks: readonly ChartMark[],
+    nextMarks: readonly ChartMark[],
+): ChartMark | undefined {
+    return (
+        nextMarks.findLast((mark) => !marks.includes(mark)) ??
+        marks.findLast((mark) => !nextMarks.includes(mark))
+    );
+}

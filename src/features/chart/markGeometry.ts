@@ -17,7 +17,7 @@ const MIN_SYMBOL_SIZES = { editor: 18, preview: 14, thumbnail: 9 };
 const LABEL_FONT_SIZE = 14;
 const LABEL_LINE_HEIGHT = 16;
 const LABEL_CHARACTER_WIDTH = 7.5;
-const LABEL_DOT = { d: 'M0 0H0.01', strokeWidth: 7 };
+const LABEL_POINTER = { d: 'M0-1.5L2 2H-2Z', strokeWidth: 2.5 };
 
 /** Matches up to 16 characters that end at a word boundary, or 16 characters of a longer word. */
 const LABEL_LINE_PATTERN = /\S.{0,15}(?=\s|$)|\S{16}/gu;
@@ -59,7 +59,7 @@ export function getMarkGeometry(mark: ChartMark, surface: Size, markScale: numbe
     const transform = `${translation} scale(${markScale.toFixed(3)})`;
     if (mark.kind === 'label') {
         const textLines = layOutLabel(mark.text, center, markScale);
-        return { path: { ...LABEL_DOT, transform }, textLines };
+        return { path: { ...LABEL_POINTER, transform }, textLines };
     }
     const d = getGlyphPath(mark.symbolIndex);
     return { path: { d, strokeWidth: GLYPH_STROKE_WIDTH, transform }, textLines: [] };
@@ -74,6 +74,6 @@ export function getMarkBounds(mark: ChartMark, surface: Size, markScale: number)
             points.push({ x: x - halfWidth, y }, { x: x + halfWidth, y });
         }
     }
-    const margin = mark.kind === 'label' ? LABEL_DOT.strokeWidth : GLYPH_SIZE / 2;
+    const margin = mark.kind === 'label' ? LABEL_FONT_SIZE / 2 : GLYPH_SIZE / 2;
     return getBounds(points, margin * markScale);
 }

@@ -35,12 +35,12 @@ export function applyTouchDown(
     { touchCount, isStylus }: { touchCount: number; isStylus: boolean },
 ): PointerTrace {
     'worklet';
-    const isFirstTouch = touchCount === 1;
-    if (!isFirstTouch && trace.isStylusInUse && trace.pointerId !== null) {
+    if (trace.isStylusInUse && trace.pointerId !== null) {
         return trace;
     }
-    const isStylusInUse = isStylus || (!isFirstTouch && trace.isStylusInUse);
-    return isFirstTouch || isStylusInUse
+    // A gesture keeps one pointer type, so while the palm rests any new touch may be the stylus.
+    const isStylusInUse = isStylus || trace.isStylusInUse;
+    return touchCount === 1 || isStylusInUse
         ? { pointerId: id, points: [{ x, y }], isDrag: false, isStylusInUse }
         : IDLE_TRACE;
 }
@@ -63,6 +63,20 @@ export function applyTouchMove(trace: PointerTrace, touches: readonly Touch[]): 
         ...trace,
         points: [...trace.points, { x: touch.x, y: touch.y }],
         isDrag: trace.isDrag || getDistance(touch, firstPoint) > TAP_SLOP,
+    };
+}
+
+/** The points remain, so that a finished stroke stays visible until React has rendered it. */
+export function applyTouchUp(
+    trace: PointerTrace,
+    touches: readonly Touch[],
+    remainingTouchCount: number,
+): PointerTrace {
+    'worklet';
+    return {
+        ...trace,
+        pointerId: touches.some(({ id }) => id === trace.pointerId) ? null : trace.pointerId,
+        isStylusInUse: trace.isStylusInUse && remainingTouchCount > 0,
     };
 }
 

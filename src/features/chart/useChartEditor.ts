@@ -10,6 +10,7 @@ import { applySymbolColors } from './chartSnapshot';
 import { getBodySurface, getImageSurface, type ChartSurface } from './chartSurface';
 import {
     changeMarkRegion,
+    findChangedMark,
     isOnSurface,
     locatePoint,
     locateRegion,
@@ -59,12 +60,16 @@ export function useChartEditor(
 ): ChartEditorState {
     const { symbols, images } = resources;
     const { cryptography, haptics } = useServices();
-    const history = useMarkHistory(marks, onChange);
     const settings = useToolSettings();
     const [selectedSurfaceKey, selectSurface] = useState<SurfaceKey | null>(null);
     const [selectedMarkId, setSelectedMarkId] = useState<string | null>(null);
     const [pendingLabelLocation, setPendingLabelLocation] = useState<MarkLocation | null>(null);
     const [viewportResetCount, setViewportResetCount] = useState(0);
+    // Every edit displays the surface that it changes, so that an undo is never invisible.
+    const history = useMarkHistory(marks, (nextMarks) => {
+        selectSurface((current) => findChangedMark(marks, nextMarks) ?? current);
+        onChange(nextMarks);
+    });
 
     const surfaceKey = selectedSurfaceKey ?? marks[0] ?? previousMarks[0] ?? DEFAULT_SURFACE_KEY;
     const { view, customImageId } = surfaceKey;
@@ -81,7 +86,6 @@ export function useChartEditor(
     function addMark(location: MarkLocation, content: MarkContent, color: string): void {
         const mark = { id: cryptography.createUuid(), ...location, ...content, color };
         history.updateMarks((currentMarks) => [...currentMarks, mark]);
-        selectSurface(location);
         setSelectedMarkId(content.kind === 'stroke' ? null : mark.id);
         if (content.kind !== 'stroke') {
             haptics.playTick();
@@ -162,12 +166,10 @@ export function useChartEditor(
         },
         changeRegion(markId, regionView, region) {
             updateMark(markId, (mark) => changeMarkRegion(mark, regionView, region));
-            selectSurface({ view: regionView, customImageId: null });
         },
         removeMarks(markIds) {
             if (markIds.length > 0) {
                 history.updateMarks((current) => current.filter(({ id }) => !markIds.includes(id)));
-                selectSurface(surfaceKey);
             }
         },
     };

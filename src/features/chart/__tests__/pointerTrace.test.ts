@@ -1,9 +1,10 @@
-import { applyTouchDown, applyTouchMove, IDLE_TRACE } from '../pointerTrace';
+import { applyTouchDown, applyTouchMove, applyTouchUp, IDLE_TRACE } from '../pointerTrace';
 
+const FIRST_TOUCH = { id: 0, x: 10, y: 10 };
 const SECOND_TOUCH = { id: 1, x: 200, y: 200 };
 
 function startTrace({ isStylus = false } = {}) {
-    return applyTouchDown(IDLE_TRACE, { id: 0, x: 10, y: 10 }, { touchCount: 1, isStylus });
+    return applyTouchDown(IDLE_TRACE, FIRST_TOUCH, { touchCount: 1, isStylus });
 }
 
 it.each([
@@ -35,10 +36,18 @@ it('replaces the trace of a resting palm when a stylus touches', () => {
     expect(trace).toMatchObject({ pointerId: 1, points: [{ x: 200, y: 200 }] });
 });
 
-it('accepts fingers again once the stylus and the palm have lifted', () => {
-    const finishedTrace = { ...startTrace({ isStylus: true }), pointerId: null };
+it('tracks the next stylus stroke while the palm still rests', () => {
+    const finishedTrace = applyTouchUp(startTrace({ isStylus: true }), [FIRST_TOUCH], 1);
 
-    const trace = applyTouchDown(finishedTrace, SECOND_TOUCH, { touchCount: 1, isStylus: false });
+    const trace = applyTouchDown(finishedTrace, FIRST_TOUCH, { touchCount: 2, isStylus: false });
 
-    expect(trace).toMatchObject({ pointerId: 1, isStylusInUse: false });
+    expect(trace.pointerId).toBe(0);
+});
+
+it('treats two fingers as a pinch once the stylus and the palm have lifted', () => {
+    const finishedTrace = applyTouchUp(startTrace({ isStylus: true }), [FIRST_TOUCH], 0);
+
+    const trace = applyTouchDown(finishedTrace, SECOND_TOUCH, { touchCount: 2, isStylus: false });
+
+    expect(trace).toEqual(IDLE_TRACE);
 });

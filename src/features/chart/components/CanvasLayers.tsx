@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { G } from 'react-native-svg';
+import { Circle, G } from 'react-native-svg';
 
 import { createStyleHook, useTheme } from '../../../components/ui/useTheme';
 import { getRectTransform, type Size } from '../../../utils/viewport';
-import type { ChartSurface } from '../chartSurface';
+import { toSurfacePoint, type ChartSurface } from '../chartSurface';
+import { GLYPH_SIZE } from '../chartSymbol';
 import { getMarkScale, PEN_STROKE_WIDTH } from '../markGeometry';
 import type { CanvasGestures } from '../useCanvasGestures';
 import type { ChartEditorState } from '../useChartEditor';
@@ -16,6 +17,8 @@ import { SurfaceSvg } from './SurfaceSvg';
 import { DragOverlay, LiveStroke } from './TraceOverlays';
 
 const PREVIOUS_MARK_OPACITY = 0.3;
+const SELECTION_OPACITY = 0.14;
+const SELECTION_RADIUS = 0.8 * GLYPH_SIZE;
 const ERASER_TRACE_WIDTH = 22;
 
 interface CanvasLayersProps {
@@ -47,6 +50,8 @@ export function CanvasLayers({
     const displayScale = contentRect.width / surface.width;
     const svgProps = { size: canvasSize, surface, contentRect };
     const layerProps = { surface, markScale: getMarkScale(displayScale, 'editor') };
+    const selectionCenter =
+        selectedMark && draggedMarkId === null && toSurfacePoint(selectedMark.points[0], surface);
     const inverseTransform = getRectTransform(contentRect, fittedRect, containerSize);
 
     return (
@@ -74,6 +79,15 @@ export function CanvasLayers({
                             <G testID="previous-marks" opacity={PREVIOUS_MARK_OPACITY}>
                                 <MarkLayer {...layerProps} marks={editor.previousSurfaceMarks} />
                             </G>
+                        )}
+                        {selectionCenter && (
+                            <Circle
+                                cx={selectionCenter.x}
+                                cy={selectionCenter.y}
+                                r={SELECTION_RADIUS * layerProps.markScale}
+                                fill={selectedMark.color}
+                                fillOpacity={SELECTION_OPACITY}
+                            />
                         )}
                         <G testID="current-marks">
                             <MarkLayer

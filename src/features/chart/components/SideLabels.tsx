@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../../../../designs/tokens';
+import { radii, spacing } from '../../../../designs/tokens';
 import { Row } from '../../../components/ui/Flex';
 import { Typography } from '../../../components/ui/Typography';
+import { createStyleHook } from '../../../components/ui/useTheme';
 import type { ChartSurface } from '../chartSurface';
 
 /** The client's left and right, over the top corners of a figure. */
 export function SideLabels({ surface }: { surface: ChartSurface }): ReactNode {
+    const styles = useStyles();
     return (
         <Row justify="space-between" style={styles.row}>
             {surface.sideLabels?.map((label) => (
-                <Typography key={label} variant="label" color="textSecondary">
+                <Typography key={label} variant="label" color="textSecondary" style={styles.label}>
                     {label}
                 </Typography>
             ))}
@@ -19,12 +20,13 @@ export function SideLabels({ surface }: { surface: ChartSurface }): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
     row: {
         position: 'absolute',
-        top: spacing.md,
-        left: spacing.lg,
-        right: spacing.md,
+        top: spacing.sm,
+        left: spacing.sm,
+        right: spacing.sm,
         pointerEvents: 'none',
     },
-});
+    label: { padding: spacing.xs, borderRadius: radii.sm, backgroundColor: colors.card },
+}));

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../../../designs/tokens';
+import { radii, spacing } from '../../../../designs/tokens';
 import { IconButton } from '../../../components/ui/IconButton';
 import { MeasuredView } from '../../../components/ui/MeasuredView';
 import { Typography } from '../../../components/ui/Typography';
+import { createStyleHook } from '../../../components/ui/useTheme';
 import type { BodyView } from '../../../database/tables/chart';
 import type { ChartSurface } from '../chartSurface';
 import type { ChartEditorState } from '../useChartEditor';
@@ -54,6 +55,7 @@ interface SurfacePaneProps {
 /** The canvas with the controls that overlay it. */
 export function SurfacePane({ editor, surface, extraControls }: SurfacePaneProps): ReactNode {
     const { t } = useTranslation('chart');
+    const styles = useStyles();
     const { tool, selectedMark, surfaceMarks, previousSurfaceMarks } = editor;
     const isBlank = surfaceMarks.length === 0 && previousSurfaceMarks.length === 0;
     const controls = (
@@ -95,7 +97,7 @@ export function SurfacePane({ editor, surface, extraControls }: SurfacePaneProps
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
     canvas: { flex: 1 },
     footer: {
         position: 'absolute',
@@ -105,5 +107,10 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         pointerEvents: 'box-none',
     },
-    hint: { paddingBottom: spacing.sm },
-});
+    hint: {
+        padding: spacing.sm,
+        borderRadius: radii.sm,
+        backgroundColor: colors.card,
+        pointerEvents: 'none',
+    },
+}));
