@@ -75,7 +75,7 @@ export function BrowserPdfViewer(props: PdfViewerProps): ReactNode {
             {pages.map((page, pageIndex) => (
                 <div key={page.pageNumber} style={getPageStyle(page, isZoomed)}>
                     {Math.abs(pageIndex - currentIndex) <= OVERSCAN_PAGE_COUNT && (
-                        <PageCanvas page={page} />
+                        <PageCanvas key={String(isZoomed)} page={page} />
                     )}
                 </div>
             ))}

@@ -1,7 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
 import { useEffect, useRef, type ReactNode } from 'react';
 
-const RENDER_WIDTH_PIXELS = 1600;
+const PIXEL_RATIO = 2;
 
 export function PageCanvas({ page }: { page: PDFPageProxy }): ReactNode {
     const canvasRef = useRef<HTMLCanvasElement>(null);
@@ -11,7 +11,7 @@ export function PageCanvas({ page }: { page: PDFPageProxy }): ReactNode {
         if (canvas === null) {
             return undefined;
         }
-        const scale = RENDER_WIDTH_PIXELS / page.getViewport({ scale: 1 }).width;
+        const scale = (canvas.clientWidth * PIXEL_RATIO) / page.getViewport({ scale: 1 }).width;
         const viewport = page.getViewport({ scale });
         Object.assign(canvas, { width: viewport.width, height: viewport.height });
         const renderTask = page.render({ canvas, viewport });

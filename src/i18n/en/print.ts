@@ -14,7 +14,7 @@ export const print = {
         startDate: 'From',
         endDate: 'To',
         presets: 'Common ranges',
-        lastDays: 'Last {{dayCount}} days',
+        lastDays: '{{dayCount}} days',
         noteCount_one: '1 note in these dates',
         noteCount_other: '{{count, number}} notes in these dates',
         empty: 'There are no notes in these dates.',
@@ -23,11 +23,11 @@ export const print = {
         label: 'Layout',
         clinical: {
             label: 'Clinical',
-            description: 'For insurers: every section, measures and your signature',
+            description: 'For insurers: the whole note and your signature',
         },
         clean: {
             label: 'Clean',
-            description: 'For the client: what you treated, the plan and home care',
+            description: 'For the client: treatment, plan and home care',
         },
     },
     sections: {
@@ -50,7 +50,7 @@ export const print = {
     },
     progress: {
         title: 'Making your PDF',
-        message: 'A long record can take a minute. Keep Thenar open.',
+        message: 'Keep Thenar open. A long record can take a few minutes.',
         encryptingTitle: 'Adding the password',
     },
     failed: 'Couldn’t make the PDF. Nothing was shared.',
@@ -58,7 +58,7 @@ export const print = {
     preview: {
         title: 'Preview',
         pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
-        protected: 'The shared PDF opens only with your password.',
+        protected: 'The shared PDF needs your password.',
         omissions_one: '1 attachment couldn’t be included. The first page names it.',
         omissions_other: '{{count}} attachments couldn’t be included. The first page names them.',
         failedTitle: 'Couldn’t show the preview',

@@ -44,6 +44,13 @@ it('shares the encrypted bytes of a protected document', async () => {
     ]);
 });
 
+it('prints the unencrypted bytes of a protected document', async () => {
+    await printDocument(context, await prepareNote('harbour-2027'));
+
+    const [printedFile] = context.services.pdfRenderer.printedFiles;
+    expect(Buffer.from(printedFile!.bytes).toString('latin1', 0, 5)).toBe('%PDF-');
+});
+
 it('leaves no file if encryption fails', async () => {
     context.services.pdfProtector.protectPdf = () => Promise.reject(new Error('Out of memory.'));
 

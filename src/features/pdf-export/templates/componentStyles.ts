@@ -30,7 +30,8 @@ const PAGE_STYLES = `
 .signature-space + .signature { margin-top: 4pt; }
 .page-footer { padding-top: 6pt; border-top: ${HAIRLINE}; font-size: 7.5pt; line-height: 1.2; }
 .page-footer .section-title {
-    flex: 1 0 120pt; overflow: hidden; text-align: right; text-overflow: ellipsis; white-space: nowrap;
+    flex: 1 0 120pt; overflow: hidden; text-align: right; text-overflow: ellipsis;
+    white-space: nowrap;
 }
 `;
 
@@ -98,7 +99,9 @@ section .answer { border-bottom: 0.5pt solid ${colors.rowRule}; }
 .totals { flex: 0 0 200pt; margin-top: 8pt; }
 .totals .row { padding: 2.5pt 0; }
 .totals .emphasized { font-size: 14pt; font-weight: 600; }
-.totals .row:last-child { margin-top: 4pt; padding-top: 6pt; border-top: ${HAIRLINE}; font-weight: 600; }
+.totals .row:last-child {
+    margin-top: 4pt; padding-top: 6pt; border-top: ${HAIRLINE}; font-weight: 600;
+}
 `;
 
 export const COMPONENT_STYLES = PAGE_STYLES + NOTE_STYLES + RECORD_STYLES;

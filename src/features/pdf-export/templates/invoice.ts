@@ -38,7 +38,9 @@ const TEMPLATE = `
             <h3 class="party">{{signerName}}</h3>
             <p>{{name}}</p>
             {{#npi}}<p><span class="secondary">{{labels.identity.npi}}</span> {{.}}</p>{{/npi}}
-            {{#taxId}}<p><span class="secondary">{{labels.identity.taxId}}</span> {{.}}</p>{{/taxId}}
+            {{#taxId}}
+            <p><span class="secondary">{{labels.identity.taxId}}</span> {{.}}</p>
+            {{/taxId}}
             <p class="text">{{licenceText}}</p>
         </section>
         {{/practice}}
@@ -65,7 +67,9 @@ const TEMPLATE = `
             <div>
                 <section>
                     <p class="label">{{labels.invoice.payment}}</p>
-                    <p><strong>{{status}}</strong>{{#payment}} · {{method}} · {{date}}{{/payment}}</p>
+                    <p>
+                        <strong>{{status}}</strong>{{#payment}} · {{method}} · {{date}}{{/payment}}
+                    </p>
                 </section>
                 {{#memo}}
                 <section>

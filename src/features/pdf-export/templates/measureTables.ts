@@ -31,7 +31,9 @@ const ROW_TEMPLATE = `
         </div>
         {{#score}}
         <div class="score row">
-            <p><strong>{{labels.note.score}}</strong>&ensp;<span class="caption">{{detail}}</span></p>
+            <p>
+                <strong>{{labels.note.score}}</strong>&ensp;<span class="caption">{{detail}}</span>
+            </p>
             <p class="numeric"><strong>{{value}}</strong> {{scale}}</p>
         </div>
         {{/score}}

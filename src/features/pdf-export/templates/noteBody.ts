@@ -37,7 +37,9 @@ const CHART_TEMPLATE = `
             <strong>{{title}}</strong>
             <span class="label">{{sideLabels.1}}</span>
         </figcaption>
-        {{#isImageMissing}}<p class="caption">{{labels.note.missingChartImage}}</p>{{/isImageMissing}}
+        {{#isImageMissing}}
+        <p class="caption">{{labels.note.missingChartImage}}</p>
+        {{/isImageMissing}}
     </figure>{{/figures}}</div>
     <ul class="legend">{{#legend}}<li>{{{symbolSvg}}}<bdi>{{name}}</bdi></li>{{/legend}}</ul>
 </section>`;

@@ -12,7 +12,8 @@ const TEMPLATE = `
     {{#rows}}
     <div class="pain-row">
         <span class="secondary">{{label}}</span>
-        <svg width="116pt" height="10pt" viewBox="0 0 120 10" stroke-width="10" stroke-dasharray="2 4">
+        <svg width="116pt" height="10pt" viewBox="0 0 120 10"
+            stroke-width="10" stroke-dasharray="2 4">
             <path d="M0 5H120" stroke="${documentColors.rule}" stroke-width="5"/>
             <path d="M0 5H{{filledWidth}}" stroke="${documentColors.accent}"/>
         </svg>
