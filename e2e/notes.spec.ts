@@ -109,3 +109,46 @@ test('Compose cancels, adds below or replaces existing text', async ({ app }) =>
         await expect(app.getControl('textbox', 'Objective')).toHaveValue(expectedText);
     }
 });
+
+test('a copied note shows the addenda of its source', async ({ app }) => {
+    await app.openSamplePractice();
+    await app.openClientFile('Noah Feldman');
+    await app.pressButton(/, Signed,/);
+    await app.pressButton('Add addendum');
+    await app.fillField('Addendum', 'Left side only.');
+    await app.pressButton('Save addendum');
+    await app.pressButton('Back');
+    await app.pressButton('New note');
+
+    await app.pressButton('Copy last note');
+
+    await expect(app.getText('Left side only.')).toBeVisible();
+});
+
+test('a measure taken from a draft is signed with it', async ({ app }) => {
+    await openNewNote(app, 'Priya Raman');
+    await app.fillField('Subjective', 'Knee gives way.');
+    await app.pressButton('Add a measure');
+    await app.pressButton(/^Muscle test,/);
+    await app.fillField('Search or type a muscle', 'quads');
+    await app.pressButton(/^Quadriceps/);
+    await app.pressControl('radio', 'Quadriceps, left, 3');
+    await app.pressButton('Save measure');
+
+    await app.pressButton('Sign note');
+    await app.pressButton('Sign and lock');
+
+    await expect(app.getText('Signed and locked')).toBeVisible();
+    await expect(app.getText('Knee gives way.')).toBeVisible();
+    await expect(app.getText(/^Quadriceps/)).toBeVisible();
+});
+
+test('resizing between phone and tablet keeps the text', async ({ app }) => {
+    await openNewNote(app, 'Priya Raman');
+    await app.fillField('Subjective', 'Stiff on waking.');
+    await app.pressButton(/^Body chart/);
+
+    await app.page.setViewportSize({ width: 1180, height: 820 });
+
+    await expect(app.getControl('textbox', 'Subjective')).toHaveValue('Stiff on waking.');
+});

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../../designs/tokens';
 import { Row } from '../../../src/components/ui/Flex';
+import { createStyleHook } from '../../../src/components/ui/useTheme';
 import {
     DraftChartEditor,
     DraftChartSummary,
@@ -19,6 +20,7 @@ import { DraftForm } from './DraftForm';
 /** The chart is beside the form on a tablet and covers it on a phone. The form stays mounted. */
 export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): ReactNode {
     const navigation = useStackNavigation();
+    const styles = useStyles();
     const insets = useSafeAreaInsets();
     const isTablet = useIsTablet();
     const editor = useEditorLifecycle(loadedDraft);
@@ -36,13 +38,12 @@ export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): Reac
     }
 
     useHardwareBack(closeChart, isFormCovered);
-    useEffect(
-        () => navigation.setOptions({ gestureEnabled: !isChartVisible }),
-        [navigation, isChartVisible],
-    );
+    useEffect(() => {
+        navigation.setOptions({ gestureEnabled: !isChartVisible });
+        return () => navigation.setOptions({ gestureEnabled: true });
+    }, [navigation, isChartVisible]);
 
-    const paneStyle = {
-        flex: 1,
+    const paneInsets = {
         paddingTop: insets.top + spacing.lg,
         paddingRight: insets.right + layout.gutter,
         paddingBottom: insets.bottom + spacing.lg,
@@ -58,7 +59,7 @@ export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): Reac
                     />
                 </View>
                 {isChartVisible && (
-                    <View style={isTablet ? paneStyle : styles.chartOverlay}>
+                    <View style={isTablet ? [styles.chartPane, paneInsets] : styles.chartOverlay}>
                         <DraftChartEditor
                             client={loadedDraft.client}
                             onBack={isTablet ? undefined : closeChart}
@@ -70,7 +71,13 @@ export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): Reac
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook(({ colors }) => ({
     form: { flex: 1.15 },
+    chartPane: {
+        flex: 1,
+        paddingLeft: layout.gutter,
+        borderLeftWidth: 1,
+        borderColor: colors.chip,
+    },
     chartOverlay: { ...StyleSheet.absoluteFill, zIndex: 1 },
-});
+}));

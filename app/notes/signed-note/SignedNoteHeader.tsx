@@ -6,7 +6,7 @@ import { OverflowMenu } from '../../../src/components/ui/OverflowMenu';
 import { formatClientName } from '../../../src/features/clients/client';
 import type { NoteRecord } from '../../../src/features/notes/note';
 import { getFormatLabel } from '../../../src/features/notes/noteFormats';
-import { useDateFormatter } from '../../../src/hooks/useDateFormatter';
+import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
 import { useStackNavigation } from '../../navigation/stack';
 import { StackHeader } from '../../navigation/StackHeader';
 
@@ -18,12 +18,12 @@ interface SignedNoteHeaderProps {
 export function SignedNoteHeader({ note, onMarkInError }: SignedNoteHeaderProps): ReactNode {
     const { t } = useTranslation('notes');
     const navigation = useStackNavigation();
-    const formatter = useDateFormatter();
+    const formatVisitDate = useVisitDateFormatter();
     const { id: noteId, clientId } = note;
     const { client, format, visitDate, treatmentMinutes: minutes } = note.content;
     const details = [
         getFormatLabel(format),
-        formatter.formatDate(visitDate),
+        formatVisitDate(visitDate),
         minutes !== null && t('visit.minutesValue', { minutes }),
     ];
 

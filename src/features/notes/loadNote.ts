@@ -10,7 +10,7 @@ import { copyNoteContent } from './noteCopy';
 import { findMostRecentNote } from './noteHistoryRepository';
 import { findNoteRecord } from './noteRecordRepository';
 
-export interface NewNoteOptions {
+interface NewNoteOptions {
     clientId: string;
     appointmentId?: string;
     copiesLastNote?: boolean;

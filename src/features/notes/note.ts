@@ -44,7 +44,7 @@ export interface NoteContent extends NoteFields {
     measures: MeasureSnapshot[];
 }
 
-export interface NoteSignature {
+interface NoteSignature {
     practitionerName: string;
     credentials: string;
     signedAt: Timestamp;

@@ -14,7 +14,7 @@ export type SectionKey = (typeof SECTION_KEYS)[NoteFormat][number];
 
 export type NoteSections = Partial<Record<SectionKey, string>>;
 
-export interface FormattedSections {
+interface FormattedSections {
     format: NoteFormat;
     sections: NoteSections;
 }

@@ -9,7 +9,7 @@ import { getNoteRecord } from './noteRecordRepository';
 const PREVIEW_LENGTH = 300;
 const PAIN_TREND_VISIT_COUNT = 12;
 
-export interface VisitPainScores extends PainScores {
+interface VisitPainScores extends PainScores {
     visitDate: CalendarDate;
 }
 

@@ -1,6 +1,6 @@
 import type { Abbreviation } from './phrase';
 
-export type AbbreviationRule = Omit<Abbreviation, 'id'>;
+type AbbreviationRule = Omit<Abbreviation, 'id'>;
 
 export interface TextSelection {
     start: number;

@@ -92,4 +92,4 @@ export function ComposeButton(): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ button: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({ button: { marginTop: -spacing.sm, marginBottom: -spacing.xs } });

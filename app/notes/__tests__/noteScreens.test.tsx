@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { dropImmutabilityTriggers } from '../../../src/database/immutabilityTriggers';
 import { SectionCard } from '../../../src/features/notes/editor/components/SectionCard';
 import type { NoteDraft } from '../../../src/features/notes/note';
 import { findNoteRecord } from '../../../src/features/notes/noteRecordRepository';
 import { createTestContext } from '../../../test/createTestContext';
 import { createTestClient } from '../../../test/factories/clients';
-import { createDraftNote } from '../../../test/factories/notes';
+import { createDraftNote, createSignedNote } from '../../../test/factories/notes';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import {
@@ -88,5 +89,20 @@ describe('note editor', () => {
         await pressButton('Try again');
 
         await waitFor(async () => expect(await getStoredPlan()).toBe('Rest.'));
+    });
+});
+
+describe('signed note', () => {
+    it('says that the hash no longer matches', async () => {
+        const context = await createTestContext();
+        await createSignedNote(context, (await createTestClient(context)).id);
+        await dropImmutabilityTriggers(context.database);
+        await context.database.updateTable('note').set({ contentHash: '00' }).execute();
+        await renderUnlockedApp(context);
+        await openClientFile('Maya Okafor');
+
+        await pressButton(/, Signed,/);
+
+        expect(await screen.findByText(/no longer matches its signature/)).toBeOnTheScreen();
     });
 });
