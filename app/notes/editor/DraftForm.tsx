@@ -57,6 +57,7 @@ export function DraftForm({ loadedDraft, chartSummary }: DraftFormProps): ReactN
     const phraseBar = hasFocusedSection && (
         <QuickPhraseBar
             onSelect={(phrase) => focusedSectionRef.current?.insertAtCursor(phrase)}
+            isLastInFooter={isSignInHeader}
             onDismiss={() => Keyboard.dismiss()}
         />
     );

@@ -15,6 +15,8 @@ const MAX_LABEL_LENGTH = 36;
 interface QuickPhraseBarProps {
     onSelect: (phrase: string) => void;
     onDismiss: () => void;
+    /** Removes the footer's padding between the bar and the keyboard. */
+    isLastInFooter: boolean;
 }
 
 function truncateLabel(phrase: string): string {
@@ -23,12 +25,16 @@ function truncateLabel(phrase: string): string {
     return characters.length > MAX_LABEL_LENGTH ? `${label}…` : label;
 }
 
-export function QuickPhraseBar({ onSelect, onDismiss }: QuickPhraseBarProps): ReactNode {
+export function QuickPhraseBar({
+    onSelect,
+    onDismiss,
+    isLastInFooter,
+}: QuickPhraseBarProps): ReactNode {
     const { t } = useTranslation('phrases', { keyPrefix: 'quickPhrases' });
     const styles = useStyles();
     const { data: phrases = [] } = useQuickPhrases();
     return (
-        <Row style={styles.bar}>
+        <Row style={[styles.bar, isLastInFooter && styles.lastInFooter]}>
             <View style={styles.phrases}>
                 <ChipGroup isScrollable accessibilityLabel={t('title')}>
                     {phrases.map(({ id, text }) => (
@@ -58,6 +64,7 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
         backgroundColor: colors.card,
         boxShadow: shadows.card,
     },
+    lastInFooter: { marginBottom: -spacing.lg },
     // The padding cancels the negative margin of a scrollable ChipGroup.
     phrases: {
         flex: 1,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { layout, spacing } from '../../../../../designs/tokens';
 import { Card } from '../../../../components/ui/Card';
-import { Row } from '../../../../components/ui/Flex';
+import { Column, Row } from '../../../../components/ui/Flex';
 import { PlainInput } from '../../../../components/ui/PlainInput';
 import { Typography } from '../../../../components/ui/Typography';
 import { createStyleHook } from '../../../../components/ui/useTheme';
@@ -47,23 +47,23 @@ export function SectionCard({
     useImperativeHandle(isFocused ? focusedSectionRef : null, () => ({ insertAtCursor }));
 
     const label = getSectionLabel(sectionKey);
+    const unchangedNotice = copySource && isSectionUnchanged(copySource, sectionKey, text) && (
+        <Typography variant="footnote" color="textSecondary">
+            {t('copy.unchanged', { date: formatVisitDate(copySource.content.visitDate) })}
+        </Typography>
+    );
+
     return (
-        <Card
-            label={label}
-            style={isFocused && styles.focusedCard}
-            accessory={
-                <Row gap="sm" wraps style={styles.accessory}>
-                    {copySource && isSectionUnchanged(copySource, sectionKey, text) && (
-                        <Typography variant="footnote" color="textSecondary">
-                            {t('copy.unchanged', {
-                                date: formatVisitDate(copySource.content.visitDate),
-                            })}
-                        </Typography>
-                    )}
-                    {action}
-                </Row>
-            }
-        >
+        <Card style={isFocused && styles.focusedCard}>
+            <Row justify="space-between" gap="sm" wraps>
+                <Column>
+                    <Typography variant="label" color="textSecondary">
+                        {label}
+                    </Typography>
+                    {action !== undefined && unchangedNotice}
+                </Column>
+                {action ?? unchangedNotice}
+            </Row>
             <PlainInput
                 {...inputProps}
                 multiline
@@ -80,7 +80,6 @@ export function SectionCard({
 
 const useStyles = createStyleHook(({ colors }) => ({
     focusedCard: { borderColor: colors.accent },
-    accessory: { flexShrink: 1 },
     // The touch target extends over the card's bottom padding.
     input: { minHeight: layout.touchTarget, marginBottom: -spacing.lg, paddingBottom: spacing.lg },
     tallInput: { minHeight: layout.touchTarget * 4 },
