@@ -3,8 +3,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { SignatureStroke } from '../src/utils/signature';
 import { TEST_SIGNATURE } from './factories/forms';
-import { enterPasscode, flushUpdates, pressButton } from './userActions';
 import { TEST_PASSCODE } from './renderApp';
+import { enterPasscode, flushUpdates, pressButton } from './userActions';
 
 export async function drawSignature(stroke: SignatureStroke = TEST_SIGNATURE.strokes[0]!) {
     act(() => fireGestureHandler(getByGestureTestId('signature-pad'), [...stroke]));

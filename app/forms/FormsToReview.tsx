@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Column } from '../../src/components/ui/Flex';
 import { Icon } from '../../src/components/ui/Icon';
@@ -9,6 +8,7 @@ import { ListRow } from '../../src/components/ui/ListRow';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SectionLabel } from '../../src/components/ui/SectionLabel';
 import { formatClientName } from '../../src/features/clients/client';
+import { FlagLoadFailure } from '../../src/features/forms/components/FlagLoadFailure';
 import { listResponsesToReview } from '../../src/features/forms/unreviewedFlagRepository';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useStackNavigation } from '../navigation/stack';
@@ -32,13 +32,7 @@ export function FormsToReview(): ReactNode {
     );
 
     if (isError) {
-        return (
-            <Banner
-                tone="danger"
-                message={t('flags.loadFailed')}
-                action={{ label: t('common:retry'), onPress: () => void refetch() }}
-            />
-        );
+        return <FlagLoadFailure onRetry={() => void refetch()} />;
     }
     if (responses.length === 0) {
         return null;

@@ -99,12 +99,13 @@ test('form templates', async ({ app }) => {
     await app.pressButton('Back');
     await app.pressButton(/^Sensitive-area consent,/);
     await app.pressButton(/^Question 1:/);
-    await app.getControl('textbox', 'Choice 5').scrollIntoViewIfNeeded();
+    await app.pressControl('checkbox', 'Flag choice 5');
     await app.captureScreenshots('template-editor-choices');
     await app.pressButton('Preview');
     await app.captureScreenshots('template-preview-populated');
     await app.pressButton('Back');
     await app.pressButton('Back');
+    await app.pressButton('Discard');
     await app.pressButton('Actions for Client intake');
     await app.pressButton('Archive');
     await expect(app.getControl('heading', 'Archived')).toBeVisible();

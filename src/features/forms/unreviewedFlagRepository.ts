@@ -11,23 +11,18 @@ export interface ResponseToReview extends UnreviewedFlagSummary, ClientName {
     title: string;
 }
 
-/** Keyed by client id. A client without an unreviewed flag has no entry. */
+/** Resolves to null if the client has no unreviewed flag. */
 export async function summarizeUnreviewedFlags(
     { database }: DataContext,
-    clientIds: readonly string[],
-): Promise<Record<string, UnreviewedFlagSummary>> {
-    const rows = await database
+    clientId: string,
+): Promise<UnreviewedFlagSummary | null> {
+    const flags = await database
         .selectFrom('formFlag')
-        .select(({ fn }) => [
-            'clientId',
-            fn.countAll<number>().as('flagCount'),
-            fn.min('responseId').as('responseId'),
-        ])
-        .where('clientId', 'in', clientIds)
+        .select('responseId')
+        .where('clientId', '=', clientId)
         .where('reviewedAt', 'is', null)
-        .groupBy('clientId')
         .execute();
-    return Object.fromEntries(rows.map(({ clientId, ...summary }) => [clientId, summary]));
+    return flags[0] ? { responseId: flags[0].responseId, flagCount: flags.length } : null;
 }
 
 /** Newest first. Archived clients are omitted. */

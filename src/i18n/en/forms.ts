@@ -138,7 +138,6 @@ export const forms = {
         flaggedAnswers: { none: 'Never', yes: 'If Yes', no: 'If No' },
         choices: 'Choices. Flag the ones you want to review.',
         choiceNumber: 'Choice {{number}}',
-        flag: 'Flag',
         flagChoice: 'Flag choice {{number}}',
         removeChoice: 'Remove choice {{number}}',
         addChoice: 'Add choice',

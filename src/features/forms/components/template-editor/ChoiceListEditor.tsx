@@ -3,12 +3,12 @@ import { Controller, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/ui/Button';
-import { Chip } from '../../../../components/ui/Chip';
 import { FieldFrame } from '../../../../components/ui/FieldFrame';
 import { Column, Row } from '../../../../components/ui/Flex';
 import { FormInput } from '../../../../components/ui/FormInput';
 import { IconButton } from '../../../../components/ui/IconButton';
 import type { TemplateForm } from '../../templateFormSchema';
+import { FlagToggle } from './FlagToggle';
 
 interface ChoiceListEditorProps {
     form: TemplateForm;
@@ -39,13 +39,10 @@ export function ChoiceListEditor({ form, questionIndex }: ChoiceListEditorProps)
                             control={form.control}
                             name={`${path}.${index}.isFlagged`}
                             render={({ field }) => (
-                                <Chip
-                                    role="checkbox"
-                                    icon="flag-outline"
-                                    label={t('flag')}
+                                <FlagToggle
                                     accessibilityLabel={t('flagChoice', { number: index + 1 })}
-                                    isSelected={field.value}
-                                    onPress={() => field.onChange(!field.value)}
+                                    isOn={field.value}
+                                    onChange={field.onChange}
                                 />
                             )}
                         />
