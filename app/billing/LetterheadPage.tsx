@@ -60,7 +60,7 @@ function LetterheadForm({ settings }: { settings: BillingSettings }): ReactNode 
                 />
             }
         >
-            <LetterheadPreview letterheadText={letterheadText} />
+            <LetterheadPreview letterheadText={letterheadText} licenceText={settings.licenceText} />
             <Card gap="md">
                 <FormInput
                     form={form}

@@ -11,7 +11,7 @@ import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
 import { ColumnMappingCard } from '../../src/features/client-import/components/ColumnMappingCard';
-import { DateOrderCard } from '../../src/features/client-import/components/DateOrderCard';
+import { DateOrderQuestion } from '../../src/features/client-import/components/DateOrderQuestion';
 import { ImportRowList } from '../../src/features/client-import/components/ImportRowList';
 import { importClients, previewImport } from '../../src/features/client-import/importClients';
 import { getDefaultOptions, type ImportPlan } from '../../src/features/client-import/importPlan';
@@ -104,7 +104,7 @@ export function ImportReviewStep({
                 {(plan) => (
                     <ImportRowList plan={plan}>
                         {plan.ambiguousDateText !== null && (
-                            <DateOrderCard
+                            <DateOrderQuestion
                                 exampleText={plan.ambiguousDateText}
                                 value={options.dateOrder}
                                 onChange={(dateOrder) => setOptions({ ...options, dateOrder })}

@@ -14,6 +14,7 @@ export interface BilledDate {
     date: CalendarDate;
     kind: InvoiceKind;
     number: string;
+    balanceCents: number;
 }
 
 /** The dates of the client's notes and of their appointments up to today, latest first. */
@@ -79,8 +80,9 @@ export async function listBilledDates(
     { database }: DataContext,
     clientId: string,
 ): Promise<BilledDate[]> {
-    const { rows } = await sql<{ date: CalendarDate; kind: InvoiceKind; number: number }>`
-        SELECT DISTINCT line.value ->> 'serviceDate' AS date, kind, number
+    const { rows } = await sql<Omit<BilledDate, 'number'> & { number: number }>`
+        SELECT DISTINCT line.value ->> 'serviceDate' AS date, kind, number,
+            total_cents - paid_cents AS balance_cents
         FROM invoice, json_each(invoice.lines) AS line
         WHERE client_id = ${clientId} AND voided_at IS NULL
         ORDER BY number

@@ -10,6 +10,8 @@ import { isYearlessDate, parseDateCandidates, type DateOrder } from './importedD
 /** Returns undefined for invalid `text`, and null for valid `text` that holds no value. */
 export type CellParser<Value> = (text: string) => Value | null | undefined;
 
+/** Excludes a future date whose two-digit year was read as the previous century. */
+const EARLIEST_VISIT_DATE = '1971-01-01';
 /** Google Contacts joins several values in one cell with " ::: ". */
 const VALUE_SEPARATOR_PATTERN = /\s*(?::::|;|\n)\s*/;
 /** A spreadsheet has rounded the number, as in 4.47701E+11. */
@@ -18,7 +20,6 @@ const SCIENTIFIC_NOTATION_PATTERN = /^[\d.,]+e\+?\d+$/i;
 export const parsePhoneCell: CellParser<string> = (text) =>
     text
         .split(VALUE_SEPARATOR_PATTERN)
-        .map((phone) => phone.replace(/^(\d+)[.,]00?$/, '$1'))
         .find((phone) => isValidPhoneNumber(phone) && !SCIENTIFIC_NOTATION_PATTERN.test(phone));
 
 export const parseEmailCell: CellParser<string> = (text) =>
@@ -38,8 +39,7 @@ export const parseArchivedCell: CellParser<boolean> = (text) => {
     return /^(no|n|false|0|active)$/i.test(text) ? false : undefined;
 };
 
-/** Accepts a date from 1900 to `today`. */
-export function createPastDateParser(
+export function createBirthDateParser(
     order: DateOrder,
     today: CalendarDate,
 ): CellParser<CalendarDate> {
@@ -49,6 +49,17 @@ export function createPastDateParser(
             return date;
         }
         return isYearlessDate(text) ? null : undefined;
+    };
+}
+
+export function createVisitDateParser(
+    order: DateOrder,
+    today: CalendarDate,
+): CellParser<CalendarDate> {
+    const parseBirthDate = createBirthDateParser(order, today);
+    return (text) => {
+        const date = parseBirthDate(text);
+        return date && date < EARLIEST_VISIT_DATE ? undefined : date;
     };
 }
 

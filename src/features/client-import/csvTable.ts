@@ -19,6 +19,8 @@ const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\u200b\u200e\u200f\u202a-\u202e\u206
 const TEXT_PREFIX_PATTERN = /^'(?=[=+@\d-])/;
 /** `="0412"`, or quotes that the CSV parser kept because a space preceded them. */
 const QUOTED_TEXT_PATTERN = /^=?"([^"]*)"$/;
+/** An integer as a spreadsheet formats it: "14.0" or "5,035,550,142". */
+const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/;
 
 export function getCellText({ cells }: CsvRow, columnIndex: number): string {
     const text = cells[columnIndex];
@@ -31,7 +33,8 @@ export function getCellText({ cells }: CsvRow, columnIndex: number): string {
         .replace(/[^\S\n]+/g, ' ')
         .trim()
         .replace(TEXT_PREFIX_PATTERN, '')
-        .replace(QUOTED_TEXT_PATTERN, '$1');
+        .replace(QUOTED_TEXT_PATTERN, '$1')
+        .replace(FORMATTED_INTEGER_PATTERN, (_match, digits: string) => digits.replaceAll(',', ''));
 }
 
 export function isFilledCell(cell: string): boolean {

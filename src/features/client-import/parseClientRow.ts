@@ -3,8 +3,9 @@ import type { CalendarDate } from '../../utils/dates';
 import { TEXT_LIMITS } from '../../utils/textLimits';
 import { formatClientName, parseFullName, type Client, type ClientName } from '../clients/client';
 import {
+    createBirthDateParser,
     createDaysAgoParser,
-    createPastDateParser,
+    createVisitDateParser,
     parseArchivedCell,
     parseEmailCell,
     parsePhoneCell,
@@ -21,7 +22,9 @@ const EMPTY_VALUE_PATTERN = /^([-–—?.]*|#?n\/?a|nan|none|null|\\n|unknown|ne
 /** Narrower than EMPTY_VALUE_PATTERN, because Na, Nan and Null are names. */
 const EMPTY_NAME_PATTERN = /^([-–—?.]+|#?[nN]\/[aA]|NULL|\\N)$/;
 const TOTAL_LABEL_PATTERN = /^(grand |sub)?totals?\b/i;
-const REPORT_TEXT_PATTERN = /^[#*]|[\d:]|^(end of|exported|generated|printed)\b/i;
+/** A comment, a count or label, a rule without letters, a sentence, or a report's last line. */
+const REPORT_TEXT_PATTERN =
+    /^[#*]|[\d:]|^\P{L}+$|^(\S+ ){6}|^(end of|exported|generated|printed)\b/iu;
 
 export type ImportedClient = Omit<Client, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -109,10 +112,9 @@ export function parseClientRow(
         return value ?? null;
     }
 
-    const parsePastDate = createPastDateParser(dateOrder, today);
     const client = {
         ...clientName,
-        dob: readField('dob', parsePastDate),
+        dob: readField('dob', createBirthDateParser(dateOrder, today)),
         phone: readField('phone', parsePhoneCell),
         email: readField('email', parseEmailCell),
         address: readField('address', String),
@@ -121,7 +123,7 @@ export function parseClientRow(
         alert: readField('alert', String),
         rebookDays: readField('rebookDays', parseRebookDaysCell),
         importedLastVisitDate:
-            readField('lastVisit', parsePastDate) ??
+            readField('lastVisit', createVisitDateParser(dateOrder, today)) ??
             readField('daysSinceLastVisit', createDaysAgoParser(today)),
         isArchived: readField('archived', parseArchivedCell) ?? false,
     };

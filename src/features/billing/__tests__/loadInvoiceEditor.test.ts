@@ -57,6 +57,15 @@ describe('loadInvoiceEditor', () => {
         });
     });
 
+    it('reports each billed date with the balance of its invoice', async () => {
+        const { context, clientId } = await createClientWithVisits();
+        await createTestInvoice(context, clientId);
+
+        expect((await loadInvoiceEditor(context, { clientId })).billedDates).toEqual([
+            { date: '2027-01-05', kind: 'superbill', number: '0001', balanceCents: 12000 },
+        ]);
+    });
+
     it('treats the visit of a void invoice as unbilled', async () => {
         const { context, clientId } = await createClientWithVisits();
         await voidInvoice(context, (await createTestInvoice(context, clientId)).id);

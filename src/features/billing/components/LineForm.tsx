@@ -12,7 +12,7 @@ import type { BillingService } from '../billingServiceRepository';
 import type { VisitLine } from '../invoice';
 import { getDefaultPointers, type InvoiceForm } from '../invoiceForm';
 import { createLineFormSchema, toServiceFormValues } from '../lineFormSchema';
-import { CODE_INPUT, HALF_WIDTH } from './inputPresets';
+import { CODE_INPUT, CPT_INPUT, FEE_INPUT, HALF_WIDTH } from './inputPresets';
 import { PointerField } from './PointerField';
 import { SavedServiceChips } from './SavedServiceChips';
 
@@ -56,7 +56,7 @@ export function LineForm({
     return (
         <>
             <SavedServiceChips
-                services={savedServices}
+                services={line ? [] : savedServices}
                 onSelect={(service) =>
                     form.reset(
                         { ...form.getValues(), ...toServiceFormValues(service) },
@@ -67,12 +67,10 @@ export function LineForm({
             <FormInput form={form} name="description" nextName="cpt" label={t('description')} />
             <Row gap="md" align="flex-start">
                 <FormInput
-                    {...CODE_INPUT}
-                    {...HALF_WIDTH}
+                    {...CPT_INPUT}
                     form={form}
                     name="cpt"
                     nextName="modifiers"
-                    label={t('cpt')}
                     placeholder={invoice.kind === 'receipt' ? t('optional') : undefined}
                 />
                 <FormInput
@@ -95,13 +93,7 @@ export function LineForm({
                     inputMode="numeric"
                     selectTextOnFocus
                 />
-                <FormInput
-                    {...HALF_WIDTH}
-                    form={form}
-                    name="feeCents"
-                    label={t('fee')}
-                    inputMode="decimal"
-                />
+                <FormInput {...FEE_INPUT} form={form} name="feeCents" />
             </Row>
             {invoice.icd10.length > 0 && (
                 <PointerField control={form.control} icd10={invoice.icd10} />

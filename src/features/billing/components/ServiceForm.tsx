@@ -15,7 +15,7 @@ import {
     type BillingService,
 } from '../billingServiceRepository';
 import { serviceFormSchema, toServiceFormValues } from '../lineFormSchema';
-import { CODE_INPUT, HALF_WIDTH } from './inputPresets';
+import { CPT_INPUT, FEE_INPUT } from './inputPresets';
 
 interface ServiceFormProps {
     /** Undefined for a new service. */
@@ -63,21 +63,13 @@ export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
             />
             <Row gap="md" align="flex-start">
                 <FormInput
-                    {...CODE_INPUT}
-                    {...HALF_WIDTH}
+                    {...CPT_INPUT}
                     form={form}
                     name="cpt"
                     nextName="feeCents"
-                    label={t('line.cpt')}
                     placeholder={t('line.optional')}
                 />
-                <FormInput
-                    {...HALF_WIDTH}
-                    form={form}
-                    name="feeCents"
-                    label={t('line.fee')}
-                    inputMode="decimal"
-                />
+                <FormInput {...FEE_INPUT} form={form} name="feeCents" />
             </Row>
             <Button
                 label={t('services.save')}

@@ -1,7 +1,6 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { DateSheet } from '../../../components/ui/DateSheet';
@@ -13,7 +12,7 @@ import { useToday } from '../../../hooks/useCurrentTime';
 import { useDataMutation } from '../../../hooks/useDataMutation';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { saveBillingService, type BillingServiceDetails } from '../billingServiceRepository';
-import { formatInvoiceTitle, type InvoiceVisit, type VisitLine } from '../invoice';
+import type { InvoiceVisit, VisitLine } from '../invoice';
 import {
     addLine,
     getDefaultPointers,
@@ -23,6 +22,7 @@ import {
 } from '../invoiceForm';
 import { findLineError } from '../invoiceValidation';
 import type { InvoiceEditorData } from '../loadInvoiceEditor';
+import { BilledVisitBanner } from './BilledVisitBanner';
 import { LineForm } from './LineForm';
 import { LineRow } from './LineRow';
 import { SavedServiceChips } from './SavedServiceChips';
@@ -45,7 +45,6 @@ export function VisitEditor({ data, form, visit, onChange }: VisitEditorProps): 
     const serviceMutation = useDataMutation(saveBillingService, {
         errorMessage: t('services.saveFailed'),
     });
-    const otherInvoices = data.billedDates.filter((billed) => billed.date === date);
 
     function applyLine(lineIndex: number, line: VisitLine | null): void {
         setEditedIndex(null);
@@ -63,16 +62,10 @@ export function VisitEditor({ data, form, visit, onChange }: VisitEditorProps): 
 
     return (
         <Card label={dateText}>
-            {otherInvoices.length > 0 && (
-                <Banner
-                    tone={
-                        otherInvoices.some(({ kind }) => kind === form.kind) ? 'warning' : 'neutral'
-                    }
-                    message={t('editor.alreadyBilled', {
-                        titles: otherInvoices.map(formatInvoiceTitle).join(', '),
-                    })}
-                />
-            )}
+            <BilledVisitBanner
+                invoices={data.billedDates.filter((billed) => billed.date === date)}
+                newKind={form.kind}
+            />
             {lines.map((line, index) => {
                 const errorMessage = findLineError(line, form);
                 return (
@@ -93,7 +86,7 @@ export function VisitEditor({ data, form, visit, onChange }: VisitEditorProps): 
             )}
             <Row gap="sm" justify="space-between" wraps>
                 <Button
-                    variant={lines.length === 0 ? 'accent' : 'subtle'}
+                    variant={lines.length + data.savedServices.length === 0 ? 'accent' : 'subtle'}
                     isCompact
                     icon="add"
                     label={t('editor.addService')}

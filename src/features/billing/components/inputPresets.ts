@@ -1,4 +1,5 @@
 import type { InputFieldProps } from '../../../components/ui/InputField';
+import { i18n } from '../../../i18n/i18n';
 
 export const CODE_INPUT = {
     autoCapitalize: 'characters',
@@ -7,3 +8,11 @@ export const CODE_INPUT = {
 
 /** One of two fields in a Row. */
 export const HALF_WIDTH = { containerStyle: { flex: 1 } } satisfies Partial<InputFieldProps>;
+
+export const CPT_INPUT = { ...CODE_INPUT, ...HALF_WIDTH, label: i18n.t('billing:line.cpt') };
+
+export const FEE_INPUT = {
+    ...HALF_WIDTH,
+    label: i18n.t('billing:line.fee'),
+    inputMode: 'decimal',
+} satisfies Partial<InputFieldProps>;

@@ -55,7 +55,10 @@ describe('toggleColumn', () => {
     const mapping = detectColumnMapping(['First Name', 'Last Name', 'Phone', 'Pager']);
 
     it('moves a column from its previous field', () => {
-        expect(toggleColumn(mapping, 'firstName', 1)).toMatchObject({ firstName: [1], lastName: [] });
+        expect(toggleColumn(mapping, 'firstName', 1)).toMatchObject({
+            firstName: [1],
+            lastName: [],
+        });
     });
 
     it('appends to a field that takes several columns', () => {

@@ -1,10 +1,10 @@
-import { createPastDateParser } from '../cellParsers';
+import { createBirthDateParser, createVisitDateParser } from '../cellParsers';
 import { detectDateOrder } from '../importedDate';
 
 const TODAY = '2027-01-12';
 
-describe('a date cell', () => {
-    const parseDate = createPastDateParser('dayFirst', TODAY);
+describe('a birth date cell', () => {
+    const parseDate = createBirthDateParser('dayFirst', TODAY);
 
     it.each([
         '1985-03-04',
@@ -43,6 +43,12 @@ describe('a date cell', () => {
             expect(parseDate(text)).toBeUndefined();
         },
     );
+});
+
+describe('a last visit cell', () => {
+    it('is invalid if its two-digit year is in the future', () => {
+        expect(createVisitDateParser('dayFirst', TODAY)('13/1/27')).toBeUndefined();
+    });
 });
 
 describe('detectDateOrder', () => {

@@ -27,16 +27,26 @@ describe('parseCsvTable', () => {
         ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,\n\n')],
         ['a repeated header', CLEAN_CSV + CLEAN_CSV],
         ['a footer', `${CLEAN_CSV}Total,2,,\nExported on 12 January 2027,,,`],
+        ['rules around it', `=====\n${CLEAN_CSV}=====`],
         ['padded cells', CLEAN_CSV.replaceAll(',', '\u00a0, ')],
         ['text prefixes', CLEAN_CSV.replace(',+', ",'+").replace(/0412.*/, '="$&"')],
     ])('reads the same clients from a file with %s', (_change, content) => {
         expect(parseTestClients(content)).toMatchObject(EXPECTED_CLIENTS);
     });
 
-    it.each(['utf8', 'latin1'] as const)('decodes %s whose only accent is at the end', (encoding) => {
-        const content = Buffer.from(`Name\n${'Maya Okafor\n'.repeat(200)}José`, encoding);
+    it.each(['utf8', 'latin1'] as const)(
+        'decodes %s whose only accent is at the end',
+        (encoding) => {
+            const content = Buffer.from(`Name\n${'Maya Okafor\n'.repeat(200)}José`, encoding);
 
-        expect(parseTestClients(content)[1]?.firstName).toBe('José');
+            expect(parseTestClients(content)[1]?.firstName).toBe('José');
+        },
+    );
+
+    it('reads integers that a spreadsheet has formatted', () => {
+        expect(
+            parseTestClients('Name,Phone,Rebook days\nMaya,"5,035,550,142.00",14.0'),
+        ).toMatchObject([{ phone: '5035550142', rebookDays: 14 }]);
     });
 
     it('numbers rows as a spreadsheet does', () => {
@@ -47,7 +57,11 @@ describe('parseCsvTable', () => {
 
     it.each([
         ['an xlsx workbook', 'PK\x03\x04\x14\x00', 'save it as CSV'],
-        ['an xls workbook', Buffer.from('d0cf11e0a1b11ae1'.padEnd(2048, '0'), 'hex'), 'save it as CSV'],
+        [
+            'an xls workbook',
+            Buffer.from('d0cf11e0a1b11ae1'.padEnd(2048, '0'), 'hex'),
+            'save it as CSV',
+        ],
         ['a PDF', '%PDF-1.7\n', 'isn’t a CSV file'],
         ['a PNG', Buffer.from('89504e470d0a1a0a0000000d4948445200000001', 'hex'), 'isn’t a CSV'],
         ['a vCard', 'BEGIN:VCARD\nFN:Maya Okafor\n', 'isn’t a CSV file'],

@@ -50,14 +50,8 @@ export function ColumnMappingCard({ table, options, onChange }: ColumnMappingCar
             />
             {isSheetOpen && (
                 <Sheet title={t('columns.edit')} onClose={() => setIsSheetOpen(false)}>
-                    <ColumnMappingForm
-                        table={table}
-                        initialOptions={options}
-                        onSubmit={(newOptions) => {
-                            setIsSheetOpen(false);
-                            onChange(newOptions);
-                        }}
-                    />
+                    <ColumnMappingForm table={table} options={options} onChange={onChange} />
+                    <Button label={t('columns.apply')} onPress={() => setIsSheetOpen(false)} />
                 </Sheet>
             )}
         </Card>

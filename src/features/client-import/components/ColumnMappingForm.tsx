@@ -1,11 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { useUnsavedInput } from '../../../hooks/useUnsavedInput';
 import { IMPORT_FIELDS, type ImportField } from '../columnMapping';
 import { listColumns } from '../csvColumns';
 import type { CsvTable } from '../csvTable';
@@ -14,21 +12,15 @@ import { ColumnPickerSheet } from './ColumnPickerSheet';
 
 interface ColumnMappingFormProps {
     table: CsvTable;
-    initialOptions: ImportOptions;
-    onSubmit: (options: ImportOptions) => void;
+    options: ImportOptions;
+    onChange: (options: ImportOptions) => void;
 }
 
 /** The content of a Sheet. */
-export function ColumnMappingForm({
-    table,
-    initialOptions,
-    onSubmit,
-}: ColumnMappingFormProps): ReactNode {
+export function ColumnMappingForm({ table, options, onChange }: ColumnMappingFormProps): ReactNode {
     const { t } = useTranslation('clientImport');
-    const [options, setOptions] = useState(initialOptions);
     const [editedField, setEditedField] = useState<ImportField | null>(null);
     const columns = listColumns(table, options.hasHeader);
-    useUnsavedInput(options !== initialOptions);
 
     function describeColumns(field: ImportField): string {
         const labels = options.mapping[field].map((index) => columns[index]?.label).join(', ');
@@ -42,7 +34,7 @@ export function ColumnMappingForm({
                     <SwitchRow
                         title={t('columns.hasHeader')}
                         isOn={options.hasHeader}
-                        onChange={(hasHeader) => setOptions({ ...options, hasHeader })}
+                        onChange={(hasHeader) => onChange({ ...options, hasHeader })}
                     />
                 )}
                 {IMPORT_FIELDS.map((field) => (
@@ -59,13 +51,12 @@ export function ColumnMappingForm({
                     />
                 ))}
             </RowGroup>
-            <Button label={t('columns.apply')} onPress={() => onSubmit(options)} />
             {editedField !== null && (
                 <ColumnPickerSheet
                     field={editedField}
                     columns={columns}
                     mapping={options.mapping}
-                    onChange={(mapping) => setOptions({ ...options, mapping })}
+                    onChange={(mapping) => onChange({ ...options, mapping })}
                     onClose={() => setEditedField(null)}
                 />
             )}

@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../../components/ui/Card';
+import { Banner } from '../../../components/ui/Banner';
 import { OptionList } from '../../../components/ui/OptionList';
-import { Typography } from '../../../components/ui/Typography';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { DATE_ORDERS, parseDateCandidates, type DateOrder } from '../importedDate';
 
-interface DateOrderCardProps {
+interface DateOrderQuestionProps {
     exampleText: string;
     value: DateOrder | null;
     onChange: (order: DateOrder) => void;
 }
 
-export function DateOrderCard({ exampleText, value, onChange }: DateOrderCardProps): ReactNode {
+export function DateOrderQuestion({
+    exampleText,
+    value,
+    onChange,
+}: DateOrderQuestionProps): ReactNode {
     const { t } = useTranslation('clientImport', { keyPrefix: 'dates' });
     const formatter = useDateFormatter();
     const candidates = parseDateCandidates(exampleText, useToday());
@@ -25,14 +28,18 @@ export function DateOrderCard({ exampleText, value, onChange }: DateOrderCardPro
             candidates[order] === null ? undefined : formatter.formatDate(candidates[order]),
     }));
     return (
-        <Card label={t('title')}>
-            <Typography>{t('question', { text: exampleText })}</Typography>
+        <>
+            <Banner
+                tone={value === null ? 'warning' : 'neutral'}
+                icon="calendar-clear-outline"
+                message={t('question', { text: exampleText })}
+            />
             <OptionList
                 accessibilityLabel={t('title')}
                 options={options}
                 value={value ?? undefined}
                 onChange={onChange}
             />
-        </Card>
+        </>
     );
 }
