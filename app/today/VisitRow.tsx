@@ -43,4 +43,4 @@ export function VisitRow({ item: visit }: { item: Visit }): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ action: { maxWidth: '42%' } });
+const styles = StyleSheet.create({ action: { maxWidth: '48%' } });

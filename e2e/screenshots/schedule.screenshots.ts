@@ -58,6 +58,8 @@ test('schedule', async ({ app }) => {
     await app.captureScreenshots('schedule-week');
     await app.pressButton('Add appointment');
     await app.pressControl('switch', 'Repeat weekly');
+    await app.fillField('Length in minutes', '120');
+    await app.getText(/^Overlaps Priya Raman/).scrollIntoViewIfNeeded();
     await app.captureScreenshots('appointment-form-overlap');
     await app.pressButton(/^Date,/);
     await app.captureScreenshots('appointment-form-date');

@@ -31,6 +31,19 @@ describe('Today', () => {
         expect(screen.getByText('Wednesday, January 13')).toBeOnTheScreen();
     });
 
+    it('opens the full due list from its truncated section', async () => {
+        const context = await createTestContext();
+        const history = { rebookDays: 14, importedLastVisitDate: '2026-12-01' };
+        for (const firstName of ['Ana', 'Ben', 'Cal', 'Dee', 'Eli', 'Fay']) {
+            await createTestClient(context, { ...history, firstName });
+        }
+        await renderUnlockedApp(context);
+
+        await pressButton('Show all: Due for visit');
+
+        expect(await screen.findByLabelText('Text Fay Okafor')).toBeOnTheScreen();
+    });
+
     it('opens the message composer with the rebooking text', async () => {
         const { services } = await renderWithDueClient();
 
