@@ -11,7 +11,7 @@ import { getRegion } from './factories/chart';
 import { flushUpdates, openClientFile, pressButton } from './userActions';
 
 /** At this size one point of the unzoomed canvas is one unit of the front and back artwork. */
-const CANVAS_LAYOUT = { x: 0, y: 0, width: 520, height: 1068 };
+const CANVAS_LAYOUT = { x: 0, y: 0, width: 520, height: 1076 };
 
 const stateManager = { begin() {}, activate() {}, end() {}, fail() {}, handlerTag: 0 };
 

@@ -6,7 +6,7 @@ import { getArtwork } from '../../src/features/chart/artwork';
 import type { Point } from '../../src/utils/strokePath';
 import type { AppPage } from './AppPage';
 
-const GESTURE_STEP_COUNT = 20;
+const GESTURE_STEP_COUNT = 10;
 
 /** Drives the chart editor's canvas. Points are in page coordinates. */
 export class ChartPage {
@@ -112,6 +112,7 @@ export class ChartPage {
         await this.dispatchTouchEvent('touchEnd', []);
     }
 
+    /** Zooms about 1.8 times: the recogniser ignores the first 45 px of the change in span. */
     async pinchOutward({ x, y }: Point) {
         await this.dragFingers(
             [

@@ -20,7 +20,7 @@ import { CanvasLayers } from './CanvasLayers';
 
 const ZOOM_STEP = 1.6;
 /** Lets every part of the surface be panned clear of the selection bar. */
-const BOTTOM_INSET = 48;
+const BOTTOM_INSET = 56;
 
 interface ChartCanvasProps {
     editor: ChartEditorState;

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { radii } from '../../../../designs/tokens';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { BODY_VIEWS, type ChartView } from '../../../database/tables/chart';
 import type { ChartMark } from '../chartMark';
@@ -30,12 +32,29 @@ export function ViewSwitcher({ editor, previousMarks }: ViewSwitcherProps): Reac
         editor.selectSurface({ view, customImageId: firstMark?.customImageId ?? null });
     }
 
+    // It scrolls when narrow: a second row would resize the canvas as a mark is added.
     return (
-        <SegmentedControl
-            accessibilityLabel={t('viewSwitcher')}
-            options={options}
-            value={editor.surface?.view ?? 'custom'}
-            onChange={selectView}
-        />
+        <ScrollView
+            horizontal
+            alwaysBounceHorizontal={false}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="always"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+        >
+            <View style={styles.content}>
+                <SegmentedControl
+                    accessibilityLabel={t('viewSwitcher')}
+                    options={options}
+                    value={editor.surface?.view ?? 'custom'}
+                    onChange={selectView}
+                />
+            </View>
+        </ScrollView>
     );
 }
+
+const styles = StyleSheet.create({
+    scrollView: { flexGrow: 0, flexShrink: 0, borderRadius: radii.lg },
+    content: { flexGrow: 1 },
+});
