@@ -7,15 +7,15 @@ import { HelpText } from '../../src/components/ui/HelpText';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { RowGroup } from '../../src/components/ui/RowGroup';
-import { readBackupKey } from '../../src/features/backup-key/backupKeyStore';
+import { TaskScreen } from '../../src/components/ui/TaskScreen';
 import { getBackupStatus } from '../../src/features/backup/backupStatusRepository';
 import { BackupStatusCard } from '../../src/features/backup/components/BackupStatusCard';
 import { countRecords } from '../../src/features/backup/recordCounts';
 import { useBackupTask } from '../../src/features/backup/useBackupTask';
+import { readBackupKey } from '../../src/features/backup-key/backupKeyStore';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useStackNavigation } from '../navigation/stack';
 import { StackHeader } from '../navigation/StackHeader';
-import { TaskScreen } from './TaskScreen';
 
 /** The restore row is shown even if the query fails, so a corrupted database cannot hide it. */
 export function BackupPage(): ReactNode {

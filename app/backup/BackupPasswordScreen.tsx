@@ -11,15 +11,15 @@ import { HelpText } from '../../src/components/ui/HelpText';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { useToast } from '../../src/components/ui/overlayContexts';
 import { PasswordInput } from '../../src/components/ui/PasswordInput';
+import { TaskScreen } from '../../src/components/ui/TaskScreen';
 import { setBackupPassword } from '../../src/features/backup-key/backupKeyStore';
 import { newBackupPasswordSchema } from '../../src/features/backup-key/backupPasswordSchema';
-import { useWakeLockTask } from '../../src/features/backup-key/useWakeLockTask';
 import { useDataContext } from '../../src/hooks/useDataContext';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
+import { useWakeLockTask } from '../../src/hooks/useWakeLockTask';
 import { AuthenticationGate } from '../lock/AuthenticationGate';
 import type { StackScreenProps } from '../navigation/routes';
 import { StackHeader } from '../navigation/StackHeader';
-import { TaskScreen } from './TaskScreen';
 
 function BackupPasswordForm({ navigation, route }: StackScreenProps<'BackupPassword'>): ReactNode {
     const { t } = useTranslation('backup', { keyPrefix: 'password' });

@@ -12,12 +12,12 @@ import { ListRow } from '../../src/components/ui/ListRow';
 import { PasswordInput } from '../../src/components/ui/PasswordInput';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
-import { backupPasswordSchema } from '../../src/features/backup-key/backupPasswordSchema';
-import { useWakeLockTask } from '../../src/features/backup-key/useWakeLockTask';
+import { TaskScreen } from '../../src/components/ui/TaskScreen';
 import { openBackup, type OpenedBackup } from '../../src/features/backup/openBackup';
 import type { BackupFileSelection } from '../../src/features/backup/useBackupFile';
+import { backupPasswordSchema } from '../../src/features/backup-key/backupPasswordSchema';
+import { useWakeLockTask } from '../../src/hooks/useWakeLockTask';
 import { useServices } from '../../src/services/ServicesContext';
-import { TaskScreen } from './TaskScreen';
 
 interface OpenBackupStepProps {
     selection: BackupFileSelection;

@@ -7,14 +7,14 @@ import { HelpText } from '../../src/components/ui/HelpText';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { useConfirmation } from '../../src/components/ui/overlayContexts';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
-import { useWakeLockTask } from '../../src/features/backup-key/useWakeLockTask';
+import { TaskScreen } from '../../src/components/ui/TaskScreen';
 import { BackupSummaryCard } from '../../src/features/backup/components/BackupSummaryCard';
 import type { OpenedBackup } from '../../src/features/backup/openBackup';
 import { getManifestCounts } from '../../src/features/backup/recordCounts';
 import { restoreBackup, type RestoreOrigin } from '../../src/features/backup/restoreBackup';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
+import { useWakeLockTask } from '../../src/hooks/useWakeLockTask';
 import { useServices } from '../../src/services/ServicesContext';
-import { TaskScreen } from './TaskScreen';
 
 export interface RestoreSummary {
     backup: OpenedBackup;

@@ -13,13 +13,16 @@ import {
     getBillingDetails,
     saveBillingDetails,
     type BillingDetails,
-} from '../../src/features/billing/billingDetails';
+} from '../../src/features/billing/settings/billingDetails';
 import {
     createBillingDetailsSchema,
     toBillingDetailsFormValues,
-} from '../../src/features/billing/billingDetailsSchema';
-import { MoneyCard, ProviderCard } from '../../src/features/billing/components/BillingDetailCards';
-import { SignatureCard } from '../../src/features/billing/components/SignatureCard';
+} from '../../src/features/billing/settings/billingDetailsSchema';
+import {
+    MoneyCard,
+    ProviderCard,
+} from '../../src/features/billing/settings/components/BillingDetailCards';
+import { SignatureCard } from '../../src/features/billing/settings/components/SignatureCard';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';

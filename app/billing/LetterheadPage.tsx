@@ -15,9 +15,9 @@ import {
     getBillingSettings,
     type BillingSettings,
 } from '../../src/features/billing/billingSettingsRepository';
-import { LetterheadPreview } from '../../src/features/billing/components/LetterheadPreview';
-import { LogoCard } from '../../src/features/billing/components/LogoCard';
-import { saveLetterhead, type Letterhead } from '../../src/features/billing/letterhead';
+import { LetterheadPreview } from '../../src/features/billing/settings/components/LetterheadPreview';
+import { LogoCard } from '../../src/features/billing/settings/components/LogoCard';
+import { saveLetterhead, type Letterhead } from '../../src/features/billing/settings/letterhead';
 import { usePractice } from '../../src/features/practice/usePractice';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';

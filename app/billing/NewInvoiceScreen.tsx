@@ -11,18 +11,18 @@ import { Screen } from '../../src/components/ui/Screen';
 import { SegmentedControl } from '../../src/components/ui/SegmentedControl';
 import { SelectField } from '../../src/components/ui/SelectField';
 import { INVOICE_KINDS, PLACES_OF_SERVICE } from '../../src/database/tables/billing';
-import { DiagnosesEditor } from '../../src/features/billing/components/DiagnosesEditor';
-import { EditorTotal } from '../../src/features/billing/components/EditorTotal';
 import { PaymentFields } from '../../src/features/billing/components/PaymentFields';
-import { VisitChips } from '../../src/features/billing/components/VisitChips';
-import { VisitEditor } from '../../src/features/billing/components/VisitEditor';
-import { formatInvoiceTitle, formatPlaceOfService } from '../../src/features/billing/invoice';
-import { setDiagnoses } from '../../src/features/billing/invoiceForm';
+import { DiagnosesEditor } from '../../src/features/billing/editor/components/DiagnosesEditor';
+import { EditorTotal } from '../../src/features/billing/editor/components/EditorTotal';
+import { VisitChips } from '../../src/features/billing/editor/components/VisitChips';
+import { VisitEditor } from '../../src/features/billing/editor/components/VisitEditor';
+import { setDiagnoses } from '../../src/features/billing/editor/invoiceForm';
 import {
     loadInvoiceEditor,
     type InvoiceEditorData,
-} from '../../src/features/billing/loadInvoiceEditor';
-import { useInvoiceEditor } from '../../src/features/billing/useInvoiceEditor';
+} from '../../src/features/billing/editor/loadInvoiceEditor';
+import { useInvoiceEditor } from '../../src/features/billing/editor/useInvoiceEditor';
+import { formatInvoiceTitle, formatPlaceOfService } from '../../src/features/billing/invoice';
 import { formatClientName } from '../../src/features/clients/client';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { QueryScreen } from '../navigation/QueryScreen';

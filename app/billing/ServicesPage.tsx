@@ -14,8 +14,8 @@ import {
     type BillingService,
 } from '../../src/features/billing/billingServiceRepository';
 import { getBillingSettings } from '../../src/features/billing/billingSettingsRepository';
-import { ServiceForm } from '../../src/features/billing/components/ServiceForm';
 import { formatMoney } from '../../src/features/billing/money';
+import { ServiceForm } from '../../src/features/billing/settings/components/ServiceForm';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { StackHeader } from '../navigation/StackHeader';
 

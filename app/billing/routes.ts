@@ -1,4 +1,4 @@
-import type { InvoiceEditorOptions } from '../../src/features/billing/loadInvoiceEditor';
+import type { InvoiceEditorOptions } from '../../src/features/billing/editor/loadInvoiceEditor';
 
 export type BillingRoutes = {
     NewInvoice: InvoiceEditorOptions;

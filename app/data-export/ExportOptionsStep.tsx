@@ -7,10 +7,10 @@ import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { OptionList } from '../../src/components/ui/OptionList';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
-import { useWakeLockTask } from '../../src/features/backup-key/useWakeLockTask';
+import { TaskScreen } from '../../src/components/ui/TaskScreen';
 import type { ExportOptions, ExportResult } from '../../src/features/data-export/exportData';
 import { useDataContext } from '../../src/hooks/useDataContext';
-import { TaskScreen } from '../backup/TaskScreen';
+import { useWakeLockTask } from '../../src/hooks/useWakeLockTask';
 import { StackHeader } from '../navigation/StackHeader';
 
 const FORMATS = [

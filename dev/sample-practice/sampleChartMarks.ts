@@ -3,7 +3,7 @@ import { getArtwork } from '../../src/features/chart/artwork';
 import type { ChartMark } from '../../src/features/chart/chartMark';
 import { replaceChartMarks } from '../../src/features/chart/chartMarkRepository';
 import { listChartSymbols } from '../../src/features/chart/chartSymbolRepository';
-import { locateRegion } from '../../src/features/chart/markEditing';
+import { locateRegion } from '../../src/features/chart/editor/markEditing';
 import type { SampleClientKey } from './sampleClients';
 import type { SamplePractice } from './samplePractice';
 

@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { DataContext } from '../../src/database/dataContext';
 import { updateBillingSettings } from '../../src/features/billing/billingSettingsRepository';
-import { replaceLogo, replaceSignature } from '../../src/features/billing/practiceImages';
+import { replaceLogo, replaceSignature } from '../../src/features/billing/settings/practiceImages';
 import { updatePractice } from '../../src/features/practice/practiceRepository';
 import { encodeSignature, type SignatureStroke } from '../../src/utils/signature';
 

@@ -11,7 +11,7 @@ import type { ChartMark } from '../../src/features/chart/chartMark';
 import { replaceChartMarks } from '../../src/features/chart/chartMarkRepository';
 import { buildChartSnapshot, type SnapshotImage } from '../../src/features/chart/chartSnapshot';
 import { getDefaultSymbol, SYMBOL_INDEXES } from '../../src/features/chart/chartSymbol';
-import { locateRegion } from '../../src/features/chart/markEditing';
+import { locateRegion } from '../../src/features/chart/editor/markEditing';
 import type { NoteDraft } from '../../src/features/notes/note';
 import { signNote } from '../../src/features/notes/signNote';
 import { createDraftNote } from './notes';

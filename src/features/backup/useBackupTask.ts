@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../components/ui/overlayContexts';
 import type { CancellableTask } from '../../hooks/useCancellableTask';
 import { useDataContext } from '../../hooks/useDataContext';
-import { useWakeLockTask } from '../backup-key/useWakeLockTask';
+import { useWakeLockTask } from '../../hooks/useWakeLockTask';
 import { saveBackupToDirectory, shareBackup } from './saveBackup';
 
 type BackupDestination = 'directory' | 'shareSheet';

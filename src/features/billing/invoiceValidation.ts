@@ -1,13 +1,13 @@
 import type { InvoiceKind } from '../../database/tables/billing';
 import { i18n } from '../../i18n/i18n';
-import { parseDiagnosisCode } from './diagnosisCode';
+import { parseDiagnosisCode } from './codes/diagnosisCode';
+import { parseProcedureCode } from './codes/procedureCode';
 import {
     MAX_DIAGNOSIS_COUNT,
     MAX_POINTER_COUNT,
     type InvoiceDraft,
     type VisitLine,
 } from './invoice';
-import { parseProcedureCode } from './procedureCode';
 
 interface LineConstraints {
     kind: InvoiceKind;

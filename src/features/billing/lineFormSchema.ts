@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { InvoiceKind } from '../../database/tables/billing';
 import { i18n } from '../../i18n/i18n';
 import type { BillingServiceDetails } from './billingServiceRepository';
+import { parseModifiers, parseProcedureCode } from './codes/procedureCode';
 import { MAX_MODIFIER_COUNT, MAX_POINTER_COUNT, type VisitLine } from './invoice';
 import { getMinPointerCount } from './invoiceValidation';
 import { formatAmountInput, parseAmount } from './money';
-import { parseModifiers, parseProcedureCode } from './procedureCode';
 
 export const amountSchema = z.string().transform((text, context) => {
     const result = parseAmount(text);

@@ -3,7 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { ChartMark } from './chartMark';
 import type { ChartSnapshot } from './chartSnapshot';
 import { capitalizeText, toMidSentenceCase } from './letterCase';
-import { summarizeRegions } from './regionNames';
+import { summarizeRegions } from './regions/regionNames';
 
 export interface ComposeInput {
     chart: ChartSnapshot;

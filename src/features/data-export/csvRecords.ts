@@ -3,7 +3,7 @@ import { getInvoiceStatus } from '../billing/invoice';
 import { toInvoice } from '../billing/invoiceRow';
 import { calculateLineCents } from '../billing/invoiceTotals';
 import type { RegionName } from '../chart/chartMark';
-import { formatRegionName } from '../chart/regionNames';
+import { formatRegionName } from '../chart/regions/regionNames';
 import { formatAnswer } from '../forms/answers';
 import type { Answers } from '../forms/formResponse';
 import type { Question } from '../forms/formTemplate';

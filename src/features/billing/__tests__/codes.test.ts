@@ -1,7 +1,7 @@
-import { parseDiagnosisCode } from '../diagnosisCode';
-import { isValidNpi } from '../npi';
-import { parseModifiers, parseProcedureCode } from '../procedureCode';
-import { STARTER_DIAGNOSES } from '../starterDiagnoses';
+import { parseDiagnosisCode } from '../codes/diagnosisCode';
+import { isValidNpi } from '../codes/npi';
+import { parseModifiers, parseProcedureCode } from '../codes/procedureCode';
+import { STARTER_DIAGNOSES } from '../codes/starterDiagnoses';
 
 describe('parseDiagnosisCode', () => {
     it.each([

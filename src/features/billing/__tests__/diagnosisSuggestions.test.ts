@@ -1,7 +1,7 @@
 import { createTestContext } from '../../../../test/createTestContext';
 import { createTestClient } from '../../../../test/factories/clients';
 import { createTestInvoice } from '../../../../test/factories/invoices';
-import { listUsedDiagnosisCodes, suggestDiagnoses } from '../diagnosisSuggestions';
+import { listUsedDiagnosisCodes, suggestDiagnoses } from '../codes/diagnosisSuggestions';
 
 describe('suggestDiagnoses', () => {
     it('lists used codes before the starter codes', () => {

@@ -1,8 +1,11 @@
 import type { ZodSafeParseResult } from 'zod';
 
-import { createBillingDetailsSchema, type BillingDetailsFormValues } from '../billingDetailsSchema';
 import { createLineFormSchema, type LineFormValues } from '../lineFormSchema';
 import { DEFAULT_PAYMENT_INPUT, parsePaymentInput, type PaymentInput } from '../paymentInput';
+import {
+    createBillingDetailsSchema,
+    type BillingDetailsFormValues,
+} from '../settings/billingDetailsSchema';
 
 function listInvalidFields(result: ZodSafeParseResult<unknown>) {
     return result.error?.issues.map((issue) => issue.path.join('.'));

@@ -1,4 +1,3 @@
-import { formatDiagnosisPointers, type VisitLine } from '../invoice';
 import {
     addLine,
     addVisit,
@@ -9,7 +8,8 @@ import {
     setDiagnoses,
     toInvoiceContent,
     type InvoiceForm,
-} from '../invoiceForm';
+} from '../editor/invoiceForm';
+import { formatDiagnosisPointers, type VisitLine } from '../invoice';
 import { DEFAULT_PAYMENT_INPUT } from '../paymentInput';
 
 const LINE: VisitLine = {

@@ -3,8 +3,8 @@ import { createTestAppointment } from '../../../../test/factories/appointments';
 import { createTestClient } from '../../../../test/factories/clients';
 import { buildInvoiceLine, createTestInvoice } from '../../../../test/factories/invoices';
 import { createSignedNote } from '../../../../test/factories/notes';
+import { loadInvoiceEditor } from '../editor/loadInvoiceEditor';
 import { voidInvoice } from '../invoiceRepository';
-import { loadInvoiceEditor } from '../loadInvoiceEditor';
 
 /** Today is 2027-01-12. */
 async function createClientWithVisits() {

@@ -2,7 +2,7 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { createTestClient } from '../../../../test/factories/clients';
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { readStoredFile } from '../../file-storage/storedFiles';
-import { importLogo, replaceLogo, replaceSignature } from '../practiceImages';
+import { importLogo, replaceLogo, replaceSignature } from '../settings/practiceImages';
 
 const FIRST_IMAGE = { bytes: Uint8Array.of(1), mimeType: 'image/png' };
 const SECOND_IMAGE = { bytes: Uint8Array.of(2, 2), mimeType: 'image/png' };

@@ -7,8 +7,8 @@ import { Column, Row } from '../../../components/ui/Flex';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
+import { STARTER_DIAGNOSES } from '../codes/starterDiagnoses';
 import { getDiagnosisLetter } from '../invoice';
-import { STARTER_DIAGNOSES } from '../starterDiagnoses';
 
 interface DiagnosisRowProps {
     code: string;

@@ -4,8 +4,8 @@ import { BODY_VIEWS } from '../../../database/tables/chart';
 import { getContentRect, normalizePoint } from '../../../utils/viewport';
 import { getArtwork } from '../artwork';
 import { formatViewBox } from '../chartViewport';
-import { findRegion } from '../findRegion';
-import { locatePoint } from '../markEditing';
+import { locatePoint } from '../editor/markEditing';
+import { findRegion } from '../regions/findRegion';
 
 it.each(BODY_VIEWS)('resolves the anchor of every %s region to that region', (view) => {
     const { width, height, regions } = getArtwork(view);

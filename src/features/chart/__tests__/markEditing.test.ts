@@ -1,9 +1,9 @@
 import { buildStrokeMark, buildSymbolMark, getRegion } from '../../../../test/factories/chart';
 import type { ChartMark } from '../chartMark';
-import { findRegion } from '../findRegion';
-import { changeMarkRegion, locateRegion, locateStroke } from '../markEditing';
-import { listErasedMarkIds } from '../markHitTest';
-import { filterRegionOptions, listRegionOptions } from '../regionSearch';
+import { changeMarkRegion, locateRegion, locateStroke } from '../editor/markEditing';
+import { listErasedMarkIds } from '../editor/markHitTest';
+import { findRegion } from '../regions/findRegion';
+import { filterRegionOptions, listRegionOptions } from '../regions/regionSearch';
 
 const BACK_VIEW = { view: 'back', customImageId: null } as const;
 

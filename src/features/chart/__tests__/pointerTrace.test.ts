@@ -1,4 +1,4 @@
-import { applyTouchDown, applyTouchMove, applyTouchUp, IDLE_TRACE } from '../pointerTrace';
+import { applyTouchDown, applyTouchMove, applyTouchUp, IDLE_TRACE } from '../editor/pointerTrace';
 
 const FIRST_TOUCH = { id: 0, x: 10, y: 10 };
 const SECOND_TOUCH = { id: 1, x: 200, y: 200 };

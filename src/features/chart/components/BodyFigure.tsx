@@ -7,7 +7,7 @@ import type { BodyView } from '../../../database/tables/chart';
 import { getArtwork } from '../artwork';
 import type { ChartMark } from '../chartMark';
 import { FIGURE_LABEL_FONT_SIZE, listFigureLayers } from '../figureGeometry';
-import { isSameRegion } from '../regionNames';
+import { isSameRegion } from '../regions/regionNames';
 import { LINE_PROPS } from './lineProps';
 
 const TINT_OPACITY = 0.22;

@@ -8,9 +8,9 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { PasswordInput } from '../../../components/ui/PasswordInput';
 import { ProgressCard } from '../../../components/ui/ProgressCard';
+import { useWakeLockTask } from '../../../hooks/useWakeLockTask';
 import { useLockoutCountdown } from '../../app-lock/useLock';
 import { backupPasswordSchema } from '../../backup-key/backupPasswordSchema';
-import { useWakeLockTask } from '../../backup-key/useWakeLockTask';
 import type { PasswordChallenge } from '../passwordChallenge';
 
 interface PasswordChallengeCardProps {

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { layout, spacing } from '../../../../../designs/tokens';
+import { CardSegment } from '../../../../components/ui/CardSegment';
+import { FieldError } from '../../../../components/ui/FieldFrame';
+import { Column } from '../../../../components/ui/Flex';
+import { ListRow } from '../../../../components/ui/ListRow';
+import { QueryView } from '../../../../components/ui/QueryView';
+import { SearchField } from '../../../../components/ui/SearchField';
+import { VirtualList } from '../../../../components/ui/VirtualList';
+import { useDataQuery } from '../../../../hooks/useDataQuery';
+import { parseDiagnosisCode } from '../../codes/diagnosisCode';
+import {
+    listUsedDiagnosisCodes,
+    suggestDiagnoses,
+    type DiagnosisSuggestion,
+} from '../../codes/diagnosisSuggestions';
+import { STARTER_DIAGNOSES } from '../../codes/starterDiagnoses';
+
+interface DiagnosisPickerProps {
+    selectedCodes: readonly string[];
+    onSelect: (code: string) => void;
+}
+
+/** The content of a full-height Sheet. */
+export function DiagnosisPicker({ selectedCodes, onSelect }: DiagnosisPickerProps): ReactNode {
+    const { t } = useTranslation('billing');
+    const [searchText, setSearchText] = useState('');
+    const [rejectedText, setRejectedText] = useState<string | null>(null);
+    const usedCodesQuery = useDataQuery(['usedDiagnosisCodes'], listUsedDiagnosisCodes);
+    const suggestions = suggestDiagnoses(searchText, usedCodesQuery.data ?? []);
+
+    function submitSearchText(): void {
+        const code = parseDiagnosisCode(searchText);
+        if (code !== null) {
+            onSelect(code);
+        } else if (searchText.trim() !== '') {
+            setRejectedText(searchText);
+        }
+    }
+
+    function describeSuggestion({ code, source }: DiagnosisSuggestion): string {
+        const sourceText = source !== 'starter' && t(`diagnoses.sources.${source}`);
+        return [STARTER_DIAGNOSES[code], sourceText].filter(Boolean).join(' · ');
+    }
+
+    return (
+        <>
+            <Column gap="sm" style={styles.controls}>
+                <SearchField
+                    label={t('diagnoses.search')}
+                    enterKeyHint="done"
+                    value={searchText}
+                    onChangeText={setSearchText}
+                    onSubmitEditing={submitSearchText}
+                />
+                {(suggestions.length === 0 || searchText === rejectedText) && (
+                    <FieldError message={t('errors.diagnosisCode', { text: searchText.trim() })} />
+                )}
+            </Column>
+            <QueryView query={usedCodesQuery}>
+                {() => (
+                    <VirtualList
+                        data={suggestions}
+                        keyExtractor={({ code }) => code}
+                        renderItem={({ item, index }) => {
+                            const isSelected = selectedCodes.includes(item.code);
+                            return (
+                                <CardSegment
+                                    isFirst={index === 0}
+                                    isLast={index === suggestions.length - 1}
+                                >
+                                    <ListRow
+                                        title={item.code}
+                                        subtitle={describeSuggestion(item)}
+                                        isSelected={isSelected}
+                                        trailingIcon={isSelected ? 'checkmark' : 'add'}
+                                        onPress={() => onSelect(item.code)}
+                                    />
+                                </CardSegment>
+                            );
+                        }}
+                    />
+                )}
+            </QueryView>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    controls: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../../components/ui/Button';
+import { Row } from '../../../../components/ui/Flex';
+import { FormInput } from '../../../../components/ui/FormInput';
+import { useConfirmation } from '../../../../components/ui/overlayContexts';
+import { useDataMutation } from '../../../../hooks/useDataMutation';
+import { useUnsavedInput } from '../../../../hooks/useUnsavedInput';
+import {
+    deleteBillingService,
+    saveBillingService,
+    type BillingService,
+} from '../../billingServiceRepository';
+import { CPT_INPUT, FEE_INPUT } from '../../components/inputPresets';
+import { serviceFormSchema, toServiceFormValues } from '../../lineFormSchema';
+
+interface ServiceFormProps {
+    /** Undefined for a new service. */
+    service?: BillingService;
+    onDone: () => void;
+}
+
+/** The content of a Sheet. */
+export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
+    const { t } = useTranslation(['billing', 'common']);
+    const requestConfirmation = useConfirmation();
+    const form = useForm({
+        resolver: zodResolver(serviceFormSchema),
+        defaultValues: toServiceFormValues(service),
+    });
+    useUnsavedInput(form.formState.isDirty);
+
+    const mutationOptions = { errorMessage: t('common:saveFailed'), onSuccess: onDone };
+    const saveMutation = useDataMutation(saveBillingService, mutationOptions);
+    const deleteMutation = useDataMutation(deleteBillingService, mutationOptions);
+    const submitForm = form.handleSubmit((details) =>
+        saveMutation.mutate({ ...details, id: service?.id }),
+    );
+
+    async function confirmDeletion(serviceId: string): Promise<void> {
+        const isConfirmed = await requestConfirmation({
+            title: t('services.deleteTitle'),
+            message: t('settings.issuedUnchanged'),
+            confirmLabel: t('common:delete'),
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            deleteMutation.mutate(serviceId);
+        }
+    }
+
+    return (
+        <>
+            <FormInput
+                form={form}
+                name="description"
+                nextName="cpt"
+                label={t('line.description')}
+                placeholder={t('services.descriptionPlaceholder')}
+            />
+            <Row gap="md" align="flex-start">
+                <FormInput
+                    {...CPT_INPUT}
+                    form={form}
+                    name="cpt"
+                    nextName="feeCents"
+                    placeholder={t('line.optional')}
+                />
+                <FormInput {...FEE_INPUT} form={form} name="feeCents" />
+            </Row>
+            <Button
+                label={t('services.save')}
+                isLoading={saveMutation.isPending}
+                onPress={() => void submitForm()}
+            />
+            {service && (
+                <Button
+                    variant="dangerLink"
+                    label={t('services.delete')}
+                    onPress={() => void confirmDeletion(service.id)}
+                />
+            )}
+        </>
+    );
+}

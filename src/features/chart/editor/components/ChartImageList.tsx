@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../../../designs/tokens';
+import { EmptyState } from '../../../../components/ui/EmptyState';
+import { Separator } from '../../../../components/ui/Separator';
+import { VirtualList } from '../../../../components/ui/VirtualList';
+import { getImageSurface } from '../../chartSurface';
+import type { ChartEditorState } from '../useChartEditor';
+import { AddImageButton, type ImagePickerProps } from './AddImageButton';
+import { ChartImageRow } from './ChartImageRow';
+
+interface ChartImageListProps extends ImagePickerProps {
+    editor: ChartEditorState;
+}
+
+export function ChartImageList({ editor, ...pickerProps }: ChartImageListProps): ReactNode {
+    const { t } = useTranslation('chart', { keyPrefix: 'images' });
+    const addButton = (
+        <AddImageButton
+            {...pickerProps}
+            existingNames={editor.images.map(({ name }) => name)}
+            onAdd={(image) => editor.selectSurface(getImageSurface(image))}
+        />
+    );
+    if (editor.images.length === 0) {
+        return (
+            <ScrollView contentContainerStyle={styles.emptyContent}>
+                <EmptyState
+                    icon="image-outline"
+                    title={t('emptyTitle')}
+                    message={t('emptyMessage')}
+                >
+                    {addButton}
+                </EmptyState>
+            </ScrollView>
+        );
+    }
+    return (
+        <>
+            <VirtualList
+                data={editor.images}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => <ChartImageRow editor={editor} image={item} />}
+                ItemSeparatorComponent={Separator}
+            />
+            <View style={styles.footer}>{addButton}</View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    emptyContent: { flexGrow: 1 },
+    footer: { padding: spacing.lg },
+});
