@@ -4,7 +4,7 @@ import { pointsOnPath } from 'points-on-path';
 import { documentColors } from '../designs/documentTheme';
 import { markColors } from '../designs/markColors';
 import { getArtwork } from '../src/features/chart/artwork';
-import { getBounds } from '../src/features/chart/polyline';
+import { getBounds } from '../src/utils/geometry';
 import { readPageTexts } from '../test/pdfReader';
 import type { AppPage } from './support/AppPage';
 import { addInvoiceLine } from './support/billing';

@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { Point } from '../src/utils/strokePath';
+import type { Point } from '../src/utils/geometry';
 import { getRegion } from './factories/chart';
 import { flushUpdates, openClientFile, pressButton } from './userActions';
 

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { PNG } from 'pngjs';
 
-import type { Rect } from '../../src/utils/viewport';
+import type { Rect } from '../../src/utils/geometry';
 
 const DOTS_PER_INCH = 400;
 const CHANNEL_TOLERANCE = 2;

@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Rect } from '../utils/geometry';
 import {
     FITTED_VIEWPORT,
     getCenterPoint,
@@ -16,7 +17,6 @@ import {
     getRectTransform,
     panViewport,
     zoomViewport,
-    type Rect,
     type Viewport,
     type ViewportLayout,
 } from '../utils/viewport';

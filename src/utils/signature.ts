@@ -1,6 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { buildStrokePath, type Point } from './strokePath';
+import { getBounds, type Point } from './geometry';
+import { buildStrokePath } from './strokePath';
 
 /** Points in the coordinate space of SIGNATURE_CANVAS, at any display size. */
 export type SignatureStroke = readonly Point[];
@@ -10,19 +11,11 @@ export const SIGNATURE_CANVAS = { width: 600, height: 320, strokeWidth: 4 } as c
 /** The minimum diagonal of the largest stroke, in canvas units. Anything smaller is a dot. */
 const MIN_STROKE_EXTENT = 30;
 
-function getBounds(points: readonly Point[]): Point & { width: number; height: number } {
-    const xValues = points.map((point) => point.x);
-    const yValues = points.map((point) => point.y);
-    const x = Math.min(...xValues);
-    const y = Math.min(...yValues);
-    return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
-}
-
 /** False for a blank pad and for any number of dots. */
 export function isValidSignature(strokes: readonly SignatureStroke[]): boolean {
     return strokes
         .filter((stroke) => stroke.length > 1)
-        .map(getBounds)
+        .map((stroke) => getBounds(stroke))
         .some(({ width, height }) => Math.hypot(width, height) >= MIN_STROKE_EXTENT);
 }
 

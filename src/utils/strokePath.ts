@@ -1,9 +1,6 @@
 import { curveCatmullRom, line } from 'd3-shape';
 
-export interface Point {
-    x: number;
-    y: number;
-}
+import type { Point } from './geometry';
 
 const generateCurve = line<Point>()
     .x((point) => point.x)

@@ -1,13 +1,6 @@
 // Gesture callbacks call these functions on the UI runtime. Each is therefore a worklet, and is
 // declared before its callers, because worklets are not hoisted.
-import type { Point } from './strokePath';
-
-export interface Size {
-    width: number;
-    height: number;
-}
-
-export type Rect = Point & Size;
+import { clampValue, type Point, type Rect, type Size } from './geometry';
 
 /** Independent of the container's size, so it remains valid after a rotation. */
 export interface Viewport {
@@ -25,11 +18,6 @@ export interface ViewportLayout {
 
 export const MAX_ZOOM = 6;
 export const FITTED_VIEWPORT: Viewport = { zoom: 1, center: { x: 0.5, y: 0.5 } };
-
-export function clampValue(value: number, minValue: number, maxValue: number): number {
-    'worklet';
-    return Math.min(maxValue, Math.max(minValue, value));
-}
 
 /** Maps `point` to 0–1 of `rect`. A point outside `rect` maps outside that range. */
 export function normalizePoint(point: Point, rect: Rect): Point {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
-import type { Size } from '../../utils/viewport';
+import type { Size } from '../../utils/geometry';
 
 interface MeasuredViewProps extends Omit<ViewProps, 'children' | 'onLayout'> {
     children: (size: Size) => ReactNode;

@@ -6,8 +6,9 @@ import Svg, { Path } from 'react-native-svg';
 import { createStore, useStore } from 'zustand';
 
 import { radii, spacing } from '../../../designs/tokens';
+import { clampValue, type Point } from '../../utils/geometry';
 import { SIGNATURE_CANVAS, type SignatureStroke } from '../../utils/signature';
-import { buildStrokePath, type Point } from '../../utils/strokePath';
+import { buildStrokePath } from '../../utils/strokePath';
 import { Button } from './Button';
 import { FieldError, useFieldBoxStyles } from './FieldFrame';
 import { Column, Row } from './Flex';
@@ -28,8 +29,8 @@ interface SignaturePadProps {
 function toCanvasPoint({ x, y }: Point, padWidth: number): Point {
     const scale = CANVAS_WIDTH / padWidth;
     return {
-        x: Math.min(CANVAS_WIDTH, Math.max(0, x * scale)),
-        y: Math.min(CANVAS_HEIGHT, Math.max(0, y * scale)),
+        x: clampValue(x * scale, 0, CANVAS_WIDTH),
+        y: clampValue(y * scale, 0, CANVAS_HEIGHT),
     };
 }
 

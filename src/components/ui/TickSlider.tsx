@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { layout, spacing } from '../../../designs/tokens';
 import { useServices } from '../../services/ServicesContext';
+import { clampValue } from '../../utils/geometry';
 import { Row } from './Flex';
 import { RaisedSurface } from './RaisedSurface';
 import { TickBar } from './TickBar';
@@ -36,7 +37,7 @@ export function TickSlider({
     const stepWidth = (trackWidth - THUMB_WIDTH) / maxValue;
 
     function selectValue(unclampedValue: number): void {
-        const nextValue = Math.min(maxValue, Math.max(0, unclampedValue));
+        const nextValue = clampValue(unclampedValue, 0, maxValue);
         if (nextValue !== value) {
             haptics.playTick();
             onChange(nextValue);

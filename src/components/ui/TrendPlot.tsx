@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { fontFamilies } from '../../../designs/typography';
-import type { Point } from '../../utils/strokePath';
-import type { Size } from '../../utils/viewport';
+import type { Point, Size } from '../../utils/geometry';
 import { Column, Row } from './Flex';
 import { MeasuredView } from './MeasuredView';
 import {

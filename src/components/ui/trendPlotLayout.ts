@@ -2,8 +2,7 @@ import { scaleLinear, scalePoint } from 'd3-scale';
 import { line, symbol, symbolCircle, symbolSquare, symbolTriangle } from 'd3-shape';
 
 import type { ColorName } from '../../../designs/theme';
-import type { Point } from '../../utils/strokePath';
-import { clampValue, type Size } from '../../utils/viewport';
+import { clampValue, type Point, type Size } from '../../utils/geometry';
 
 export const PLOT_FONT_SIZE = 12;
 

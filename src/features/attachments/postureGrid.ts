@@ -1,4 +1,4 @@
-import type { Rect } from '../../utils/viewport';
+import type { Rect } from '../../utils/geometry';
 
 /** Along the longer side of the picture. */
 const CELL_COUNT = 20;

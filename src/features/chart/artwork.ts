@@ -1,5 +1,5 @@
 import type { BodyView } from '../../database/tables/chart';
-import type { Size } from '../../utils/viewport';
+import type { Size } from '../../utils/geometry';
 import type { RegionName } from './chartMark';
 
 /** Stored marks depend on the geometry: a change to it needs a new version beside this one. */

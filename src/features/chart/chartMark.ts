@@ -1,6 +1,6 @@
 import type { ChartView } from '../../database/tables/chart';
 import type { Services } from '../../services/services';
-import type { Point } from '../../utils/strokePath';
+import type { Point } from '../../utils/geometry';
 
 export interface RegionName {
     name: string;

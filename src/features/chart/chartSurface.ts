@@ -1,7 +1,6 @@
 import { BODY_VIEWS, type BodyView } from '../../database/tables/chart';
 import { i18n } from '../../i18n/i18n';
-import type { Point } from '../../utils/strokePath';
-import type { Size } from '../../utils/viewport';
+import type { Point, Size } from '../../utils/geometry';
 import { getArtwork } from './artwork';
 import { filterSurfaceMarks, type ChartMark, type SurfaceKey } from './chartMark';
 import type { ChartSnapshot, SnapshotImage } from './chartSnapshot';

@@ -1,14 +1,11 @@
+import { clampValue, getBounds, type Rect, type Size } from '../../utils/geometry';
 import {
-    clampValue,
     FITTED_VIEWPORT,
     getContentRect,
-    type Rect,
-    type Size,
     type Viewport,
     type ViewportLayout,
 } from '../../utils/viewport';
 import type { ChartMark } from './chartMark';
-import { getBounds } from './polyline';
 
 /** A fraction of the surface's size. */
 const MARK_MARGIN = 0.08;

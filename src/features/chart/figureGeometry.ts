@@ -1,6 +1,6 @@
 import type { ColorName } from '../../../designs/theme';
 import type { BodyView } from '../../database/tables/chart';
-import { clampValue } from '../../utils/viewport';
+import { clampValue } from '../../utils/geometry';
 import { getArtwork } from './artwork';
 
 export const FIGURE_LABEL_FONT_SIZE = 13;

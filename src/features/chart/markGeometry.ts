@@ -1,9 +1,8 @@
-import { buildStrokePath, type Point } from '../../utils/strokePath';
-import { clampValue, type Rect, type Size } from '../../utils/viewport';
+import { clampValue, getBounds, type Point, type Rect, type Size } from '../../utils/geometry';
+import { buildStrokePath } from '../../utils/strokePath';
 import type { ChartMark } from './chartMark';
 import { toSurfacePoint } from './chartSurface';
 import { getGlyphPath, GLYPH_SIZE, GLYPH_STROKE_WIDTH } from './chartSymbol';
-import { getBounds } from './polyline';
 
 /** In surface units. */
 export const PEN_STROKE_WIDTH = 3.5;

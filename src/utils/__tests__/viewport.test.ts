@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Point } from '../strokePath';
+import type { Point } from '../geometry';
 import {
     denormalizePoint,
     FITTED_VIEWPORT,

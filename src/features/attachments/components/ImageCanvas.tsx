@@ -11,11 +11,11 @@ import { MeasuredView } from '../../../components/ui/MeasuredView';
 import { QueryView } from '../../../components/ui/QueryView';
 import { createStyleHook } from '../../../components/ui/useTheme';
 import { usePinchPan } from '../../../hooks/usePinchPan';
+import type { Size } from '../../../utils/geometry';
 import {
     FITTED_VIEWPORT,
     getContentRect,
     MAX_ZOOM,
-    type Size,
     type Viewport,
     type ViewportLayout,
 } from '../../../utils/viewport';

@@ -13,7 +13,7 @@ import { layout, spacing } from '../../../../designs/tokens';
 import { Icon } from '../../../components/ui/Icon';
 import { RaisedSurface } from '../../../components/ui/RaisedSurface';
 import { createStyleHook } from '../../../components/ui/useTheme';
-import { clampValue, type Rect } from '../../../utils/viewport';
+import { clampValue, type Rect } from '../../../utils/geometry';
 
 /** Less than the distance at which the picture starts to pan, so that this gesture wins. */
 const DRAG_THRESHOLD = 2;

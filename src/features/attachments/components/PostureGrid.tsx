@@ -4,7 +4,7 @@ import Animated, { useAnimatedProps, type DerivedValue } from 'react-native-rean
 import Svg, { Path, type PathProps } from 'react-native-svg';
 
 import { useTheme } from '../../../components/ui/useTheme';
-import type { Rect } from '../../../utils/viewport';
+import type { Rect } from '../../../utils/geometry';
 import { buildGridPath } from '../postureGrid';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);

@@ -3,7 +3,7 @@ import { Path, Text } from 'react-native-svg';
 
 import { fontFamilies } from '../../../../designs/typography';
 import { useTheme } from '../../../components/ui/useTheme';
-import type { Size } from '../../../utils/viewport';
+import type { Size } from '../../../utils/geometry';
 import type { ChartMark } from '../chartMark';
 import { getMarkGeometry } from '../markGeometry';
 import { LINE_PROPS } from './lineProps';

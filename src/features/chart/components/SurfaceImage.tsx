@@ -7,7 +7,7 @@ import { spacing } from '../../../../designs/tokens';
 import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import type { Rect } from '../../../utils/viewport';
+import type { Rect } from '../../../utils/geometry';
 import { useStoredImageUri } from '../../file-storage/useStoredImageUri';
 
 interface SurfaceImageProps {

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MeasuredView } from '../../../components/ui/MeasuredView';
-import { FITTED_VIEWPORT, getContentRect, type Size } from '../../../utils/viewport';
+import type { Size } from '../../../utils/geometry';
+import { FITTED_VIEWPORT, getContentRect } from '../../../utils/viewport';
 import type { MarkedSurface } from '../chartSurface';
 import { getInitialViewport } from '../chartViewport';
 import { getMarkScale, type ChartDisplay } from '../markGeometry';

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import type { Rect, Size } from '../../../utils/viewport';
+import type { Rect, Size } from '../../../utils/geometry';
 import { formatViewBox } from '../chartViewport';
 
 export interface SurfaceSvgProps extends PropsWithChildren {

@@ -1,10 +1,8 @@
 import type { BodyView } from '../../../database/tables/chart';
-import type { Point } from '../../../utils/strokePath';
-import { clampValue } from '../../../utils/viewport';
+import { clampValue, getDistance, type Point } from '../../../utils/geometry';
 import { getArtwork, type Region } from '../artwork';
 import type { ChartMark, RegionName, SurfaceKey } from '../chartMark';
 import { toSurfacePoint } from '../chartSurface';
-import { getDistance } from '../polyline';
 import { findRegion, listRegionsByDistance, NEAR_MISS_DISTANCE } from '../regions/findRegion';
 
 const COORDINATE_DECIMAL_COUNT = 4;

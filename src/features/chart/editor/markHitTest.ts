@@ -1,10 +1,16 @@
-import type { Point } from '../../../utils/strokePath';
-import type { Rect, Size } from '../../../utils/viewport';
+import {
+    containsPoint,
+    getBounds,
+    getDistance,
+    getPolylineDistance,
+    type Point,
+    type Rect,
+    type Size,
+} from '../../../utils/geometry';
 import type { ChartMark } from '../chartMark';
 import { toSurfacePoint } from '../chartSurface';
 import { GLYPH_SIZE } from '../chartSymbol';
 import { getMarkBounds } from '../markGeometry';
-import { containsPoint, getBounds, getDistance, getPolylineDistance } from '../polyline';
 
 /** A symbol or label, in surface units. Small enough to copy to the UI runtime. */
 export interface MarkTarget {

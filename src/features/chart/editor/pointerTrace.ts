@@ -1,6 +1,5 @@
 // Gesture callbacks call these functions on the UI runtime, so each is a worklet.
-import type { Point } from '../../../utils/strokePath';
-import { getDistance } from '../polyline';
+import { getDistance, type Point } from '../../../utils/geometry';
 
 /** In points. */
 const TAP_SLOP = 8;

@@ -4,12 +4,11 @@ import { useDerivedValue, useSharedValue, type SharedValue } from 'react-native-
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { usePinchPan, type PinchPan } from '../../../hooks/usePinchPan';
-import type { Point } from '../../../utils/strokePath';
+import type { Point, Rect } from '../../../utils/geometry';
 import {
     getContentRect,
     normalizePoint,
     panViewport,
-    type Rect,
     type Viewport,
     type ViewportLayout,
 } from '../../../utils/viewport';

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { markColors } from '../../../../designs/markColors';
 import type { BodyView } from '../../../database/tables/chart';
 import { useServices } from '../../../services/ServicesContext';
-import type { Point } from '../../../utils/strokePath';
+import type { Point } from '../../../utils/geometry';
 import type { Region } from '../artwork';
 import {
     filterSurfaceMarks,

@@ -2,11 +2,15 @@ import { polygonContains } from 'd3-polygon';
 import { pointsOnPath } from 'points-on-path';
 
 import type { BodyView } from '../../../database/tables/chart';
-import type { Point } from '../../../utils/strokePath';
-import type { Rect } from '../../../utils/viewport';
+import {
+    containsPoint,
+    getBounds,
+    getPolylineDistance,
+    type Point,
+    type Rect,
+} from '../../../utils/geometry';
 import { getArtwork, type Region } from '../artwork';
 import { toSurfacePoint } from '../chartSurface';
-import { containsPoint, getBounds, getPolylineDistance } from '../polyline';
 
 /** In artwork units: about 8 pt on an unzoomed phone. */
 export const NEAR_MISS_DISTANCE = 18;

@@ -1,6 +1,6 @@
 import { BODY_VIEWS, type BodyView } from '../../../database/tables/chart';
+import type { Point } from '../../../utils/geometry';
 import { normalizeSearchText } from '../../../utils/searchText';
-import type { Point } from '../../../utils/strokePath';
 import { getArtwork, type Region } from '../artwork';
 import { capitalizeText } from '../letterCase';
 import { listRegionsByDistance } from './findRegion';

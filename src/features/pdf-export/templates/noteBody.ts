@@ -1,4 +1,4 @@
-import type { Size } from '../../../utils/viewport';
+import type { Size } from '../../../utils/geometry';
 import type { ChartSnapshot } from '../../chart/chartSnapshot';
 import { listMarkedSurfaces, type MarkedSurface } from '../../chart/chartSurface';
 import { renderSurfaceSvg, renderSymbolSvg } from '../../chart/chartSvg';

@@ -4,7 +4,8 @@ import Animated from 'react-native-reanimated';
 import { Circle, G } from 'react-native-svg';
 
 import { createStyleHook, useTheme } from '../../../../components/ui/useTheme';
-import { getRectTransform, type Size } from '../../../../utils/viewport';
+import type { Size } from '../../../../utils/geometry';
+import { getRectTransform } from '../../../../utils/viewport';
 import { toSurfacePoint, type ChartSurface } from '../../chartSurface';
 import { GLYPH_SIZE } from '../../chartSymbol';
 import { BodyFigure } from '../../components/BodyFigure';

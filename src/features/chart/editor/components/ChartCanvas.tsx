@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '../../../../components/ui/IconButton';
+import type { Size } from '../../../../utils/geometry';
 import {
     FITTED_VIEWPORT,
     getCenterPoint,
     MAX_ZOOM,
     zoomViewport,
-    type Size,
 } from '../../../../utils/viewport';
 import type { ChartSurface } from '../../chartSurface';
 import { loadRegionPolygons } from '../../regions/findRegion';

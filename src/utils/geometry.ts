@@ -1,5 +1,21 @@
-import type { Point } from '../../utils/strokePath';
-import { clampValue, type Rect } from '../../utils/viewport';
+// Gesture callbacks call the functions that are marked as worklets on the UI runtime.
+
+export interface Point {
+    x: number;
+    y: number;
+}
+
+export interface Size {
+    width: number;
+    height: number;
+}
+
+export type Rect = Point & Size;
+
+export function clampValue(value: number, minValue: number, maxValue: number): number {
+    'worklet';
+    return Math.min(maxValue, Math.max(minValue, value));
+}
 
 export function getDistance(first: Point, second: Point): number {
     'worklet';
@@ -12,7 +28,7 @@ export function containsPoint(rect: Rect, { x, y }: Point): boolean {
 }
 
 /** The bounding box of `points`, extended by `margin` on every side. */
-export function getBounds(points: readonly Point[], margin: number): Rect {
+export function getBounds(points: readonly Point[], margin = 0): Rect {
     const xValues = points.map((point) => point.x);
     const yValues = points.map((point) => point.y);
     const x = Math.min(...xValues) - margin;
