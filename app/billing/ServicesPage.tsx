@@ -17,6 +17,7 @@ import { getBillingSettings } from '../../src/features/billing/billingSettingsRe
 import { formatMoney } from '../../src/features/billing/money';
 import { ServiceForm } from '../../src/features/billing/settings/components/ServiceForm';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
+import { joinDetails } from '../../src/utils/text';
 import { StackHeader } from '../navigation/StackHeader';
 
 interface ServiceListProps {
@@ -43,9 +44,10 @@ function ServiceList({ services, currencyCode, onSelect }: ServiceListProps): Re
                     <ListRow
                         key={service.id}
                         title={service.description}
-                        subtitle={[formatMoney(service.feeCents, currencyCode), service.cpt]
-                            .filter(Boolean)
-                            .join(' · ')}
+                        subtitle={joinDetails([
+                            formatMoney(service.feeCents, currencyCode),
+                            service.cpt,
+                        ])}
                         onPress={() => onSelect(service)}
                     />
                 ))}

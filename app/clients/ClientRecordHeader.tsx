@@ -4,6 +4,7 @@ import { formatClientName } from '../../src/features/clients/client';
 import { useClient } from '../../src/features/clients/useClients';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import type { CalendarDate, Timestamp } from '../../src/utils/dates';
+import { joinDetails } from '../../src/utils/text';
 import { StackHeader } from '../navigation/StackHeader';
 
 interface ClientRecordHeaderProps {
@@ -22,5 +23,5 @@ export function ClientRecordHeader({
     const formatter = useDateFormatter();
     const { data: client } = useClient(clientId);
     const subtitleParts = [client && formatClientName(client), date && formatter.formatDate(date)];
-    return <StackHeader {...headerProps} subtitle={subtitleParts.filter(Boolean).join(' · ')} />;
+    return <StackHeader {...headerProps} subtitle={joinDetails(subtitleParts)} />;
 }

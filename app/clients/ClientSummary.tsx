@@ -10,6 +10,7 @@ import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import { calculateAge } from '../../src/utils/dates';
+import { joinDetails } from '../../src/utils/text';
 import type { ClientProps } from '../navigation/appArea';
 import { ClientAlerts } from './ClientAlerts';
 
@@ -37,7 +38,7 @@ export function ClientSummary({ client }: ClientProps): ReactNode {
             <LargeHeader
                 title={client.firstName}
                 emphasis={client.lastName}
-                description={descriptionParts.filter(Boolean).join(' · ')}
+                description={joinDetails(descriptionParts)}
             />
             {client.isArchived && (
                 <Banner

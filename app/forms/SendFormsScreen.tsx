@@ -22,7 +22,7 @@ import {
 import { useStartKioskSession } from '../../src/features/forms/useKioskSession';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
-import { toggleItem } from '../../src/utils/toggleItem';
+import { toggleItem } from '../../src/utils/arrays';
 import type { ClientProps } from '../navigation/appArea';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';

@@ -3,7 +3,7 @@ import type { CDPSession, FileChooser } from '@playwright/test';
 import { layout } from '../../designs/tokens';
 import type { BodyView } from '../../src/database/tables/chart';
 import { getArtwork } from '../../src/features/chart/artwork';
-import type { Point } from '../../src/utils/strokePath';
+import type { Point } from '../../src/utils/geometry';
 import type { AppPage } from './AppPage';
 
 const GESTURE_STEP_COUNT = 10;

@@ -13,6 +13,7 @@ import { getFormatLabel } from '../../../src/features/notes/noteFormats';
 import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
 import { useDiscardConfirmation } from '../../../src/hooks/useUnsavedInput';
 import { getErrorMessage } from '../../../src/utils/errorMessage';
+import { joinDetails } from '../../../src/utils/text';
 import { useStackNavigation } from '../../navigation/stack';
 import { StackHeader } from '../../navigation/StackHeader';
 
@@ -60,7 +61,7 @@ export function DraftHeader({ client, actions }: DraftHeaderProps): ReactNode {
         <>
             <StackHeader
                 title={formatClientName(client)}
-                subtitle={details.join(' · ')}
+                subtitle={joinDetails(details)}
                 actions={actions}
             />
             {saveStatus === 'failed' && <SaveFailureBanner />}

@@ -7,6 +7,7 @@ import { formatClientName } from '../../../src/features/clients/client';
 import type { NoteRecord } from '../../../src/features/notes/note';
 import { getFormatLabel } from '../../../src/features/notes/noteFormats';
 import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
+import { joinDetails } from '../../../src/utils/text';
 import { useStackNavigation } from '../../navigation/stack';
 import { StackHeader } from '../../navigation/StackHeader';
 
@@ -51,7 +52,7 @@ export function SignedNoteHeader({ note, onMarkInError }: SignedNoteHeaderProps)
     return (
         <StackHeader
             title={formatClientName(client)}
-            subtitle={details.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(details)}
             actions={<OverflowMenu title={t('menuTitle')} actions={actions} />}
         />
     );

@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
@@ -78,16 +79,8 @@ export async function getImageAttachments(
     return attachments.filter((attachment) => attachment.kind !== 'pdf').reverse();
 }
 
-export async function countAttachments(
-    { database }: DataContext,
-    clientId: string,
-): Promise<number> {
-    const { attachmentCount } = await database
-        .selectFrom('attachment')
-        .select((builder) => builder.fn.countAll<number>().as('attachmentCount'))
-        .where('clientId', '=', clientId)
-        .executeTakeFirstOrThrow();
-    return attachmentCount;
+export function countAttachments({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(database.selectFrom('attachment').where('clientId', '=', clientId));
 }
 
 async function storeAttachment(

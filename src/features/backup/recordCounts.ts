@@ -1,7 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { getRowCount, type Manifest } from './format/manifest';
-import { countRows } from './tableRepository';
+import { countTableRows } from './tableRepository';
 
 export interface RecordCounts {
     clientCount: number;
@@ -11,9 +11,9 @@ export interface RecordCounts {
 
 export async function countRecords({ database }: DataContext): Promise<RecordCounts> {
     return {
-        clientCount: await countRows(database, 'client'),
-        noteCount: await countRows(database, 'note'),
-        fileCount: await countRows(database, 'stored_file'),
+        clientCount: await countTableRows(database, 'client'),
+        noteCount: await countTableRows(database, 'note'),
+        fileCount: await countTableRows(database, 'stored_file'),
     };
 }
 

@@ -1,7 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
 import type { ExternalDirectory } from '../../services/backupServices';
 import type { Services } from '../../services/services';
-import type { ReportProgress } from '../../utils/task';
+import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { BackupError } from './BackupError';
 import { recordBackup } from './backupStatusRepository';
 import { writeBackup, type WrittenBackup } from './writeBackup';
@@ -9,10 +9,6 @@ import { writeBackup, type WrittenBackup } from './writeBackup';
 const MIME_TYPE = 'application/octet-stream';
 const CHUNK_BYTE_COUNT = 4 * 1024 * 1024;
 const WRITE_END_FRACTION = 0.7;
-
-function scaleProgress(reportProgress: ReportProgress, start: number, end: number): ReportProgress {
-    return (fraction) => reportProgress(start + fraction * (end - start));
-}
 
 /** Returns the concatenated SHA-256 digests of the file's chunks. */
 async function hashFile(

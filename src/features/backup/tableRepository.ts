@@ -1,5 +1,6 @@
 import type { RawBuilder } from 'kysely';
 
+import { countRows } from '../../database/countRows';
 import { sql } from '../../database/kysely';
 import type { Database } from '../../database/schema';
 
@@ -37,12 +38,8 @@ export async function listTables(database: Database): Promise<TableDefinition[]>
     return rows.map(({ name, columnsJson }) => ({ name, columns: JSON.parse(columnsJson) }));
 }
 
-export async function countRows(database: Database, tableName: string): Promise<number> {
-    const { rowCount } = await database
-        .selectFrom(sql.id(tableName).as('source'))
-        .select(sql<number>`count(*)`.as('rowCount'))
-        .executeTakeFirstOrThrow();
-    return rowCount;
+export function countTableRows(database: Database, tableName: string): Promise<number> {
+    return countRows(database.selectFrom(sql.id(tableName).as('source')));
 }
 
 export async function listRowBatches(

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { LATEST_SCHEMA_VERSION } from '../../database/migrate';
+import { sumValues } from '../../utils/arrays';
 import { getTimestamp, type Timestamp } from '../../utils/dates';
 import type { ReportProgress } from '../../utils/task';
 import { readBackupKey } from '../backup-key/backupKeyStore';
@@ -55,7 +56,7 @@ async function buildManifest(context: DataContext, tables: BatchedTable[]): Prom
         tables: tables.map(({ name, columns, batches }) => ({
             name,
             columnNames: columns.map((column) => column.name),
-            rowCount: batches.reduce((count, batch) => count + batch.rowCount, 0),
+            rowCount: sumValues(batches.map((batch) => batch.rowCount)),
             frameCount: batches.length,
         })),
         fileByteCount: await sumStoredFileBytes(context),
@@ -70,9 +71,8 @@ async function writeSnapshot(
     const { database, services } = context;
     const tables = await listBatchedTables(context);
     const manifest = await buildManifest(context, tables);
-    const rowByteCount = tables
-        .flatMap((table) => table.batches)
-        .reduce((count, batch) => count + batch.byteCount, 0);
+    const batches = tables.flatMap((table) => table.batches);
+    const rowByteCount = sumValues(batches.map((batch) => batch.byteCount));
     await requireFreeSpace(services, manifest.fileByteCount + rowByteCount * ROW_SIZE_FACTOR);
 
     const reportFrame = createFrameProgress(manifest, reportProgress);

@@ -1,3 +1,4 @@
+import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
@@ -70,13 +71,8 @@ export async function listInvoicesInRange(
     return (await query.orderBy('number').execute()).map(toInvoice);
 }
 
-export async function countInvoices({ database }: DataContext, clientId: string): Promise<number> {
-    const { invoiceCount } = await database
-        .selectFrom('invoice')
-        .select((builder) => builder.fn.countAll<number>().as('invoiceCount'))
-        .where('clientId', '=', clientId)
-        .executeTakeFirstOrThrow();
-    return invoiceCount;
+export function countInvoices({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(database.selectFrom('invoice').where('clientId', '=', clientId));
 }
 
 /** One element for each currency in which the client owes money. */

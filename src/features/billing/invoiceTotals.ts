@@ -1,3 +1,5 @@
+import { sumValues } from '../../utils/arrays';
+
 const THOUSANDTHS_PER_PERCENT = 1_000;
 const RATE_DENOMINATOR = 100 * THOUSANDTHS_PER_PERCENT;
 
@@ -27,7 +29,7 @@ export function calculateLineCents({ units, feeCents }: PricedLine): number {
 
 /** Tax is rounded half up, once, on the subtotal. */
 export function calculateTotals(lines: readonly PricedLine[], tax: Tax | null): InvoiceTotals {
-    const subtotalCents = lines.reduce((sum, line) => sum + calculateLineCents(line), 0);
+    const subtotalCents = sumValues(lines.map(calculateLineCents));
     if (tax === null) {
         return { subtotalCents, taxCents: 0, totalCents: subtotalCents };
     }

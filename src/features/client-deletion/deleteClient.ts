@@ -1,3 +1,4 @@
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { purgeDeletedData } from '../../database/purgeDeletedData';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
@@ -8,17 +9,10 @@ import { listExportedAppointments } from '../schedule/appointmentRepository';
 import { deleteCalendarEvents, type CalendarSyncResult } from '../schedule/calendarExport';
 import { reconcileReminders } from '../schedule/reminders';
 
-export async function countSignedNotes(
-    { database }: DataContext,
-    clientId: string,
-): Promise<number> {
-    const { noteCount } = await database
-        .selectFrom('note')
-        .select((builder) => builder.fn.countAll<number>().as('noteCount'))
-        .where('clientId', '=', clientId)
-        .where('status', '=', 'signed')
-        .executeTakeFirstOrThrow();
-    return noteCount;
+export function countSignedNotes({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(
+        database.selectFrom('note').where('clientId', '=', clientId).where('status', '=', 'signed'),
+    );
 }
 
 async function removeObsoleteReminders(context: DataContext): Promise<void> {

@@ -1,4 +1,5 @@
 import { toSqlBoolean } from '../../database/columnTypes';
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { LAST_DONE_VISIT_DATE } from '../../database/lastVisitDate';
@@ -44,11 +45,6 @@ export function listClients(
         .execute();
 }
 
-export async function countArchivedClients({ database }: DataContext): Promise<number> {
-    const { clientCount } = await database
-        .selectFrom('client')
-        .select((builder) => builder.fn.countAll<number>().as('clientCount'))
-        .where('archived', '=', 1)
-        .executeTakeFirstOrThrow();
-    return clientCount;
+export function countArchivedClients({ database }: DataContext): Promise<number> {
+    return countRows(database.selectFrom('client').where('archived', '=', 1));
 }

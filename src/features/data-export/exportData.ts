@@ -1,21 +1,22 @@
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { i18n } from '../../i18n/i18n';
 import type { FileWriter } from '../../services/fileStore';
+import { sumValues } from '../../utils/arrays';
 import { getDateFormatter } from '../../utils/dateFormatter';
 import { getTimestamp, getToday } from '../../utils/dates';
-import type { ReportProgress } from '../../utils/task';
+import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { readStoredFile } from '../file-storage/storedFiles';
 import { createOutgoingFileUri } from '../file-storage/temporaryFiles';
 import { writeCsvExport } from './csvExport';
+import { createTableReader, readExportLookups, type ExportLookups } from './exportRepository';
+import { writeJsonExport } from './jsonExport';
 import {
     createZipWriter,
     MAX_ZIP_BYTE_COUNT,
     MAX_ZIP_FILE_COUNT,
     type ZipWriter,
 } from './zipWriter';
-import { createTableReader, readExportLookups, type ExportLookups } from './exportRepository';
-import { writeJsonExport } from './jsonExport';
 
 export interface ExportOptions {
     format: 'csv' | 'json';
@@ -35,7 +36,7 @@ function isArchive({ format, includesFiles }: ExportOptions): boolean {
 }
 
 function validateArchiveSize(files: ExportLookups['files']): void {
-    const byteCount = [...files.values()].reduce((sum, file) => sum + file.byteCount, 0);
+    const byteCount = sumValues([...files.values()].map((file) => file.byteCount));
     if (byteCount > MAX_ZIP_BYTE_COUNT || files.size > MAX_ZIP_FILE_COUNT) {
         throw new UserFacingError(i18n.t('dataExport:tooLarge'));
     }
@@ -72,8 +73,9 @@ async function writeExport(
     const { clock, locale } = context.services;
     const recordsShare = options.includesFiles ? 0.5 : 1;
     const lookups = await readExportLookups(context);
-    const readTable = await createTableReader(context, (fraction) =>
-        reportProgress(fraction * recordsShare),
+    const readTable = await createTableReader(
+        context,
+        scaleProgress(reportProgress, 0, recordsShare),
     );
     const jsonSource = { exportedAt: getTimestamp(clock), lookups, readTable };
 
@@ -97,8 +99,11 @@ async function writeExport(
         archive.startEntry('records.json');
         await writeJsonExport({ ...jsonSource, writeText: archive.writeText });
     }
-    const skippedFileCount = await writeStoredFiles(context, archive, files, (fraction) =>
-        reportProgress(recordsShare + fraction * (1 - recordsShare)),
+    const skippedFileCount = await writeStoredFiles(
+        context,
+        archive,
+        files,
+        scaleProgress(reportProgress, recordsShare, 1),
     );
     await archive.endArchive();
     return skippedFileCount;

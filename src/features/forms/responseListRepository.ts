@@ -1,4 +1,5 @@
 import type { JsonText } from '../../database/columnTypes';
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
@@ -67,16 +68,8 @@ export async function listClientResponses(
     }));
 }
 
-export async function countClientResponses(
-    { database }: DataContext,
-    clientId: string,
-): Promise<number> {
-    const { responseCount } = await database
-        .selectFrom('formResponse')
-        .select((builder) => builder.fn.countAll<number>().as('responseCount'))
-        .where('clientId', '=', clientId)
-        .executeTakeFirstOrThrow();
-    return responseCount;
+export function countClientResponses({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(database.selectFrom('formResponse').where('clientId', '=', clientId));
 }
 
 /** The active templates, and any archived one that the client has left unfinished. */

@@ -1,4 +1,5 @@
 import { i18n } from '../../i18n/i18n';
+import { BLANK_VALUE, joinDetails } from '../../utils/text';
 import type { MeasureContent, MeasureSnapshot, PartRow } from './measure';
 import {
     formatGrade,
@@ -38,12 +39,6 @@ export interface MeasureDescription {
     /** Null for the types that have no total. */
     score: ScoreDescription | null;
     rows: MeasureDisplayRow[];
-}
-
-export const BLANK_VALUE = '–';
-
-export function joinDetails(details: readonly string[]): string {
-    return details.filter((detail) => detail !== '').join(' · ');
 }
 
 export function describePartRow(row: PartRow): MeasureDisplayRow {

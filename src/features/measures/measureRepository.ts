@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
@@ -91,17 +92,13 @@ export async function listClientMeasures(
     return rows.map(toMeasure);
 }
 
-export async function countClientMeasures(
-    { database }: DataContext,
-    clientId: string,
-): Promise<number> {
-    const { measureCount } = await database
-        .selectFrom('measure')
-        .select((builder) => builder.fn.countAll<number>().as('measureCount'))
-        .where('clientId', '=', clientId)
-        .where(IS_NOT_ENTERED_IN_ERROR)
-        .executeTakeFirstOrThrow();
-    return measureCount;
+export function countClientMeasures({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(
+        database
+            .selectFrom('measure')
+            .where('clientId', '=', clientId)
+            .where(IS_NOT_ENTERED_IN_ERROR),
+    );
 }
 
 /** Resolves to null if the measure has been deleted. */

@@ -2,12 +2,12 @@ import type { TrendPlotData } from '../../components/ui/trendPlotLayout';
 import type { MeasureType } from '../../database/tables/measures';
 import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { BOTH_SIDES, type Measure, type Side } from './measure';
 import {
     describeMeasureScore,
     describePartRow,
     describePsfsScore,
-    joinDetails,
     type ScoreDescription,
 } from './measureDescription';
 import { formatMeasureChange, formatMeasureValue, formatSide } from './measureFormatting';

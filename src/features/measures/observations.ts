@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import { normalizeSearchText } from '../../utils/searchText';
+import { joinDetails } from '../../utils/text';
 import type { Measure, PsfsRow, RomMovement, Side } from './measure';
 import { formatMovementName, formatMovementTitle, formatReference } from './measureFormatting';
 import { toGradeValue } from './scoring';
@@ -49,7 +50,7 @@ function listPsfsObservations(rows: readonly PsfsRow[], score: number | null): O
         value: score,
         getLabels: () => ({
             title: i18n.t('measures:psfs.meanTitle', { count: rows.length }),
-            subtitle: rows.map((row) => row.activity).join(' · '),
+            subtitle: joinDetails(rows.map((row) => row.activity)),
         }),
     };
     return rows.length === 1 ? activityObservations : [meanObservation, ...activityObservations];

@@ -1,3 +1,4 @@
+import { sumValues } from '../../utils/arrays';
 import type { GradeModifier, MeasureContent, MmtRow } from './measure';
 
 export const LEFS_ITEM_COUNT = 20;
@@ -10,10 +11,6 @@ export const MMT_MAX_GRADE = 5;
 
 /** Less than 0.5, so that 3+ sorts below 4−. */
 const GRADE_MODIFIER_OFFSETS = { plus: 0.25, minus: -0.25 };
-
-function sumValues(values: readonly number[]): number {
-    return values.reduce((sum, value) => sum + value, 0);
-}
 
 export function countLefsAnswers(answers: readonly (number | null)[]): number {
     return answers.filter((answer) => answer !== null).length;

@@ -1,3 +1,4 @@
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import type { Page } from '../../database/page';
 import type { CalendarDate } from '../../utils/dates';
@@ -106,15 +107,14 @@ export async function listNoteRecords(
     return buildNoteRecords(context, rows);
 }
 
-export async function countNotes(
+export function countNotes(
     { database }: DataContext,
     { clientId, startDate = MIN_DATE, endDate = MAX_DATE }: NoteRange,
 ): Promise<number> {
-    const { noteCount } = await database
-        .selectFrom('note')
-        .select((builder) => builder.fn.countAll<number>().as('noteCount'))
-        .where('clientId', '=', clientId)
-        .where((builder) => builder.between('visitDate', startDate, endDate))
-        .executeTakeFirstOrThrow();
-    return noteCount;
+    return countRows(
+        database
+            .selectFrom('note')
+            .where('clientId', '=', clientId)
+            .where((builder) => builder.between('visitDate', startDate, endDate)),
+    );
 }

@@ -1,5 +1,5 @@
 import type { DataContext } from '../../database/dataContext';
-import type { ReportProgress } from '../../utils/task';
+import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { formatInvoiceTitle } from '../billing/invoice';
 import { getInvoice } from '../billing/invoiceRepository';
 import { formatClientName } from '../clients/client';
@@ -43,7 +43,7 @@ async function assembleNote(
     const { client, visitDate } = note.content;
     const headline = getHeadlineText(`${layout}Note`);
     const letterheadHtml = renderLetterhead(context.letterhead, {
-        showsIdentifiers: layout === 'clinical',
+        showsProviderNumbers: layout === 'clinical',
     });
     await assembler.appendHtml(
         await buildNotesHtml(context, [note], { layout, letterheadHtml }),
@@ -96,15 +96,16 @@ export async function generateDocument(
         context,
         assembler,
         request,
-        (fraction) => reportProgress(fraction * PAGE_PROGRESS_SHARE),
+        scaleProgress(reportProgress, 0, PAGE_PROGRESS_SHARE),
     );
     await reportProgress(PAGE_PROGRESS_SHARE);
 
     const clientName = formatClientName(client);
     const isClean = request.type !== 'invoice' && request.layout === 'clean';
     const birthDate = isClean ? null : client.dob && context.formatter.formatDate(client.dob);
-    await assembler.stampFooters({ clientName, birthDate }, (fraction) =>
-        reportProgress(PAGE_PROGRESS_SHARE + fraction * (1 - PAGE_PROGRESS_SHARE)),
+    await assembler.stampFooters(
+        { clientName, birthDate },
+        scaleProgress(reportProgress, PAGE_PROGRESS_SHARE, 1),
     );
 
     const author = context.letterhead.name;

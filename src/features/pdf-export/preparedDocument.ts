@@ -1,7 +1,7 @@
 import type { DataContext } from '../../database/dataContext';
 import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../services/services';
-import type { ReportProgress } from '../../utils/task';
+import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { buildSafeFileName, createTemporaryFileUri } from '../file-storage/temporaryFiles';
 import type { DocumentRequest } from './documentRequest';
@@ -55,7 +55,7 @@ export async function prepareDocument(
     const { title, clientName, bytes, pageCount, omissions } = await generateDocument(
         context,
         request,
-        (fraction) => reportProgress(fraction * ENCRYPTION_START_FRACTION),
+        scaleProgress(reportProgress, 0, ENCRYPTION_START_FRACTION),
     );
     await reportProgress(ENCRYPTION_START_FRACTION);
 

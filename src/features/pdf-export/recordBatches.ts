@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n/i18n';
+import { splitIntoBatches } from '../../utils/arrays';
 import type { Attachment, ImageAttachment } from '../attachments/attachment';
 import { listNoteRecords } from '../notes/noteRecordRepository';
-import { splitIntoBatches } from './batches';
 import type { DocumentContext } from './documentContext';
 import { readDownscaledImageUri } from './documentImages';
 import type { RecordRequest } from './documentRequest';

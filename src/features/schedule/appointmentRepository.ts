@@ -1,3 +1,4 @@
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { getTimestamp } from '../../utils/dates';
 import type { Appointment, AppointmentStatus, Booking, NewAppointment } from './appointment';
@@ -81,16 +82,8 @@ export function listExportedAppointments(
         .execute();
 }
 
-export async function countAppointments(
-    { database }: DataContext,
-    clientId: string,
-): Promise<number> {
-    const { appointmentCount } = await database
-        .selectFrom('appointment')
-        .select((builder) => builder.fn.countAll<number>().as('appointmentCount'))
-        .where('clientId', '=', clientId)
-        .executeTakeFirstOrThrow();
-    return appointmentCount;
+export function countAppointments({ database }: DataContext, clientId: string): Promise<number> {
+    return countRows(database.selectFrom('appointment').where('clientId', '=', clientId));
 }
 
 export function updateAppointment(

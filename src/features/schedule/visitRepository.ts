@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 
+import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
@@ -99,14 +100,8 @@ export function listVisitsWithoutNote(
     return readVisits(query.orderBy('start', 'desc').limit(limit).offset(offset));
 }
 
-export async function countVisitsWithoutNote(
-    context: DataContext,
-    range: TimeRange,
-): Promise<number> {
-    const { visitCount } = await selectVisitsWithoutNote(context, range)
-        .select((builder) => builder.fn.countAll<number>().as('visitCount'))
-        .executeTakeFirstOrThrow();
-    return visitCount;
+export function countVisitsWithoutNote(context: DataContext, range: TimeRange): Promise<number> {
+    return countRows(selectVisitsWithoutNote(context, range));
 }
 
 /** Counts booked and done visits. */

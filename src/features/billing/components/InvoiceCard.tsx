@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Flex';
 import { Typography } from '../../../components/ui/Typography';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { joinDetails } from '../../../utils/text';
 import { formatInvoiceTitle, getInvoiceStatus, groupLinesByVisit, type Invoice } from '../invoice';
 import { formatMoney } from '../money';
 import { InvoiceStatusLabel } from './InvoiceStatusLabel';
@@ -38,7 +39,7 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
             </Row>
             <Row gap="md" align="flex-end">
                 <Column flex={1}>
-                    <Typography numberOfLines={1}>{[...serviceNames].join(' · ')}</Typography>
+                    <Typography numberOfLines={1}>{joinDetails([...serviceNames])}</Typography>
                     <Typography variant="caption" color="textSecondary">
                         {visitText}
                     </Typography>

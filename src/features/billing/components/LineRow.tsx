@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/ui/Flex';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
+import { joinDetails } from '../../../utils/text';
 import { formatDiagnosisPointers, type VisitLine } from '../invoice';
 import { calculateLineCents } from '../invoiceTotals';
 import { formatMoney } from '../money';
@@ -40,7 +41,7 @@ export function LineRow({ line, icd10, currencyCode, onPress }: LineRowProps): R
                     <Typography variant="bodyStrong">{amountText}</Typography>
                 </Row>
                 <Typography variant="caption" color="textSecondary">
-                    {details.join(' · ')}
+                    {joinDetails(details)}
                 </Typography>
             </Column>
             {onPress && <Icon name="chevron-forward" color="textSecondary" size="sm" />}

@@ -1,6 +1,7 @@
 import { runInTransaction, type DataContext } from '../../../database/dataContext';
 import type { PaperSize } from '../../../database/tables/billing';
 import { i18n } from '../../../i18n/i18n';
+import { joinDetails } from '../../../utils/text';
 import { updatePractice } from '../../practice/practiceRepository';
 import { updateBillingSettings } from '../billingSettingsRepository';
 
@@ -18,7 +19,7 @@ export function formatProviderNumbers({
     licenceText: string;
 }): string {
     const npiText = npi && `${i18n.t('billing:settings.npi')} ${npi}`;
-    return [npiText, ...licenceText.split('\n')].filter(Boolean).join(' · ');
+    return joinDetails([npiText, ...licenceText.split('\n')]);
 }
 
 export function saveLetterhead(

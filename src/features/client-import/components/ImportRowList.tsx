@@ -11,6 +11,7 @@ import { HelpText } from '../../../components/ui/HelpText';
 import { Typography } from '../../../components/ui/Typography';
 import { VirtualList } from '../../../components/ui/VirtualList';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { joinDetails } from '../../../utils/text';
 import type { AcceptedRow, ImportPlan, RowReport } from '../importPlan';
 import type { ImportedClient } from '../parseClientRow';
 
@@ -33,10 +34,10 @@ function ClientFacts({ client }: { client: ImportedClient }): ReactNode {
         email,
         lastVisitDate && t('lastVisit', { date: formatter.formatDate(lastVisitDate) }),
         client.isArchived && t('archived'),
-    ].filter(Boolean);
+    ];
     return (
         <Typography variant="caption" color="textSecondary">
-            {facts.join(' · ') || t('noContact')}
+            {joinDetails(facts) || t('noContact')}
         </Typography>
     );
 }

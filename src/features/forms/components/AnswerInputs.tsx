@@ -8,7 +8,7 @@ import { maskNumericDate, maskPhoneNumber } from '../../../components/ui/inputMa
 import { OptionCard } from '../../../components/ui/OptionCard';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useServices } from '../../../services/ServicesContext';
-import { toggleItem } from '../../../utils/toggleItem';
+import { toggleItem } from '../../../utils/arrays';
 import { acceptsDetails, listAnswerOptions } from '../answers';
 import type { Answer } from '../formResponse';
 import type { ContactField, Question, QuestionType } from '../formTemplate';

@@ -8,7 +8,7 @@ import { useToast } from '../../../components/ui/overlayContexts';
 import { Typography } from '../../../components/ui/Typography';
 import { useDataMutation } from '../../../hooks/useDataMutation';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import { toggleItem } from '../../../utils/toggleItem';
+import { toggleItem } from '../../../utils/arrays';
 import type { Client } from '../../clients/client';
 import { updateClient } from '../../clients/clientRepository';
 import { listContactDifferences } from '../contactDetails';

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
-import { BLANK_VALUE } from '../measureDescription';
+import { BLANK_VALUE } from '../../../utils/text';
 import {
     describeEntryDetail,
     describeReading,

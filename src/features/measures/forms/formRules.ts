@@ -5,16 +5,3 @@ export const FORM_ERROR_PATH = 'form';
 export function findDuplicateIndexes(keys: readonly string[]): number[] {
     return keys.flatMap((key, index) => (keys.indexOf(key) < index ? [index] : []));
 }
-
-/** Groups are in order of first appearance. */
-export function groupRows<Row>(
-    rows: readonly Row[],
-    getKey: (row: Row) => string,
-): [Row, ...Row[]][] {
-    const groups = new Map<string, [Row, ...Row[]]>();
-    for (const row of rows) {
-        const group = groups.get(getKey(row));
-        groups.set(getKey(row), group ? [...group, row] : [row]);
-    }
-    return [...groups.values()];
-}

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n/i18n';
+import { groupItems } from '../../../utils/arrays';
 import {
     listSides,
     type GradeModifier,
@@ -10,7 +11,7 @@ import {
     type Side,
 } from '../measure';
 import { MMT_MAX_GRADE } from '../scoring';
-import { FORM_ERROR_PATH, groupRows } from './formRules';
+import { FORM_ERROR_PATH } from './formRules';
 
 export interface GradeInput {
     side: Side;
@@ -43,8 +44,9 @@ export function createMmtValues(
     data: MeasureDataByType['MMT'] | undefined,
     keepsResults: boolean,
 ): MmtFormValues {
+    const rowsByMuscle = groupItems(data?.rows ?? [], (row) => row.muscle);
     return {
-        items: groupRows(data?.rows ?? [], (row) => row.muscle).map((rows) =>
+        items: [...rowsByMuscle.values()].map((rows) =>
             createMmtItem(rows[0].muscle, rows[0].side === null, keepsResults ? rows : []),
         ),
     };

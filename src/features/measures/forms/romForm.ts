@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '../../../i18n/i18n';
+import { groupItems } from '../../../utils/arrays';
 import {
     listSides,
     type MeasureContent,
@@ -10,7 +11,7 @@ import {
     type Side,
 } from '../measure';
 import { getMovementKey } from '../observations';
-import { findDuplicateIndexes, FORM_ERROR_PATH, groupRows } from './formRules';
+import { findDuplicateIndexes, FORM_ERROR_PATH } from './formRules';
 
 const MIN_DEGREES = -180;
 const MAX_DEGREES = 360;
@@ -59,8 +60,9 @@ export function createRomValues(
     data: MeasureDataByType['ROM'] | undefined,
     keepsResults: boolean,
 ): RomFormValues {
+    const rowsByMovement = groupItems(data?.rows ?? [], getMovementKey);
     return {
-        items: groupRows(data?.rows ?? [], getMovementKey).map((rows) =>
+        items: [...rowsByMovement.values()].map((rows) =>
             createRomItem(rows[0], rows[0].side === null, keepsResults ? rows : []),
         ),
     };

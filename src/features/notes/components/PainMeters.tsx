@@ -6,9 +6,8 @@ import { spacing } from '../../../../designs/tokens';
 import { Column, Row } from '../../../components/ui/Flex';
 import { TickBar } from '../../../components/ui/TickBar';
 import { MAX_FONT_SCALE, Typography } from '../../../components/ui/Typography';
+import { BLANK_VALUE } from '../../../utils/text';
 import { MAX_PAIN_SCORE, PAIN_FIELD_NAMES, type PainScores } from '../note';
-
-export const BLANK_SCORE = '–';
 
 const LABEL_MIN_WIDTH = 52;
 
@@ -38,7 +37,7 @@ export function PainMeters({ scores }: { scores: PainScores }): ReactNode {
                     <PainRow key={fieldName} fieldName={fieldName}>
                         <TickBar fraction={score === null ? null : score / MAX_PAIN_SCORE} />
                         <Typography variant="bodyStrong" align="right" style={styles.score}>
-                            {score ?? BLANK_SCORE}
+                            {score ?? BLANK_VALUE}
                         </Typography>
                     </PainRow>
                 );

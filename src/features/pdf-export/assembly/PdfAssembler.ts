@@ -1,8 +1,8 @@
 import { PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 
 import type { PageSetup, PdfRenderer } from '../../../services/documentServices';
+import { splitIntoBatches } from '../../../utils/arrays';
 import type { ReportProgress } from '../../../utils/task';
-import { splitIntoBatches } from '../batches';
 import { renderHtmlDocument } from '../templates/htmlDocument';
 import { renderPageFooter, type FooterIdentity } from '../templates/pageFooter';
 import { addFooterMargin, drawFooter } from './footerPlacement';

@@ -1,6 +1,6 @@
 import { i18n } from '../../../i18n/i18n';
 import type { ReportProgress } from '../../../utils/task';
-import type { Attachment } from '../../attachments/attachment';
+import { getAttachmentTitle, type Attachment } from '../../attachments/attachment';
 import type { DocumentContext } from '../documentContext';
 import { findStoredFile } from '../documentImages';
 import type { RecordRequest } from '../documentRequest';
@@ -14,8 +14,7 @@ import {
 import type { PdfAssembler } from './PdfAssembler';
 
 function formatAttachmentName({ formatter }: DocumentContext, attachment: Attachment): string {
-    const name = attachment.caption || i18n.t(`attachments:kinds.${attachment.kind}`);
-    return `${name} (${formatter.formatDate(attachment.createdAt)})`;
+    return `${getAttachmentTitle(attachment)} (${formatter.formatDate(attachment.createdAt)})`;
 }
 
 /** The page numbers in the contents depend on the length of the summary itself. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { toggleItem } from '../../../utils/arrays';
 import { OPTIONAL_SECTIONS, type OptionalSection } from '../documentRequest';
 import type { RecordContents } from '../recordContents';
 
@@ -30,11 +31,7 @@ export function SectionSwitches({ contents, value, onChange }: SectionSwitchesPr
                         title={t(`sections.${section}`)}
                         subtitle={t('sections.itemCount', { count: contents[section].length })}
                         isOn={value.includes(section)}
-                        onChange={(isOn) =>
-                            onChange(
-                                isOn ? [...value, section] : value.filter((key) => key !== section),
-                            )
-                        }
+                        onChange={() => onChange(toggleItem(value, section))}
                     />
                 ))}
             </RowGroup>

@@ -105,7 +105,7 @@ export function renderInvoice(
         });
 
     return renderTemplate(TEMPLATE, {
-        letterheadHtml: renderLetterhead({ ...practice, logoUri }, { showsIdentifiers: false }),
+        letterheadHtml: renderLetterhead({ ...practice, logoUri }, { showsProviderNumbers: false }),
         headlineHtml: renderHeadline(
             { text: i18n.t(`billing:kinds.${invoice.kind}`), emphasis: invoice.number },
             i18n.t('documents:invoice.issued', { date: formatter.formatDate(invoice.issueDate) }),

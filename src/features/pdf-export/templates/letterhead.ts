@@ -1,5 +1,5 @@
-import { i18n } from '../../../i18n/i18n';
 import type { InvoiceSnapshot } from '../../billing/invoice';
+import { formatProviderNumbers } from '../../billing/settings/letterhead';
 import { formatSignerName } from '../../practice/practice';
 import { renderTemplate } from './renderTemplate';
 
@@ -11,7 +11,7 @@ const TEMPLATE = `
     <div class="practice">
         <strong>{{name}}</strong>
         <p class="secondary">{{signerName}}</p>
-        {{#identifiers}}<p class="caption">{{.}}</p>{{/identifiers}}
+        {{#providerNumbers}}<p class="caption">{{.}}</p>{{/providerNumbers}}
     </div>
     <p class="address caption text">{{letterheadText}}</p>
 </header>`;
@@ -21,19 +21,14 @@ const COMPACT_TEMPLATE = `
     <strong>{{name}}</strong><span class="caption">{{signerName}}</span>
 </header>`;
 
-function formatIdentifiers({ npi, licenceText }: Letterhead): string {
-    const npiText = npi && `${i18n.t('documents:identity.npi')} ${npi}`;
-    return [npiText, ...licenceText.split('\n')].filter(Boolean).join(' · ');
-}
-
 export function renderLetterhead(
     letterhead: Letterhead,
-    { showsIdentifiers }: { showsIdentifiers: boolean },
+    { showsProviderNumbers }: { showsProviderNumbers: boolean },
 ): string {
     return renderTemplate(TEMPLATE, {
         ...letterhead,
         signerName: formatSignerName(letterhead),
-        identifiers: showsIdentifiers && formatIdentifiers(letterhead),
+        providerNumbers: showsProviderNumbers && formatProviderNumbers(letterhead),
     });
 }
 

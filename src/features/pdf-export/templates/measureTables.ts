@@ -1,6 +1,6 @@
+import { splitIntoBatches } from '../../../utils/arrays';
 import type { Measure, MeasureSnapshot } from '../../measures/measure';
 import { describeMeasure } from '../../measures/measureDescription';
-import { splitIntoBatches } from '../batches';
 import type { DocumentContext } from '../documentContext';
 import { getHeadline, renderHeadline } from './headline';
 import { renderCompactLetterhead } from './letterhead';

@@ -81,7 +81,7 @@ export function renderRecordSummary(
 
     return renderTemplate(TEMPLATE, {
         letterheadHtml: renderLetterhead(context.letterhead, {
-            showsIdentifiers: layout === 'clinical',
+            showsProviderNumbers: layout === 'clinical',
         }),
         headlineHtml: renderHeadline(
             getHeadline(getRecordHeadlineKey(request)),

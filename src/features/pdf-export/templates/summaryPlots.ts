@@ -1,5 +1,7 @@
 import { i18n } from '../../../i18n/i18n';
+import { splitIntoBatches } from '../../../utils/arrays';
 import type { CalendarDate } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/text';
 import type { Measure } from '../../measures/measure';
 import { formatMeasureValue } from '../../measures/measureFormatting';
 import {
@@ -8,7 +10,7 @@ import {
     describeReading,
     type MeasureTrend,
 } from '../../measures/measureTrends';
-import { splitIntoBatches } from '../batches';
+import { hasPainScore, MAX_PAIN_SCORE } from '../../notes/note';
 import type { Visit } from '../visitRepository';
 import { renderTemplate } from './renderTemplate';
 import { renderTrendPlot } from './trendPlot';
@@ -40,7 +42,7 @@ const MEASURE_ROW_TEMPLATE = `
 type FormatDate = (date: CalendarDate) => string;
 
 export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate): string {
-    const scoredVisits = visits.filter((visit) => (visit.painBefore ?? visit.painAfter) !== null);
+    const scoredVisits = visits.filter(hasPainScore);
     if (scoredVisits.length === 0) {
         return '';
     }
@@ -58,7 +60,7 @@ export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate)
                 { label: i18n.t('documents:pain.before'), values: beforeScores },
                 { label: i18n.t('documents:pain.after'), values: afterScores },
             ],
-            yDomain: [0, 10],
+            yDomain: [0, MAX_PAIN_SCORE],
             yAxisLabel: i18n.t('documents:pain.title'),
             variant: 'paired',
         },
@@ -85,10 +87,11 @@ export function renderMeasurePlots(measures: readonly Measure[], formatDate: For
         .filter(({ entries }) => entries.filter((entry) => entry.readings.length > 0).length > 1)
         .map((trend) => ({
             title: trend.title,
-            subtitle: [i18n.t(`measures:types.${trend.type}.shortTitle`), trend.subtitle]
-                .filter(Boolean)
-                .join(' · '),
-            changes: describeChanges(trend).join(' · '),
+            subtitle: joinDetails([
+                i18n.t(`measures:types.${trend.type}.shortTitle`),
+                trend.subtitle,
+            ]),
+            changes: joinDetails(describeChanges(trend)),
             plotHtml: renderTrendPlot(buildTrendPlotData(trend, formatDate), MEASURE_PLOT_SIZE),
         }));
     return splitIntoBatches(figures, MEASURE_PLOTS_PER_ROW)

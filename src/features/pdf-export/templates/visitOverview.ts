@@ -1,9 +1,8 @@
 import type { DateFormatter } from '../../../utils/dateFormatter';
+import { BLANK_VALUE } from '../../../utils/text';
 import type { Visit } from '../visitRepository';
 import { formatMinutes } from './factList';
 import { getLabels, renderTemplate } from './renderTemplate';
-
-const BLANK_VALUE = '–';
 
 const STATISTICS_TEMPLATE = `
 <dl class="statistics columns">

@@ -10,6 +10,7 @@ import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { joinDetails } from '../../../utils/text';
 import type { SearchResult } from '../searchResult';
 import type { TextSegment } from '../snippet';
 
@@ -47,12 +48,10 @@ export function SearchResultRow({ result, showsAvatar, onPress }: SearchResultRo
     const formatter = useDateFormatter();
     const today = useToday();
     const { clientName, date, status, snippet } = result;
-    const details = [
+    const details = joinDetails([
         status && t(`statuses.${status}`),
         date && formatter.formatCompactDate(date, today),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    ]);
     const snippetText = snippet.map((segment) => segment.text).join('');
 
     return (

@@ -11,6 +11,7 @@ import { QueryView } from '../../../../components/ui/QueryView';
 import { SearchField } from '../../../../components/ui/SearchField';
 import { VirtualList } from '../../../../components/ui/VirtualList';
 import { useDataQuery } from '../../../../hooks/useDataQuery';
+import { joinDetails } from '../../../../utils/text';
 import { parseDiagnosisCode } from '../../codes/diagnosisCode';
 import {
     listUsedDiagnosisCodes,
@@ -43,7 +44,7 @@ export function DiagnosisPicker({ selectedCodes, onSelect }: DiagnosisPickerProp
 
     function describeSuggestion({ code, source }: DiagnosisSuggestion): string {
         const sourceText = source !== 'starter' && t(`diagnoses.sources.${source}`);
-        return [STARTER_DIAGNOSES[code], sourceText].filter(Boolean).join(' · ');
+        return joinDetails([STARTER_DIAGNOSES[code], sourceText]);
     }
 
     return (

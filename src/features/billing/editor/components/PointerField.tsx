@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../../components/ui/Chip';
 import { ChipGroup } from '../../../../components/ui/ChipGroup';
 import { FieldFrame } from '../../../../components/ui/FieldFrame';
+import { toggleItem } from '../../../../utils/arrays';
 import { formatDiagnosisPointers, getDiagnosisLetter, type VisitLine } from '../../invoice';
 import type { LineFormValues } from '../../lineFormSchema';
 
@@ -20,14 +21,6 @@ export function PointerField({ control, icd10 }: PointerFieldProps): ReactNode {
     const diagnosisCodes = field.value;
     const pointers = formatDiagnosisPointers({ diagnosisCodes }, icd10);
 
-    function toggleCode(code: string): void {
-        field.onChange(
-            diagnosisCodes.includes(code)
-                ? diagnosisCodes.filter((otherCode) => otherCode !== code)
-                : [...diagnosisCodes, code],
-        );
-    }
-
     return (
         <FieldFrame
             label={t('pointers')}
@@ -41,7 +34,7 @@ export function PointerField({ control, icd10 }: PointerFieldProps): ReactNode {
                         role="checkbox"
                         label={`${getDiagnosisLetter(index)} · ${code}`}
                         isSelected={diagnosisCodes.includes(code)}
-                        onPress={() => toggleCode(code)}
+                        onPress={() => field.onChange(toggleItem(diagnosisCodes, code))}
                     />
                 ))}
             </ChipGroup>

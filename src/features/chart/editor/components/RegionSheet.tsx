@@ -11,6 +11,7 @@ import { SearchField } from '../../../../components/ui/SearchField';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { VirtualList } from '../../../../components/ui/VirtualList';
 import type { BodyView } from '../../../../database/tables/chart';
+import { joinDetails } from '../../../../utils/text';
 import type { ChartMark } from '../../chartMark';
 import { capitalizeText } from '../../letterCase';
 import { formatRegionName, isSameRegion } from '../../regions/regionNames';
@@ -50,7 +51,7 @@ function RegionRow({
     return (
         <ListRow
             title={option.title}
-            subtitle={[...new Set(details)].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([...new Set(details)])}
             isSelected={isSameRegion(region, correctedMark?.region ?? null)}
             onPress={() => onSelect(option)}
             trailingIcon={null}

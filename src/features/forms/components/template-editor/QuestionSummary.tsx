@@ -8,6 +8,7 @@ import { Column, Row } from '../../../../components/ui/Flex';
 import { Icon } from '../../../../components/ui/Icon';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { Typography } from '../../../../components/ui/Typography';
+import { joinDetails } from '../../../../utils/text';
 import { toQuestion, type TemplateForm } from '../../templateFormSchema';
 
 interface QuestionSummaryProps {
@@ -29,13 +30,11 @@ export function QuestionSummary({
     );
     const numberText = t('questionNumber', { number: index + 1 });
     const hasFlag = contraFlagValues.length > 0;
-    const settingsText = [
+    const settingsText = joinDetails([
         t(`types.${type}`),
         t(isRequired ? 'required' : 'optional'),
         hasFlag && t('hasFlag'),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    ]);
 
     return (
         <Touchable

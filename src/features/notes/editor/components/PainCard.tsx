@@ -6,7 +6,8 @@ import { spacing } from '../../../../../designs/tokens';
 import { Card } from '../../../../components/ui/Card';
 import { TickSlider } from '../../../../components/ui/TickSlider';
 import { Typography } from '../../../../components/ui/Typography';
-import { BLANK_SCORE, PainRow } from '../../components/PainMeters';
+import { BLANK_VALUE } from '../../../../utils/text';
+import { PainRow } from '../../components/PainMeters';
 import { hasPainScore, PAIN_FIELD_NAMES, type NoteFields, type PainScores } from '../../note';
 import { useDraftField, useNoteEditor } from '../NoteEditorContext';
 
@@ -36,8 +37,8 @@ export function PainCard({ lastVisit }: { lastVisit: NoteFields | undefined }): 
                 showsLastVisit && (
                     <Typography variant="caption" color="textSecondary">
                         {t('lastVisit', {
-                            painBefore: lastVisit.painBefore ?? BLANK_SCORE,
-                            painAfter: lastVisit.painAfter ?? BLANK_SCORE,
+                            painBefore: lastVisit.painBefore ?? BLANK_VALUE,
+                            painAfter: lastVisit.painAfter ?? BLANK_VALUE,
                         })}
                     </Typography>
                 )

@@ -1,0 +1,7 @@
+/** Displayed for a value that was not entered. */
+export const BLANK_VALUE = '–';
+
+/** "SOAP · 12 Jan · 60 min". Falsy elements are omitted. */
+export function joinDetails(details: readonly (string | false | 0 | null | undefined)[]): string {
+    return details.filter(Boolean).join(' · ');
+}
