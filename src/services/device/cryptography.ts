@@ -13,6 +13,8 @@ import {
 
 import type { Cryptography } from '../cryptography';
 
+const NONCE_AND_TAG_BYTE_COUNT = 12 + 16;
+
 export const cryptography: Cryptography = {
     createUuid: () => randomUUID(),
     // expo-crypto's getRandomBytes falls back to Math.random in development builds.
@@ -31,7 +33,11 @@ export const cryptography: Cryptography = {
     },
     async decryptBytes(ciphertext, key, additionalData) {
         const sealedData = AESSealedData.fromCombined(ciphertext);
-        return aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), { additionalData });
+        const output = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key), {
+            additionalData,
+        });
+        // expo-crypto returns the whole output buffer, which older Android versions oversize.
+        return output.subarray(0, ciphertext.length - NONCE_AND_TAG_BYTE_COUNT);
     },
 };
 

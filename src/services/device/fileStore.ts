@@ -1,4 +1,4 @@
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { Platform } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 
@@ -8,12 +8,12 @@ function removeTrailingSlash(uri: string): string {
     return uri.replace(/\/$/, '');
 }
 
-function createFileIfMissing(uri: string): File {
+function openTruncatedFile(uri: string): FileHandle {
     const file = new File(uri);
     if (!file.exists) {
         file.create({ intermediates: true });
     }
-    return file;
+    return file.open(FileMode.Truncate);
 }
 
 function deleteIfPresent(entry: File | Directory): void {
@@ -45,7 +45,15 @@ export const fileStore: FileStore = {
     hasFile: async (uri) => new File(uri).exists,
     getFileSize: async (uri) => new File(uri).size,
     readFile: async (uri) => new File(uri).bytes(),
-    writeFile: async (uri, bytes) => createFileIfMissing(uri).write(bytes),
+    async writeFile(uri, bytes) {
+        // On Android, File.write ignores a partial write to a full disk. A handle throws.
+        const handle = openTruncatedFile(uri);
+        try {
+            handle.writeBytes(bytes);
+        } finally {
+            handle.close();
+        }
+    },
     deleteFile: async (uri) => deleteIfPresent(new File(uri)),
 
     async openReader(uri) {
@@ -56,7 +64,7 @@ export const fileStore: FileStore = {
         };
     },
     async openWriter(uri) {
-        const handle = createFileIfMissing(uri).open(FileMode.Truncate);
+        const handle = openTruncatedFile(uri);
         return {
             writeBytes: async (bytes) => handle.writeBytes(bytes),
             close: async () => handle.close(),
