@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
+import { HideableView } from '../../src/components/ui/HideableView';
 import type { KioskSession } from '../../src/features/forms/kioskSession';
 import { useEndKioskSession } from '../../src/features/forms/useKioskSession';
 import { useHardwareBack } from '../../src/hooks/useHardwareBack';
@@ -34,10 +35,7 @@ export function KioskRoot({ session, onEnded }: KioskRootProps): ReactNode {
 
     return (
         <>
-            <View
-                aria-hidden={isAuthenticating}
-                style={isAuthenticating ? styles.hidden : styles.visible}
-            >
+            <HideableView isHidden={isAuthenticating}>
                 <UnsavedInputContext value={setHasUnsavedInput}>
                     {session ? (
                         <KioskFlow session={session} onExitRequest={requestExit} />
@@ -45,7 +43,7 @@ export function KioskRoot({ session, onEnded }: KioskRootProps): ReactNode {
                         <HandBackScreen outcome="failed" onExitRequest={requestExit} />
                     )}
                 </UnsavedInputContext>
-            </View>
+            </HideableView>
             {isAuthenticating && (
                 <AuthenticationScreen
                     prompt={t('exit.prompt')}
@@ -56,5 +54,3 @@ export function KioskRoot({ session, onEnded }: KioskRootProps): ReactNode {
         </>
     );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

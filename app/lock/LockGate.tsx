@@ -1,7 +1,8 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
+import { HideableView } from '../../src/components/ui/HideableView';
 import { OverlayProvider } from '../../src/components/ui/OverlayProvider';
 import { watchIdleTimeout } from '../../src/features/app-lock/idleTimeout';
 import { useLock } from '../../src/features/app-lock/useLock';
@@ -33,11 +34,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
 
     return (
         <>
-            <View aria-hidden={isLocked} style={isLocked ? styles.hidden : styles.visible}>
+            <HideableView isHidden={isLocked}>
                 <VisibilityContext value={!isLocked}>
                     {hasBeenUnlocked && children}
                 </VisibilityContext>
-            </View>
+            </HideableView>
             {isLocked && (
                 <OverlayProvider>
                     <AuthenticationScreen
@@ -52,5 +53,3 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         </>
     );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

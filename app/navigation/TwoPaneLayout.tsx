@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { layout } from '../../designs/tokens';
 import { Row } from '../../src/components/ui/Flex';
+import { HideableView } from '../../src/components/ui/HideableView';
 import { useHardwareBack } from '../../src/hooks/useHardwareBack';
 import { useIsTablet } from '../../src/hooks/useIsTablet';
 import { UnsavedInputContext, useDiscardConfirmation } from '../../src/hooks/useUnsavedInput';
@@ -46,11 +47,9 @@ export function TwoPaneLayout<Id extends string>({
 
     return (
         <Row flex={1} align="stretch">
-            <View
-                style={[isTablet ? styles.listPane : styles.fill, isListCovered && styles.hidden]}
-            >
+            <HideableView isHidden={isListCovered} style={isTablet ? styles.listPane : styles.fill}>
                 {renderList(isTablet ? changeSelection : onOpenScreen)}
-            </View>
+            </HideableView>
             {(isTablet || isListCovered) && (
                 <DetailPaneContext value={{ onBack: isListCovered ? closeDetail : undefined }}>
                     <UnsavedInputContext value={setHasUnsavedInput}>
@@ -67,5 +66,4 @@ export function TwoPaneLayout<Id extends string>({
 const styles = StyleSheet.create({
     listPane: { width: '42%', maxWidth: layout.listPaneWidth },
     fill: { flex: 1 },
-    hidden: { display: 'none' },
 });
