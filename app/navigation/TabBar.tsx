@@ -32,7 +32,11 @@ export function TabBar({ orientation, selectedIndex, onSelect }: TabBarProps): R
     const insets = useSafeAreaInsets();
     const isHorizontal = orientation === 'horizontal';
     const insetStyle = isHorizontal
-        ? { paddingBottom: Math.max(insets.bottom, spacing.xs) }
+        ? {
+              paddingBottom: Math.max(insets.bottom, spacing.xs),
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+          }
         : { paddingTop: insets.top + spacing.lg, marginLeft: insets.left };
 
     return (

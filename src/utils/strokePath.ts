@@ -9,5 +9,6 @@ const generateCurve = line<Point>()
 
 /** Returns SVG path data for a smooth curve through `points`. One point gives a dot. */
 export function buildStrokePath(points: readonly Point[]): string {
-    return generateCurve(points) ?? '';
+    // react-native-svg draws nothing for "Mx,yZ", so a dot is a line of zero length.
+    return generateCurve(points.length === 1 ? [...points, ...points] : points) ?? '';
 }

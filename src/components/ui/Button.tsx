@@ -61,7 +61,11 @@ export function Button({
             onPress={onPress}
             style={[styles.target, grows && styles.growing, style]}
         >
-            <View style={[styles.pill, isCompact && styles.compactPill, styles[variant]]}>
+            {/* On Android, a collapsed view that gains a background loses its border radius. */}
+            <View
+                collapsable={false}
+                style={[styles.pill, isCompact && styles.compactPill, styles[variant]]}
+            >
                 {variant === 'raised' && <RaisedSurface />}
                 {isLoading && (
                     <Delayed>

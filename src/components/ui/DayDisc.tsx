@@ -39,7 +39,11 @@ export function DayDisc({
             onPress={onPress}
             style={styles.target}
         >
-            <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
+            {/* On Android, a collapsed view that gains a background loses its border radius. */}
+            <View
+                collapsable={false}
+                style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}
+            >
                 <Typography
                     variant="bodyMedium"
                     color={isSelected ? 'primaryButtonText' : 'text'}

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../../designs/tokens';
 import { Typography, type TypographyProps } from './Typography';
 
 const MAX_HEADLINE_FONT_SCALE = 1.4;
@@ -17,6 +19,7 @@ export function Headline({ text, emphasis, ...textProps }: HeadlineProps): React
             variant="headline"
             maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
             {...textProps}
+            style={styles.headline}
         >
             {text && emphasis ? `${text} ` : text}
             <Typography variant="headlineEmphasis" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
@@ -25,3 +28,8 @@ export function Headline({ text, emphasis, ...textProps }: HeadlineProps): React
         </Typography>
     );
 }
+
+const styles = StyleSheet.create({
+    // A native Text clips at its bounds, and an accented capital exceeds this line height.
+    headline: { paddingTop: spacing.sm, marginTop: -spacing.sm },
+});

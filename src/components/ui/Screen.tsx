@@ -84,7 +84,12 @@ export function Screen({
                     </KeyboardStickyView>
                 </>
             ) : (
-                <KeyboardAvoidingView behavior="padding" style={styles.body}>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    // The keyboard covers the bottom inset, which the content already reserves.
+                    keyboardVerticalOffset={-bottom}
+                    style={styles.body}
+                >
                     <View style={[columnStyle, styles.body]}>{children}</View>
                     {footerView}
                 </KeyboardAvoidingView>

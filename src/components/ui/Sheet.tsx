@@ -39,6 +39,19 @@ function SheetHandle(): ReactNode {
     return <View style={useStyles().handle} />;
 }
 
+/** Reads the inset inside the portal: in a tab screen it is 0, but a sheet covers the tab bar. */
+function SheetScrollView({ children }: PropsWithChildren): ReactNode {
+    const insets = useSafeAreaInsets();
+    return (
+        <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
+        >
+            {children}
+        </BottomSheetScrollView>
+    );
+}
+
 /**
  * Open while mounted. `children` render in a portal: they have no navigation context and receive
  * new props one render late, so keep a text field's state in a component inside the sheet.
@@ -97,16 +110,7 @@ export function Sheet({
                 onClose={onClose}
                 style={{ marginHorizontal: Math.max(0, (width - layout.formMaxWidth) / 2) }}
             >
-                {isFullHeight ? (
-                    content
-                ) : (
-                    <BottomSheetScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={{ paddingBottom: insets.bottom }}
-                    >
-                        {content}
-                    </BottomSheetScrollView>
-                )}
+                {isFullHeight ? content : <SheetScrollView>{content}</SheetScrollView>}
             </BottomSheet>
         </ModalLayer>
     );
