@@ -4,20 +4,34 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
+const hermesMissingBuiltIns = require('./scripts/hermesMissingBuiltIns.json');
+
 const TEST_FILES = ['**/__tests__/**', 'test/**', 'e2e/**'];
 const PRODUCTION_FILES = ['index.ts', '{app,designs,src}/**/*.{ts,tsx}'];
 
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
-const RESTRICTED_PROPERTIES = [
-    ...['toSorted', 'toBase64', 'formatToParts'].map((property) => ({ property })),
-    ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames'].map(
-        (property) => ({ object: 'Intl', property }),
-    ),
-    { object: 'Object', property: 'groupBy' },
-    { object: 'Map', property: 'groupBy' },
-    { object: 'Array', property: 'fromAsync' },
-    { object: 'Uint8Array', property: 'fromBase64' },
-].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const RESTRICTED_PROPERTIES = hermesMissingBuiltIns.map((qualifiedName) => {
+    const [ownerName, property] = qualifiedName.split('.').slice(-2);
+    const restriction = { property, message: HERMES_MESSAGE };
+    return ownerName === 'prototype' ? restriction : { ...restriction, object: ownerName };
+});
+const RESTRICTED_GLOBALS = [
+    'FinalizationRegistry',
+    'Iterator',
+    'SharedArrayBuffer',
+    'WebAssembly',
+].map((name) => ({ name, message: HERMES_MESSAGE }));
+
+const IGNORED_ACCESSIBILITY_PROPS = [
+    {
+        selector: 'JSXAttribute[name.name="role"][value.value="slider"]',
+        message: 'iOS ignores this role. Use accessibilityRole="adjustable".',
+    },
+    {
+        selector: 'JSXOpeningElement[name.name="Typography"] > JSXAttribute[name.name="aria-live"]',
+        message: 'A native Text ignores aria-live. Use accessibilityLiveRegion.',
+    },
+];
 
 const NATIVE_OVERLAY_IMPORTS = {
     name: 'react-native',
@@ -73,8 +87,9 @@ module.exports = defineConfig([
         ignores: TEST_FILES,
         rules: {
             'no-console': 'error',
-            'no-restricted-globals': ['error', { name: 'Iterator', message: HERMES_MESSAGE }],
+            'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
             'no-restricted-properties': ['error', ...RESTRICTED_PROPERTIES],
+            'no-restricted-syntax': ['error', ...IGNORED_ACCESSIBILITY_PROPS],
             'no-restricted-imports': [
                 'error',
                 { paths: [NATIVE_OVERLAY_IMPORTS, RAW_TEXT_IMPORTS] },

@@ -1,15 +1,9 @@
-// Hermes lacks these built-ins. Without them, code that would throw on a phone fails in Jest too.
-const MISSING_BUILT_INS = [
-    [Array.prototype, 'toSorted'],
-    [Array, 'fromAsync'],
-    [Object, 'groupBy'],
-    [Map, 'groupBy'],
-    [Intl, 'PluralRules'],
-    [Intl, 'RelativeTimeFormat'],
-    [Intl, 'ListFormat'],
-    [Intl, 'Segmenter'],
-] as const;
+import hermesMissingBuiltIns from '../../scripts/hermesMissingBuiltIns.json';
 
-for (const [owner, propertyName] of MISSING_BUILT_INS) {
+// Without these built-ins, code that would throw on a phone fails in Jest too.
+for (const qualifiedName of hermesMissingBuiltIns) {
+    const ownerPath = qualifiedName.split('.');
+    const propertyName = ownerPath.pop() ?? '';
+    const owner = ownerPath.reduce<object>((parent, name) => Reflect.get(parent, name), globalThis);
     Reflect.deleteProperty(owner, propertyName);
 }

@@ -94,7 +94,7 @@ describe('attachments', () => {
         await openPhoto();
         await pressControl('checkbox', 'Posture grid');
         await pressControl('checkbox', 'Plumb line');
-        const plumbLine = await screen.findByRole('slider', { name: 'Plumb line' });
+        const plumbLine = await screen.findByRole('adjustable', { name: 'Plumb line' });
 
         fireEvent(plumbLine, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -20,7 +20,12 @@ export function FieldError({ message }: { message: string }): ReactNode {
     return (
         <Row gap="xs">
             <Icon name="alert-circle" color="dangerText" size="sm" />
-            <Typography role="alert" aria-live="polite" variant="caption" color="dangerText">
+            <Typography
+                role="alert"
+                accessibilityLiveRegion="polite"
+                variant="caption"
+                color="dangerText"
+            >
                 {message}
             </Typography>
         </Row>

@@ -28,6 +28,8 @@ export function ModalLayer({ accessibilityLabel, onClose, children }: ModalLayer
             <View
                 role="dialog"
                 aria-modal
+                // A native View ignores aria-modal.
+                accessibilityViewIsModal
                 aria-label={accessibilityLabel}
                 onAccessibilityEscape={onClose}
                 style={styles.scrim}

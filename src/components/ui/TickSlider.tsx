@@ -66,7 +66,7 @@ export function TickSlider({
             <GestureDetector gesture={gesture} touchAction="pan-y">
                 <View
                     accessible
-                    role="slider"
+                    accessibilityRole="adjustable"
                     aria-label={accessibilityLabel}
                     aria-valuemin={0}
                     aria-valuemax={maxValue}

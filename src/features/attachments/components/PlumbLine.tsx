@@ -58,7 +58,7 @@ export function PlumbLine({ imageRect, initialPosition }: PlumbLineProps): React
         <GestureDetector gesture={dragGesture}>
             <Animated.View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={t('viewer.plumbLine')}
                 aria-valuemin={0}
                 aria-valuemax={100}

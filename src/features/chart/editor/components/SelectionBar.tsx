@@ -35,7 +35,7 @@ export function SelectionBar({ editor, mark }: SelectionBarProps): ReactNode {
                 <Icon name="text" />
             )}
             <Typography
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 variant="captionMedium"
                 numberOfLines={2}
                 style={styles.name}
