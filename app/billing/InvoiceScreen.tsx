@@ -5,7 +5,6 @@ import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Row } from '../../src/components/ui/Flex';
 import { OverflowMenu } from '../../src/components/ui/OverflowMenu';
-import { useConfirmation } from '../../src/components/ui/overlayContexts';
 import { Screen } from '../../src/components/ui/Screen';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { InvoiceDetails } from '../../src/features/billing/components/InvoiceDetails';
@@ -16,6 +15,7 @@ import { formatClientName } from '../../src/features/clients/client';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
+import { useDestructiveConfirmation } from '../../src/hooks/useDestructiveConfirmation';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
@@ -23,20 +23,17 @@ import { StackHeader } from '../navigation/StackHeader';
 
 function InvoiceMenu({ invoice, onCopy }: { invoice: Invoice; onCopy: () => void }): ReactNode {
     const { t } = useTranslation('billing', { keyPrefix: 'invoice' });
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     const title = formatInvoiceTitle(invoice);
     const voidMutation = useDataMutation(voidInvoice, { errorMessage: t('voidFailed') });
 
-    async function confirmVoid(): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmVoid(): void {
+        confirmAction({
             title: t('voidTitle', { title }),
             message: t('voidMessage'),
             confirmLabel: t('voidConfirm'),
-            isDestructive: true,
+            onConfirm: () => voidMutation.mutate(invoice.id),
         });
-        if (isConfirmed) {
-            voidMutation.mutate(invoice.id);
-        }
     }
 
     return (
@@ -53,7 +50,7 @@ function InvoiceMenu({ invoice, onCopy }: { invoice: Invoice; onCopy: () => void
                     icon: 'ban-outline',
                     label: t('void'),
                     isDestructive: true,
-                    onPress: () => void confirmVoid(),
+                    onPress: confirmVoid,
                 },
             ]}
         />

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { NoticeCard } from '../../src/components/ui/NoticeCard';
 import { Screen } from '../../src/components/ui/Screen';
+import { TaskFailureBanner } from '../../src/components/ui/TaskFailureBanner';
 import { pickImportFile, type ImportFile } from '../../src/features/client-import/readImportFile';
 import { useCancellableTask } from '../../src/hooks/useCancellableTask';
 import { useServices } from '../../src/services/ServicesContext';
-import { getErrorMessage } from '../../src/utils/errorMessage';
 import { StackHeader } from '../navigation/StackHeader';
 
 export function ImportFileStep({ onRead }: { onRead: (file: ImportFile) => void }): ReactNode {
@@ -30,12 +29,7 @@ export function ImportFileStep({ onRead }: { onRead: (file: ImportFile) => void 
             header={<StackHeader title={t('title')} />}
             footer={
                 <>
-                    {state.status === 'failed' && (
-                        <Banner
-                            tone="danger"
-                            message={getErrorMessage(state.error, t('errors.readFailed'))}
-                        />
-                    )}
+                    <TaskFailureBanner state={state} errorMessage={t('errors.readFailed')} />
                     <Button
                         icon="document-text-outline"
                         label={t('file.choose')}

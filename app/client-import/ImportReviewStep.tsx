@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useId, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { IconButton } from '../../src/components/ui/IconButton';
 import { ProgressCard } from '../../src/components/ui/ProgressCard';
@@ -10,6 +9,7 @@ import { QueryView } from '../../src/components/ui/QueryView';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
+import { TaskFailureBanner } from '../../src/components/ui/TaskFailureBanner';
 import { ColumnMappingCard } from '../../src/features/client-import/components/ColumnMappingCard';
 import { DateOrderQuestion } from '../../src/features/client-import/components/DateOrderQuestion';
 import { ImportRowList } from '../../src/features/client-import/components/ImportRowList';
@@ -19,7 +19,6 @@ import type { ImportFile } from '../../src/features/client-import/readImportFile
 import { useCancellableTask } from '../../src/hooks/useCancellableTask';
 import { useDataContext } from '../../src/hooks/useDataContext';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
-import { getErrorMessage } from '../../src/utils/errorMessage';
 import type { ReportProgress } from '../../src/utils/task';
 import { StackHeader } from '../navigation/StackHeader';
 
@@ -86,12 +85,7 @@ export function ImportReviewStep({
             }
             footer={
                 <>
-                    {state.status === 'failed' && (
-                        <Banner
-                            tone="danger"
-                            message={getErrorMessage(state.error, t('errors.importFailed'))}
-                        />
-                    )}
+                    <TaskFailureBanner state={state} errorMessage={t('errors.importFailed')} />
                     <Button
                         label={t('review.submit', { count: acceptedCount })}
                         isDisabled={acceptedCount === 0 || query.isPlaceholderData}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../src/components/ui/IconButton';
-import { useConfirmation, useToast } from '../../src/components/ui/overlayContexts';
+import { useToast } from '../../src/components/ui/overlayContexts';
 import type { DataContext } from '../../src/database/dataContext';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
+import { useDestructiveConfirmation } from '../../src/hooks/useDestructiveConfirmation';
 import { useStackNavigation } from '../navigation/stack';
 
 interface DeleteRecordButtonProps {
@@ -16,7 +17,7 @@ interface DeleteRecordButtonProps {
 export function DeleteRecordButton({ text, deleteRecord }: DeleteRecordButtonProps): ReactNode {
     const { t } = useTranslation();
     const navigation = useStackNavigation();
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     const showToast = useToast();
     const deleteMutation = useDataMutation(deleteRecord, {
         errorMessage: text.failed,
@@ -26,19 +27,20 @@ export function DeleteRecordButton({ text, deleteRecord }: DeleteRecordButtonPro
         },
     });
 
-    async function confirmDeletion(): Promise<void> {
-        const { title, message } = text;
-        const options = { title, message, confirmLabel: t('delete'), isDestructive: true };
-        if (await requestConfirmation(options)) {
-            deleteMutation.mutate();
-        }
+    function confirmDeletion(): void {
+        confirmAction({
+            title: text.title,
+            message: text.message,
+            confirmLabel: t('delete'),
+            onConfirm: () => deleteMutation.mutate(),
+        });
     }
 
     return (
         <IconButton
             icon="trash-outline"
             accessibilityLabel={text.label}
-            onPress={() => void confirmDeletion()}
+            onPress={confirmDeletion}
         />
     );
 }

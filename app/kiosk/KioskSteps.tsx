@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
+import { RetryBanner } from '../../src/components/ui/RetryBanner';
 import { StepHeader } from '../../src/components/ui/StepHeader';
 import type { Client } from '../../src/features/clients/client';
 import { createAnswerStore } from '../../src/features/forms/answerStore';
@@ -36,7 +36,7 @@ export function KioskSteps({
     onFinished,
     onExitRequest,
 }: KioskStepsProps): ReactNode {
-    const { t } = useTranslation(['kiosk', 'common']);
+    const { t } = useTranslation('kiosk');
     const context = useDataContext();
     const [stepIndex, setStepIndex] = useState(0);
     const [completedDrafts, setCompletedDrafts] = useState<FormResponse[]>([]);
@@ -75,13 +75,9 @@ export function KioskSteps({
                 actions={<ExitButton onPress={onExitRequest} />}
             />
             {hasSaveFailed && (
-                <Banner
-                    tone="danger"
+                <RetryBanner
                     message={t('saveFailed')}
-                    action={{
-                        label: t('common:retry'),
-                        onPress: () => void answerStore.getState().retryFailedSaves(),
-                    }}
+                    onRetry={() => void answerStore.getState().retryFailedSaves()}
                 />
             )}
         </>

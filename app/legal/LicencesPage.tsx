@@ -2,13 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '../../src/components/ui/CardSegment';
+import { CardList } from '../../src/components/ui/CardList';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
 import { Sheet } from '../../src/components/ui/Sheet';
 import { Typography } from '../../src/components/ui/Typography';
-import { VirtualList } from '../../src/components/ui/VirtualList';
 import { StackHeader } from '../navigation/StackHeader';
 
 interface LicenceNotice {
@@ -33,19 +32,14 @@ export function LicencesPage(): ReactNode {
         >
             <QueryView query={query}>
                 {(notices) => (
-                    <VirtualList
+                    <CardList
                         data={notices}
-                        renderItem={({ item: notice, index }) => (
-                            <CardSegment
-                                isFirst={index === 0}
-                                isLast={index === notices.length - 1}
-                            >
-                                <ListRow
-                                    title={notice.packageName}
-                                    subtitle={notice.licenceName}
-                                    onPress={() => setOpenNotice(notice)}
-                                />
-                            </CardSegment>
+                        renderRow={(notice) => (
+                            <ListRow
+                                title={notice.packageName}
+                                subtitle={notice.licenceName}
+                                onPress={() => setOpenNotice(notice)}
+                            />
                         )}
                     />
                 )}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
-import { CardSegment } from '../../src/components/ui/CardSegment';
+import { CardList } from '../../src/components/ui/CardList';
 import { Chip } from '../../src/components/ui/Chip';
 import { ChipGroup } from '../../src/components/ui/ChipGroup';
 import { EmptyState } from '../../src/components/ui/EmptyState';
@@ -11,7 +11,6 @@ import { Column } from '../../src/components/ui/Flex';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
 import { Typography } from '../../src/components/ui/Typography';
-import { VirtualList } from '../../src/components/ui/VirtualList';
 import type { MeasureType } from '../../src/database/tables/measures';
 import { MEASURE_ICONS } from '../../src/features/measures/components/measureIcons';
 import { MeasurePlot } from '../../src/features/measures/components/MeasurePlot';
@@ -76,19 +75,15 @@ function TrendList({ measures, type }: { measures: Measure[]; type: MeasureType 
     );
 
     return (
-        <VirtualList
+        <CardList
             data={trend.entries.toReversed()}
             keyExtractor={(entry) => entry.measure.id}
             ListHeaderComponent={listHeader}
-            renderItem={({ item, index }) => (
-                <CardSegment isFirst={index === 0} isLast={index === trend.entries.length - 1}>
-                    <TrendEntryRow
-                        entry={item}
-                        onPress={() =>
-                            navigation.navigate('Measure', { measureId: item.measure.id })
-                        }
-                    />
-                </CardSegment>
+            renderRow={(item) => (
+                <TrendEntryRow
+                    entry={item}
+                    onPress={() => navigation.navigate('Measure', { measureId: item.measure.id })}
+                />
             )}
         />
     );

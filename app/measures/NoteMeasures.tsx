@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
 import { ListRow } from '../../src/components/ui/ListRow';
+import { RetryBanner } from '../../src/components/ui/RetryBanner';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import type { MeasureType } from '../../src/database/tables/measures';
 import { MeasureResults } from '../../src/features/measures/components/MeasureResults';
@@ -30,7 +30,7 @@ export function DraftMeasures({
     visitDate,
     ensureSaved,
 }: DraftMeasuresProps): ReactNode {
-    const { t } = useTranslation(['measures', 'common']);
+    const { t } = useTranslation('measures');
     const navigation = useStackNavigation();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const measuresQuery = useDataQuery(['noteMeasures', noteId], (context) =>
@@ -46,13 +46,9 @@ export function DraftMeasures({
     return (
         <>
             {measuresQuery.isError && (
-                <Banner
-                    tone="danger"
+                <RetryBanner
                     message={t('note.loadFailed')}
-                    action={{
-                        label: t('common:retry'),
-                        onPress: () => void measuresQuery.refetch(),
-                    }}
+                    onRetry={() => void measuresQuery.refetch()}
                 />
             )}
             {measuresQuery.data?.map((measure) => (

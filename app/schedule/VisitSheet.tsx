@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SheetAction } from '../../src/components/ui/ActionSheet';
+import { ActionRow, type SheetAction } from '../../src/components/ui/ActionSheet';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SegmentedControl } from '../../src/components/ui/SegmentedControl';
@@ -41,20 +41,8 @@ export function VisitSheet({ visit, isInClientFile = false, onClose }: VisitShee
     // The time and status of a visit are part of its record once the note is signed.
     const isEditable = visit.note?.status !== 'signed' || visit.status !== 'done';
 
-    function renderAction({ label, icon, isDestructive, onPress }: SheetAction): ReactNode {
-        return (
-            <ListRow
-                key={label}
-                title={label}
-                icon={icon}
-                trailingIcon={null}
-                isDestructive={isDestructive}
-                onPress={() => {
-                    onClose();
-                    onPress();
-                }}
-            />
-        );
+    function renderAction(action: SheetAction): ReactNode {
+        return <ActionRow key={action.label} action={action} onClose={onClose} />;
     }
 
     if (isIntervalSheetOpen) {
@@ -103,7 +91,7 @@ export function VisitSheet({ visit, isInClientFile = false, onClose }: VisitShee
                         label: t('actions.delete'),
                         icon: 'trash-outline',
                         isDestructive: true,
-                        onPress: () => void mutations.deleteAfterConfirmation(),
+                        onPress: mutations.deleteAfterConfirmation,
                     })}
             </RowGroup>
         </Sheet>

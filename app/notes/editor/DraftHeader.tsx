@@ -2,7 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../src/components/ui/Banner';
+import { RetryBanner } from '../../../src/components/ui/RetryBanner';
 import { formatClientName, type ClientName } from '../../../src/features/clients/client';
 import {
     useDraftField,
@@ -24,7 +24,7 @@ interface DraftHeaderProps {
 
 /** While it is mounted, leaving the screen requires confirmation. */
 function SaveFailureBanner(): ReactNode {
-    const { t } = useTranslation(['notes', 'common']);
+    const { t } = useTranslation('notes');
     const navigation = useStackNavigation();
     const editor = useNoteEditor();
     const saveError = useEditorState((state) => state.saveError);
@@ -40,10 +40,9 @@ function SaveFailureBanner(): ReactNode {
     });
 
     return (
-        <Banner
-            tone="danger"
+        <RetryBanner
             message={getErrorMessage(saveError, t('saving.failedMessage'))}
-            action={{ label: t('common:retry'), onPress: () => void editor.flushChanges() }}
+            onRetry={() => void editor.flushChanges()}
         />
     );
 }

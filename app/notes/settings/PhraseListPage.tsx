@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../designs/tokens';
 import { Button } from '../../../src/components/ui/Button';
-import { CardSegment } from '../../../src/components/ui/CardSegment';
+import { CardList } from '../../../src/components/ui/CardList';
 import { EmptyState } from '../../../src/components/ui/EmptyState';
 import { Column } from '../../../src/components/ui/Flex';
 import { HelpText } from '../../../src/components/ui/HelpText';
@@ -14,7 +14,6 @@ import { useToast } from '../../../src/components/ui/overlayContexts';
 import { QueryView, type QueryState } from '../../../src/components/ui/QueryView';
 import { Screen } from '../../../src/components/ui/Screen';
 import { Sheet } from '../../../src/components/ui/Sheet';
-import { VirtualList } from '../../../src/components/ui/VirtualList';
 import type { DataContext } from '../../../src/database/dataContext';
 import { useDataMutation } from '../../../src/hooks/useDataMutation';
 import { StackHeader } from '../../navigation/StackHeader';
@@ -93,14 +92,10 @@ export function PhraseListPage<Item extends { id: string }>({
             header={<StackHeader title={t(`${pageId}.title`)} />}
             footer={<Button icon="add" label={addLabel} onPress={() => setOpenForm({})} />}
         >
-            <VirtualList
+            <CardList
                 data={items}
                 keyExtractor={(item) => item.id}
-                renderItem={({ item, index }) => (
-                    <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-                        {renderRow(item)}
-                    </CardSegment>
-                )}
+                renderRow={renderRow}
                 ListHeaderComponent={
                     <Column gap="md" style={styles.listHeader}>
                         <HelpText text={t(`${pageId}.help`)} />

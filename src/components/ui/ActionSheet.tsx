@@ -12,6 +12,28 @@ export interface SheetAction extends LabelledAction {
     isDestructive?: boolean;
 }
 
+interface ActionRowProps {
+    action: SheetAction;
+    /** Closes the enclosing sheet before `action` runs. */
+    onClose: () => void;
+}
+
+export function ActionRow({ action, onClose }: ActionRowProps): ReactNode {
+    return (
+        <ListRow
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            trailingIcon={null}
+            isDestructive={action.isDestructive}
+            onPress={() => {
+                onClose();
+                action.onPress();
+            }}
+        />
+    );
+}
+
 interface ActionSheetProps {
     title: string;
     actions: readonly SheetAction[];
@@ -24,18 +46,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
         <Sheet title={title} onClose={onClose}>
             <RowGroup>
                 {actions.map((action) => (
-                    <ListRow
-                        key={action.label}
-                        title={action.label}
-                        subtitle={action.description}
-                        icon={action.icon}
-                        trailingIcon={null}
-                        isDestructive={action.isDestructive}
-                        onPress={() => {
-                            onClose();
-                            action.onPress();
-                        }}
-                    />
+                    <ActionRow key={action.label} action={action} onClose={onClose} />
                 ))}
             </RowGroup>
         </Sheet>

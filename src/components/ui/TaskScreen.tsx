@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { CancellableTask } from '../../hooks/useCancellableTask';
-import { getErrorMessage } from '../../utils/errorMessage';
-import { Banner } from './Banner';
 import { ProgressCard } from './ProgressCard';
 import { Screen, type ScreenProps } from './Screen';
+import { TaskFailureBanner } from './TaskFailureBanner';
 
 interface TaskScreenProps extends ScreenProps {
     task: CancellableTask;
@@ -30,9 +29,7 @@ export function TaskScreen({
     return (
         <Screen width="form" footer={state.status !== 'running' && footer} {...screenProps}>
             {heading}
-            {state.status === 'failed' && (
-                <Banner tone="danger" message={getErrorMessage(state.error, errorMessage)} />
-            )}
+            <TaskFailureBanner state={state} errorMessage={errorMessage} />
             {state.status === 'running' ? (
                 <ProgressCard
                     title={progressTitle}

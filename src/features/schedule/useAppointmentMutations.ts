@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation, useToast } from '../../components/ui/overlayContexts';
+import { useToast } from '../../components/ui/overlayContexts';
 import { useDataMutation } from '../../hooks/useDataMutation';
+import { useDestructiveConfirmation } from '../../hooks/useDestructiveConfirmation';
 import { usePermissionDialog } from '../../hooks/usePermissionDialog';
 import type { Appointment, AppointmentStatus } from './appointment';
 import { changeAppointmentStatus, deleteAppointmentAndEvent } from './appointmentChanges';
@@ -11,7 +12,7 @@ import { useChangeToast } from './useChangeToast';
 interface AppointmentMutations {
     changeStatus: (status: AppointmentStatus) => void;
     exportToCalendar: () => void;
-    deleteAfterConfirmation: () => Promise<void>;
+    deleteAfterConfirmation: () => void;
 }
 
 export function useAppointmentMutations({
@@ -22,7 +23,7 @@ export function useAppointmentMutations({
     const showToast = useToast();
     const showChangeToast = useChangeToast();
     const showPermissionDialog = usePermissionDialog();
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
 
     const statusMutation = useDataMutation(
         (context, status: AppointmentStatus) => changeAppointmentStatus(context, id, status),
@@ -52,17 +53,14 @@ export function useAppointmentMutations({
     return {
         changeStatus: statusMutation.mutate,
         exportToCalendar: () => exportMutation.mutate(id),
-        async deleteAfterConfirmation() {
-            const isConfirmed = await requestConfirmation({
+        deleteAfterConfirmation() {
+            confirmAction({
                 title: t('deletion.title'),
                 message: t('deletion.message'),
                 confirmLabel: t('common:delete'),
                 cancelLabel: t('deletion.keep'),
-                isDestructive: true,
+                onConfirm: () => deleteMutation.mutate(id),
             });
-            if (isConfirmed) {
-                deleteMutation.mutate(id);
-            }
         },
     };
 }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../../designs/tokens';
-import { CardSegment } from '../../../components/ui/CardSegment';
+import { CardList } from '../../../components/ui/CardList';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { Column, Row } from '../../../components/ui/Flex';
 import { HelpText } from '../../../components/ui/HelpText';
 import { Typography } from '../../../components/ui/Typography';
-import { VirtualList } from '../../../components/ui/VirtualList';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { joinDetails } from '../../../utils/text';
 import type { AcceptedRow, ImportPlan, RowReport } from '../importPlan';
@@ -99,7 +98,7 @@ export function ImportRowList({
     );
 
     return (
-        <VirtualList
+        <CardList
             data={rows}
             keyExtractor={(row) => String(row.rowNumber)}
             ListHeaderComponent={
@@ -108,11 +107,7 @@ export function ImportRowList({
                     {plan.isComplete && categoryTabs}
                 </Column>
             }
-            renderItem={({ item, index }) => (
-                <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
-                    <ImportRow row={item} category={category} />
-                </CardSegment>
-            )}
+            renderRow={(item) => <ImportRow row={item} category={category} />}
         />
     );
 }

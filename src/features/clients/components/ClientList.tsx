@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '../../../components/ui/CardSegment';
+import { CardList } from '../../../components/ui/CardList';
 import { InitialsAvatar } from '../../../components/ui/InitialsAvatar';
 import { ListRow } from '../../../components/ui/ListRow';
 import { QueryView } from '../../../components/ui/QueryView';
-import { VirtualList } from '../../../components/ui/VirtualList';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { formatClientName } from '../client';
@@ -39,21 +38,19 @@ export function ClientList({
     return (
         <QueryView query={query}>
             {(clients) => (
-                <VirtualList
+                <CardList
                     data={clients}
                     keyExtractor={(client) => client.id}
                     onEndReached={query.loadNextPage}
                     ListEmptyComponent={emptyState}
-                    renderItem={({ item: client, index }) => (
-                        <CardSegment isFirst={index === 0} isLast={index === clients.length - 1}>
-                            <ListRow
-                                leading={<InitialsAvatar name={formatClientName(client)} />}
-                                title={formatClientName(client)}
-                                subtitle={describeLastVisit(client)}
-                                isSelected={client.id === selectedId}
-                                onPress={() => onSelect(client.id)}
-                            />
-                        </CardSegment>
+                    renderRow={(client) => (
+                        <ListRow
+                            leading={<InitialsAvatar name={formatClientName(client)} />}
+                            title={formatClientName(client)}
+                            subtitle={describeLastVisit(client)}
+                            isSelected={client.id === selectedId}
+                            onPress={() => onSelect(client.id)}
+                        />
                     )}
                 />
             )}

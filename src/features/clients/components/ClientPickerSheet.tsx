@@ -1,13 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { layout, spacing } from '../../../../designs/tokens';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Column } from '../../../components/ui/Flex';
-import { SearchField } from '../../../components/ui/SearchField';
 import { Sheet } from '../../../components/ui/Sheet';
+import { SheetSearchField } from '../../../components/ui/SheetSearchField';
 import { useDataMutation } from '../../../hooks/useDataMutation';
 import { parsePhoneQuery } from '../../../utils/searchText';
 import { formatClientName, parseFullName } from '../client';
@@ -31,13 +28,12 @@ function ClientPicker({ onSelect }: ClientPickerProps): ReactNode {
 
     return (
         <>
-            <Column gap="sm" style={styles.controls}>
-                <SearchField
-                    label={t('picker.search')}
-                    autoCapitalize="words"
-                    value={searchText}
-                    onChangeText={setSearchText}
-                />
+            <SheetSearchField
+                label={t('picker.search')}
+                autoCapitalize="words"
+                value={searchText}
+                onChangeText={setSearchText}
+            >
                 {name !== '' && parsePhoneQuery(searchText) === null && (
                     <>
                         <Button
@@ -50,7 +46,7 @@ function ClientPicker({ onSelect }: ClientPickerProps): ReactNode {
                         <DuplicateBanner details={newClientName} onOpen={onSelect} />
                     </>
                 )}
-            </Column>
+            </SheetSearchField>
             <ClientList
                 filter={{ searchText, isArchived: false }}
                 onSelect={onSelect}
@@ -85,7 +81,3 @@ export function ClientPickerSheet({ title, onSelect, onClose }: ClientPickerShee
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    controls: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
-});

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { Banner } from '../../../components/ui/Banner';
+import type { ColorName } from '../../../../designs/theme';
+import { RetryBanner } from '../../../components/ui/RetryBanner';
 import { useTheme } from '../../../components/ui/useTheme';
 import { useDataContext } from '../../../hooks/useDataContext';
 import { getErrorMessage } from '../../../utils/errorMessage';
-import type { ColorName } from '../../../../designs/theme';
 import { readStoredFile } from '../storedFiles';
 
 interface StoredSignatureProps {
@@ -41,10 +41,9 @@ export function StoredSignature({
 
     if (error !== null) {
         return (
-            <Banner
-                tone="danger"
+            <RetryBanner
                 message={getErrorMessage(error, t('loadFailedTitle'))}
-                action={{ label: t('retry'), onPress: () => void refetch() }}
+                onRetry={() => void refetch()}
             />
         );
     }

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../../../components/ui/Flex';
-import { Icon } from '../../../components/ui/Icon';
-import { Typography } from '../../../components/ui/Typography';
+import { StatusLabel } from '../../../components/ui/StatusLabel';
 
 const STATUS_STYLES = {
     draft: { icon: 'time-outline', color: 'warningText' },
@@ -18,13 +16,5 @@ export interface StatusLineProps {
 }
 
 export function StatusLine({ status, text }: StatusLineProps): ReactNode {
-    const { icon, color } = STATUS_STYLES[status];
-    return (
-        <Row gap="xs">
-            <Icon name={icon} color={color} size="sm" />
-            <Typography variant="captionStrong" color={color}>
-                {text}
-            </Typography>
-        </Row>
-    );
+    return <StatusLabel {...STATUS_STYLES[status]} text={text} />;
 }

@@ -1,13 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing } from '../../../../designs/tokens';
-import { CardSegment } from '../../../components/ui/CardSegment';
+import { CardList } from '../../../components/ui/CardList';
 import { ListRow } from '../../../components/ui/ListRow';
-import { SearchField } from '../../../components/ui/SearchField';
 import { Sheet } from '../../../components/ui/Sheet';
-import { VirtualList } from '../../../components/ui/VirtualList';
+import { SheetSearchField } from '../../../components/ui/SheetSearchField';
 import { listMuscleOptions } from '../measureCatalogue';
 
 interface MusclePickerProps {
@@ -16,29 +13,25 @@ interface MusclePickerProps {
 
 function MusclePicker({ onAdd }: MusclePickerProps): ReactNode {
     const { t } = useTranslation('measures', { keyPrefix: 'mmt' });
-    const [query, setQuery] = useState('');
-    const options = listMuscleOptions(query);
+    const [searchText, setSearchText] = useState('');
+    const options = listMuscleOptions(searchText);
     return (
         <>
-            <View style={styles.search}>
-                <SearchField
-                    label={t('search')}
-                    autoCapitalize="sentences"
-                    value={query}
-                    onChangeText={setQuery}
-                />
-            </View>
-            <VirtualList
+            <SheetSearchField
+                label={t('search')}
+                autoCapitalize="sentences"
+                value={searchText}
+                onChangeText={setSearchText}
+            />
+            <CardList
                 data={options}
-                renderItem={({ item, index }) => (
-                    <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
-                        <ListRow
-                            title={item.label}
-                            subtitle={item.description}
-                            trailingIcon="add"
-                            onPress={() => onAdd(item.muscle, item.isMidline)}
-                        />
-                    </CardSegment>
+                renderRow={(item) => (
+                    <ListRow
+                        title={item.label}
+                        subtitle={item.description}
+                        trailingIcon="add"
+                        onPress={() => onAdd(item.muscle, item.isMidline)}
+                    />
                 )}
             />
         </>
@@ -56,7 +49,3 @@ export function MuscleSheet({
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    search: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
-});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Flex';
-import { Icon } from '../../../components/ui/Icon';
+import { StatusLabel } from '../../../components/ui/StatusLabel';
 import { Typography } from '../../../components/ui/Typography';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
@@ -27,17 +27,11 @@ export function NoteSummaryCard({ note, onPress }: NoteSummaryCardProps): ReactN
     const dateText = useDateFormatter().formatWeekdayDate(note.visitDate, useToday());
     const statusText = t(`status.${note.status}`);
     const previewText = note.previewText || t('history.noText');
-    const { icon, color } = STATUS_STYLES[note.status];
     return (
         <Card accessibilityLabel={`${dateText}, ${statusText}, ${previewText}`} onPress={onPress}>
             <Row justify="space-between" gap="xs" wraps>
                 <Typography variant="title">{dateText}</Typography>
-                <Row gap="xs">
-                    <Icon name={icon} color={color} size="sm" />
-                    <Typography variant="captionMedium" color={color}>
-                        {statusText}
-                    </Typography>
-                </Row>
+                <StatusLabel {...STATUS_STYLES[note.status]} text={statusText} />
             </Row>
             <Typography color="textSecondary" numberOfLines={2}>
                 {previewText}

@@ -1,15 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { layout, spacing } from '../../../../../designs/tokens';
-import { CardSegment } from '../../../../components/ui/CardSegment';
+import { CardList } from '../../../../components/ui/CardList';
 import { FieldError } from '../../../../components/ui/FieldFrame';
-import { Column } from '../../../../components/ui/Flex';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { QueryView } from '../../../../components/ui/QueryView';
-import { SearchField } from '../../../../components/ui/SearchField';
-import { VirtualList } from '../../../../components/ui/VirtualList';
+import { SheetSearchField } from '../../../../components/ui/SheetSearchField';
 import { useDataQuery } from '../../../../hooks/useDataQuery';
 import { joinDetails } from '../../../../utils/text';
 import { parseDiagnosisCode } from '../../codes/diagnosisCode';
@@ -49,38 +45,32 @@ export function DiagnosisPicker({ selectedCodes, onSelect }: DiagnosisPickerProp
 
     return (
         <>
-            <Column gap="sm" style={styles.controls}>
-                <SearchField
-                    label={t('diagnoses.search')}
-                    enterKeyHint="done"
-                    value={searchText}
-                    onChangeText={setSearchText}
-                    onSubmitEditing={submitSearchText}
-                />
+            <SheetSearchField
+                label={t('diagnoses.search')}
+                enterKeyHint="done"
+                value={searchText}
+                onChangeText={setSearchText}
+                onSubmitEditing={submitSearchText}
+            >
                 {(suggestions.length === 0 || searchText === rejectedText) && (
                     <FieldError message={t('errors.diagnosisCode', { text: searchText.trim() })} />
                 )}
-            </Column>
+            </SheetSearchField>
             <QueryView query={usedCodesQuery}>
                 {() => (
-                    <VirtualList
+                    <CardList
                         data={suggestions}
                         keyExtractor={({ code }) => code}
-                        renderItem={({ item, index }) => {
+                        renderRow={(item) => {
                             const isSelected = selectedCodes.includes(item.code);
                             return (
-                                <CardSegment
-                                    isFirst={index === 0}
-                                    isLast={index === suggestions.length - 1}
-                                >
-                                    <ListRow
-                                        title={item.code}
-                                        subtitle={describeSuggestion(item)}
-                                        isSelected={isSelected}
-                                        trailingIcon={isSelected ? 'checkmark' : 'add'}
-                                        onPress={() => onSelect(item.code)}
-                                    />
-                                </CardSegment>
+                                <ListRow
+                                    title={item.code}
+                                    subtitle={describeSuggestion(item)}
+                                    isSelected={isSelected}
+                                    trailingIcon={isSelected ? 'checkmark' : 'add'}
+                                    onPress={() => onSelect(item.code)}
+                                />
                             );
                         }}
                     />
@@ -89,7 +79,3 @@ export function DiagnosisPicker({ selectedCodes, onSelect }: DiagnosisPickerProp
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    controls: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
-});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/ui/Button';
 import { Row } from '../../../../components/ui/Flex';
-import { useConfirmation } from '../../../../components/ui/overlayContexts';
 import { useDataMutation } from '../../../../hooks/useDataMutation';
+import { useDestructiveConfirmation } from '../../../../hooks/useDestructiveConfirmation';
 import { replaceLogo, replaceSignature } from '../practiceImages';
 
 const IMAGE_KINDS = {
@@ -27,22 +27,19 @@ export function PracticeImageActions({
     onReplace,
 }: PracticeImageActionsProps): ReactNode {
     const { t } = useTranslation(['billing', 'common']);
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     const { icon, replaceImage } = IMAGE_KINDS[kind];
     const removeMutation = useDataMutation((context) => replaceImage(context, null), {
         errorMessage: t('common:saveFailed'),
     });
 
-    async function confirmRemoval(): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmRemoval(): void {
+        confirmAction({
             title: t(`${kind}.removeTitle`),
             message: t('settings.issuedUnchanged'),
             confirmLabel: t('common:remove'),
-            isDestructive: true,
+            onConfirm: () => removeMutation.mutate(),
         });
-        if (isConfirmed) {
-            removeMutation.mutate();
-        }
     }
 
     return (
@@ -61,7 +58,7 @@ export function PracticeImageActions({
                     isCompact
                     label={t('common:remove')}
                     accessibilityLabel={t(`${kind}.remove`)}
-                    onPress={() => void confirmRemoval()}
+                    onPress={confirmRemoval}
                 />
             )}
         </Row>

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/Button';
 import { Row } from '../../../../components/ui/Flex';
 import { FormInput } from '../../../../components/ui/FormInput';
-import { useConfirmation } from '../../../../components/ui/overlayContexts';
 import { useDataMutation } from '../../../../hooks/useDataMutation';
+import { useDestructiveConfirmation } from '../../../../hooks/useDestructiveConfirmation';
 import { useUnsavedInput } from '../../../../hooks/useUnsavedInput';
 import {
     deleteBillingService,
@@ -26,7 +26,7 @@ interface ServiceFormProps {
 /** The content of a Sheet. */
 export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
     const { t } = useTranslation(['billing', 'common']);
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     const form = useForm({
         resolver: zodResolver(serviceFormSchema),
         defaultValues: toServiceFormValues(service),
@@ -40,16 +40,13 @@ export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
         saveMutation.mutate({ ...details, id: service?.id }),
     );
 
-    async function confirmDeletion(serviceId: string): Promise<void> {
-        const isConfirmed = await requestConfirmation({
+    function confirmDeletion(serviceId: string): void {
+        confirmAction({
             title: t('services.deleteTitle'),
             message: t('settings.issuedUnchanged'),
             confirmLabel: t('common:delete'),
-            isDestructive: true,
+            onConfirm: () => deleteMutation.mutate(serviceId),
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(serviceId);
-        }
     }
 
     return (
@@ -80,7 +77,7 @@ export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
                 <Button
                     variant="dangerLink"
                     label={t('services.delete')}
-                    onPress={() => void confirmDeletion(service.id)}
+                    onPress={() => confirmDeletion(service.id)}
                 />
             )}
         </>

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { radii } from '../../../../../designs/tokens';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { OverflowMenu } from '../../../../components/ui/OverflowMenu';
-import { useConfirmation, useToast } from '../../../../components/ui/overlayContexts';
+import { useToast } from '../../../../components/ui/overlayContexts';
 import { createStyleHook } from '../../../../components/ui/useTheme';
 import { useDataMutation } from '../../../../hooks/useDataMutation';
+import { useDestructiveConfirmation } from '../../../../hooks/useDestructiveConfirmation';
 import { deleteChartImage, renameChartImage, type ChartImage } from '../../chartImageRepository';
 import { filterSurfaceMarks } from '../../chartMark';
 import { getImageSurface } from '../../chartSurface';
@@ -23,7 +24,7 @@ export function ChartImageRow({ editor, image }: ChartImageRowProps): ReactNode 
     const { t } = useTranslation(['chart', 'common']);
     const styles = useStyles();
     const showToast = useToast();
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     const [isRenaming, setIsRenaming] = useState(false);
     const { id, name } = image;
     const surface = getImageSurface(image);
@@ -42,21 +43,18 @@ export function ChartImageRow({ editor, image }: ChartImageRowProps): ReactNode 
         onSuccess: editor.history.clearHistory,
     });
 
-    async function confirmDeletion(): Promise<void> {
+    function confirmDeletion(): void {
         // The repository checks stored marks only, and these may be unsaved.
         if (marks.length > 0) {
             showToast({ message: t('images.inUse'), tone: 'error' });
             return;
         }
-        const isConfirmed = await requestConfirmation({
+        confirmAction({
             title: t('images.deleteTitle', { name }),
             message: t('images.deleteMessage'),
             confirmLabel: t('common:delete'),
-            isDestructive: true,
+            onConfirm: () => deleteMutation.mutate(image),
         });
-        if (isConfirmed) {
-            deleteMutation.mutate(image);
-        }
     }
 
     return (
@@ -91,7 +89,7 @@ export function ChartImageRow({ editor, image }: ChartImageRowProps): ReactNode 
                                 icon: 'trash-outline',
                                 label: t('common:delete'),
                                 isDestructive: true,
-                                onPress: () => void confirmDeletion(),
+                                onPress: confirmDeletion,
                             },
                         ]}
                     />

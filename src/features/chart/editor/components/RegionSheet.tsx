@@ -1,15 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { layout, spacing } from '../../../../../designs/tokens';
-import { CardSegment } from '../../../../components/ui/CardSegment';
+import { CardList } from '../../../../components/ui/CardList';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { ListRow } from '../../../../components/ui/ListRow';
-import { SearchField } from '../../../../components/ui/SearchField';
 import { Sheet } from '../../../../components/ui/Sheet';
-import { VirtualList } from '../../../../components/ui/VirtualList';
+import { SheetSearchField } from '../../../../components/ui/SheetSearchField';
 import type { BodyView } from '../../../../database/tables/chart';
 import { joinDetails } from '../../../../utils/text';
 import type { ChartMark } from '../../chartMark';
@@ -81,17 +78,11 @@ function RegionList(listProps: RegionListProps): ReactNode {
     const options = filterRegionOptions(allOptions, searchText);
     return (
         <>
-            <View style={styles.search}>
-                <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-            </View>
-            <VirtualList
+            <SheetSearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+            <CardList
                 data={options}
                 keyExtractor={({ region }) => region.id}
-                renderItem={({ item, index }) => (
-                    <CardSegment isFirst={index === 0} isLast={index === options.length - 1}>
-                        <RegionRow {...listProps} option={item} />
-                    </CardSegment>
-                )}
+                renderRow={(item) => <RegionRow {...listProps} option={item} />}
                 ListEmptyComponent={
                     <EmptyState
                         icon="search-outline"
@@ -128,7 +119,3 @@ export function RegionSheet({
         </Sheet>
     );
 }
-
-const styles = StyleSheet.create({
-    search: { paddingHorizontal: layout.gutter, paddingBottom: spacing.sm },
-});
