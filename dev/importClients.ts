@@ -4,7 +4,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { hasNameColumn } from '../src/features/client-import/columnMapping';
-import { buildImportPlan, getDefaultOptions } from '../src/features/client-import/importPlan';
+import { buildImportPlan, getDefaultImportOptions } from '../src/features/client-import/importPlan';
 import { DATE_ORDERS } from '../src/features/client-import/importedDate';
 import { readCsvFile } from '../src/features/client-import/readImportFile';
 import { i18n } from '../src/i18n/i18n';
@@ -27,7 +27,7 @@ async function printClientImport([fileArgument, orderArgument]: string[]): Promi
     // npm runs a script in the package root and passes the caller's directory in INIT_CWD.
     const filePath = path.resolve(process.env.INIT_CWD ?? '', fileArgument);
     const table = await readCsvFile(nodeFileStore, filePath);
-    const options = { ...getDefaultOptions(table), dateOrder };
+    const options = { ...getDefaultImportOptions(table), dateOrder };
     const plan = buildImportPlan(table, options, [], toCalendarDate(new Date()));
     if (!hasNameColumn(options.mapping)) {
         throw new UserFacingError(i18n.t('clientImport:errors.noNameColumn'));

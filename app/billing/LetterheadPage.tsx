@@ -17,7 +17,10 @@ import {
 } from '../../src/features/billing/billingSettingsRepository';
 import { LetterheadPreview } from '../../src/features/billing/settings/components/LetterheadPreview';
 import { LogoCard } from '../../src/features/billing/settings/components/LogoCard';
-import { saveLetterhead, type Letterhead } from '../../src/features/billing/settings/letterhead';
+import {
+    saveLetterhead,
+    type LetterheadSettings,
+} from '../../src/features/billing/settings/letterhead';
 import { usePractice } from '../../src/features/practice/usePractice';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
@@ -32,7 +35,7 @@ function LetterheadForm({ settings }: { settings: BillingSettings }): ReactNode 
     const { t } = useTranslation(['billing', 'common']);
     const showToast = useToast();
     const practice = usePractice();
-    const form = useForm<Letterhead>({
+    const form = useForm<LetterheadSettings>({
         defaultValues: { letterheadText: practice.letterheadText, paperSize: settings.paperSize },
     });
     const letterheadText = useWatch({ control: form.control, name: 'letterheadText' });

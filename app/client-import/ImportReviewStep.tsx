@@ -14,7 +14,10 @@ import { ColumnMappingCard } from '../../src/features/client-import/components/C
 import { DateOrderQuestion } from '../../src/features/client-import/components/DateOrderQuestion';
 import { ImportRowList } from '../../src/features/client-import/components/ImportRowList';
 import { importClients, previewImport } from '../../src/features/client-import/importClients';
-import { getDefaultOptions, type ImportPlan } from '../../src/features/client-import/importPlan';
+import {
+    getDefaultImportOptions,
+    type ImportPlan,
+} from '../../src/features/client-import/importPlan';
 import type { ImportFile } from '../../src/features/client-import/readImportFile';
 import { useCancellableTask } from '../../src/hooks/useCancellableTask';
 import { useDataContext } from '../../src/hooks/useDataContext';
@@ -37,7 +40,7 @@ export function ImportReviewStep({
     const context = useDataContext();
     const queryClient = useQueryClient();
     const { state, startTask, cancelTask } = useCancellableTask();
-    const [options, setOptions] = useState(() => getDefaultOptions(table));
+    const [options, setOptions] = useState(() => getDefaultImportOptions(table));
     // Identifies `table`, which is too large for a query key.
     const tableId = useId();
     const query = useDataQuery(

@@ -37,6 +37,6 @@ export interface AppArea {
     /** Icon buttons in the header of the client file. */
     clientActions?: ComponentType<ClientProps>[];
     settingsPages?: SettingsPage[];
-    /** Components without output that stay mounted beside the navigator. */
+    /** Components that stay mounted beside the navigator and render at most an overlay. */
     backgroundTasks?: ComponentType[];
 }

@@ -8,11 +8,10 @@ import { IconButton } from '../../src/components/ui/IconButton';
 import { InitialsAvatar } from '../../src/components/ui/InitialsAvatar';
 import { ListRow } from '../../src/components/ui/ListRow';
 import { formatClientName } from '../../src/features/clients/client';
+import { useLastVisitFormatter } from '../../src/features/clients/useLastVisitFormatter';
 import type { DueClient } from '../../src/features/schedule/dueClientRepository';
 import { useRebookingMessage } from '../../src/features/schedule/useRebookingMessage';
 import type { RecentClient } from '../../src/features/today/todayRepository';
-import { useToday } from '../../src/hooks/useCurrentTime';
-import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import { useStackNavigation } from '../navigation/stack';
 
 interface ClientRowProps extends PropsWithChildren {
@@ -64,19 +63,12 @@ export function DueClientRow({ item: client }: { item: DueClient }): ReactNode {
 }
 
 export function RecentClientRow({ item: client }: { item: RecentClient }): ReactNode {
-    const { t } = useTranslation(['today', 'clients']);
+    const { t } = useTranslation('today');
     const navigation = useStackNavigation();
-    const formatter = useDateFormatter();
-    const today = useToday();
+    const formatLastVisit = useLastVisitFormatter();
     const clientId = client.id;
     const name = formatClientName(client);
-    const lastVisitDate = client.lastNoteDate ?? client.importedLastVisitDate;
-    const subtitle =
-        lastVisitDate === null
-            ? t('clients:list.noVisits')
-            : t('clients:list.lastVisit', {
-                  date: formatter.formatCompactDate(lastVisitDate, today),
-              });
+    const subtitle = formatLastVisit(client.lastNoteDate ?? client.importedLastVisitDate);
     return (
         <ClientRow clientId={clientId} name={name} subtitle={subtitle}>
             {client.lastNoteDate !== null && (

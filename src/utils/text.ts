@@ -5,3 +5,9 @@ export const BLANK_VALUE = '–';
 export function joinDetails(details: readonly (string | false | 0 | null | undefined)[]): string {
     return details.filter(Boolean).join(' · ');
 }
+
+/** `maxLength` is in code points and excludes the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+    const codePoints = [...text];
+    return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength).join('')}…` : text;
+}

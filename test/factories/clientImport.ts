@@ -1,10 +1,10 @@
-import type { ClientIdentity } from '../../src/features/client-import/duplicateIndex';
 import {
     buildImportPlan,
-    getDefaultOptions,
+    getDefaultImportOptions,
     type ImportOptions,
 } from '../../src/features/client-import/importPlan';
 import { parseCsvTable } from '../../src/features/client-import/parseCsvTable';
+import type { ClientIdentity } from '../../src/features/pdf-export/templates/factList';
 
 /** A string is encoded as UTF-8. */
 export function buildCsvTable(content: string | Uint8Array) {
@@ -18,7 +18,7 @@ export function buildTestPlan(
     existingClients: ClientIdentity[] = [],
 ) {
     const table = buildCsvTable(content);
-    const allOptions = { ...getDefaultOptions(table), ...options };
+    const allOptions = { ...getDefaultImportOptions(table), ...options };
     return buildImportPlan(table, allOptions, existingClients, '2027-01-12');
 }
 

@@ -56,13 +56,13 @@ export function PhraseListPage<Item extends { id: string }>({
     const items = query.data ?? [];
     const errorMessage = t('common:saveFailed');
 
-    const restoration = useDataMutation(restoreItem, { errorMessage });
-    const deletion = useDataMutation((context, item: Item) => deleteItem(context, item.id), {
+    const restoreMutation = useDataMutation(restoreItem, { errorMessage });
+    const deleteMutation = useDataMutation((context, item: Item) => deleteItem(context, item.id), {
         errorMessage,
         onSuccess: (_result, item) =>
             showToast({
                 message: t(`${pageId}.deleted`),
-                action: { label: t('common:undo'), onPress: () => restoration.mutate(item) },
+                action: { label: t('common:undo'), onPress: () => restoreMutation.mutate(item) },
             }),
     });
 
@@ -78,7 +78,7 @@ export function PhraseListPage<Item extends { id: string }>({
                         icon="trash-outline"
                         color="textSecondary"
                         accessibilityLabel={t('deleteItem', { text: rowText.title })}
-                        onPress={() => deletion.mutate(item)}
+                        onPress={() => deleteMutation.mutate(item)}
                     />
                 }
             />

@@ -7,7 +7,9 @@ import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { Invoice, Payment } from './invoice';
 import { toInvoice, toPaymentColumns } from './invoiceRow';
 
-export interface UnpaidBalance {
+const RECENT_INVOICE_COUNT = 2_000;
+
+interface UnpaidBalance {
     currencyCode: string;
     balanceCents: number;
     invoiceCount: number;
@@ -121,4 +123,30 @@ export function voidInvoice(context: DataContext, invoiceId: string): Promise<vo
             recordId: invoiceId,
         });
     });
+}
+
+/** The codes on the practice's recent invoices, most recently used first. */
+export async function listUsedDiagnosisCodes({ database }: DataContext): Promise<string[]> {
+    const { rows } = await sql<{ code: string }>`
+        SELECT diagnosis.value AS code
+        FROM (
+            SELECT number, icd10 FROM invoice WHERE voided_at IS NULL
+            ORDER BY number DESC LIMIT ${RECENT_INVOICE_COUNT}
+        ) AS recent, json_each(recent.icd10) AS diagnosis
+        GROUP BY code ORDER BY max(recent.number) DESC, code
+    `.execute(database);
+    return rows.map(({ code }) => code);
+}
+
+export async function isFileUsedByInvoice(
+    { database }: DataContext,
+    fileId: string,
+): Promise<boolean> {
+    const invoice = await database
+        .selectFrom('invoice')
+        .select('id')
+        .where((builder) => builder.or({ logoFileId: fileId, signatureFileId: fileId }))
+        .limit(1)
+        .executeTakeFirst();
+    return invoice !== undefined;
 }

@@ -1,7 +1,6 @@
-import Mustache from 'mustache';
-
 import { lightTheme } from '../../../designs/lightTheme';
 import { BODY_VIEWS, type BodyView } from '../../database/tables/chart';
+import { escapeMarkup } from '../../utils/escapeMarkup';
 import { getArtwork } from './artwork';
 import type { ChartMark } from './chartMark';
 import type { ChartSnapshot } from './chartSnapshot';
@@ -22,17 +21,13 @@ type Attributes = Record<string, string | number | undefined>;
 function renderElement(tagName: string, attributes: Attributes, children: string[] = []): string {
     const attributeText = Object.entries(attributes)
         .filter(([, value]) => value !== undefined)
-        .map(([name, value]) => ` ${name}="${escapeXml(String(value))}"`)
+        .map(([name, value]) => ` ${name}="${escapeMarkup(value)}"`)
         .join('');
     return `<${tagName}${attributeText}>${children.join('')}</${tagName}>`;
 }
 
-function escapeXml(text: string): string {
-    return text.replace(/[&<>"']/g, Mustache.escape);
-}
-
 function renderText(text: string, attributes: Attributes): string {
-    return renderElement('text', { 'text-anchor': 'middle', ...attributes }, [escapeXml(text)]);
+    return renderElement('text', { 'text-anchor': 'middle', ...attributes }, [escapeMarkup(text)]);
 }
 
 function getFigureId(view: BodyView): string {

@@ -37,7 +37,7 @@ export function getMarkScale(displayScale: number, display: ChartDisplay): numbe
     return symbolSize / GLYPH_SIZE / displayScale;
 }
 
-function layOutLabel(text: string, { x, y }: Point, markScale: number): MarkGeometry['textLines'] {
+function layoutLabel(text: string, { x, y }: Point, markScale: number): MarkGeometry['textLines'] {
     const fontSize = LABEL_FONT_SIZE * markScale;
     return (text.match(LABEL_LINE_PATTERN) ?? []).map((lineText, lineIndex) => ({
         text: lineText,
@@ -57,7 +57,7 @@ export function getMarkGeometry(mark: ChartMark, surface: Size, markScale: numbe
     const translation = `translate(${center.x.toFixed(2)} ${center.y.toFixed(2)})`;
     const transform = `${translation} scale(${markScale.toFixed(3)})`;
     if (mark.kind === 'label') {
-        const textLines = layOutLabel(mark.text, center, markScale);
+        const textLines = layoutLabel(mark.text, center, markScale);
         return { path: { ...LABEL_POINTER, transform }, textLines };
     }
     const d = getGlyphPath(mark.symbolIndex);

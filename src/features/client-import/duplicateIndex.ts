@@ -1,16 +1,16 @@
 import { extractDigits, normalizeSearchText, parsePhoneQuery } from '../../utils/searchText';
 import { formatClientName, type Client } from '../clients/client';
 
-export type ClientIdentity = Pick<Client, 'firstName' | 'lastName' | 'dob' | 'phone' | 'email'>;
+export type ComparableClient = Pick<Client, 'firstName' | 'lastName' | 'dob' | 'phone' | 'email'>;
 
 interface DuplicateIndex<Entry> {
     /** Call it again after `entry.client` gains a field. */
     addEntry: (entry: Entry) => void;
-    findDuplicate: (client: ClientIdentity) => Entry | undefined;
+    findDuplicate: (client: ComparableClient) => Entry | undefined;
 }
 
 /** `detailKeys` combine the name with each of the birth date, phone and email that is set. */
-function buildKeys(client: ClientIdentity): { nameKey: string; detailKeys: string[] } {
+function buildKeys(client: ComparableClient): { nameKey: string; detailKeys: string[] } {
     const { dob, phone, email } = client;
     const nameKey = normalizeSearchText(formatClientName(client));
     const details = [dob, phone && parsePhoneQuery(extractDigits(phone)), email?.toLowerCase()];
@@ -21,7 +21,7 @@ function getNameOnlyKey(nameKey: string): string {
     return `${nameKey}\n`;
 }
 
-function hasOnlyName({ dob, phone, email }: ClientIdentity): boolean {
+function hasOnlyName({ dob, phone, email }: ComparableClient): boolean {
     return dob === null && phone === null && email === null;
 }
 
@@ -31,7 +31,7 @@ function hasOnlyName({ dob, phone, email }: ClientIdentity): boolean {
  * and child can share a name and a phone.
  */
 export function createDuplicateIndex<
-    Entry extends { client: ClientIdentity },
+    Entry extends { client: ComparableClient },
 >(): DuplicateIndex<Entry> {
     const entriesByKey = new Map<string, Set<Entry>>();
 

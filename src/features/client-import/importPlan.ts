@@ -2,7 +2,7 @@ import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
 import { detectColumnMapping, hasNameColumn, type ColumnMapping } from './columnMapping';
 import { getCellText, type CsvRow, type CsvTable } from './csvTable';
-import { createDuplicateIndex, type ClientIdentity } from './duplicateIndex';
+import { createDuplicateIndex, type ComparableClient } from './duplicateIndex';
 import { detectDateOrder, type DateOrder } from './importedDate';
 import { parseClientRow, type ImportedClient, type RowFormat } from './parseClientRow';
 
@@ -41,7 +41,7 @@ export interface ImportPlan extends ClassifiedRows {
     isComplete: boolean;
 }
 
-export function getDefaultOptions({ firstRow, isHeaderRecognized }: CsvTable): ImportOptions {
+export function getDefaultImportOptions({ firstRow, isHeaderRecognized }: CsvTable): ImportOptions {
     const containsContactData = firstRow.cells.some((cell) => /@|\d{3}/.test(cell));
     return {
         mapping: detectColumnMapping(firstRow.cells),
@@ -69,7 +69,7 @@ function classifyRows(
     rows: readonly CsvRow[],
     format: RowFormat,
     omitsInvalidValues: boolean,
-    existingClients: readonly ClientIdentity[],
+    existingClients: readonly ComparableClient[],
 ): ClassifiedRows {
     const existingIndex = createDuplicateIndex();
     existingClients.forEach((client) => existingIndex.addEntry({ client }));
@@ -113,7 +113,7 @@ function classifyRows(
 export function buildImportPlan(
     table: CsvTable,
     options: ImportOptions,
-    existingClients: readonly ClientIdentity[],
+    existingClients: readonly ComparableClient[],
     today: CalendarDate,
 ): ImportPlan {
     const { mapping, hasHeader, omitsInvalidValues } = options;

@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
+import { truncateText } from '../../utils/text';
 import { TEXT_LIMITS } from '../../utils/textLimits';
 import { formatClientName, parseFullName, type Client, type ClientName } from '../clients/client';
 import {
@@ -77,7 +78,7 @@ function describeInvalidValue(field: ImportField, text: string, maxLength: numbe
     if (text.length > maxLength) {
         return i18n.t('clientImport:reasons.valueTooLong', { label, max: maxLength });
     }
-    const excerpt = text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text;
+    const excerpt = truncateText(text, MAX_QUOTED_LENGTH);
     return i18n.t('clientImport:reasons.invalidValue', { label, text: excerpt });
 }
 

@@ -88,22 +88,22 @@ function listCatalogueMuscles(isMidline: boolean): MuscleOption[] {
     }));
 }
 
-/** The muscles whose name or action contains every word of `query`, then `query` as typed. */
-export function listMuscleOptions(query: string): MuscleOption[] {
-    const normalizedQuery = normalizeSearchText(query);
+/** The muscles whose name or action contains every word of `searchText`, then the typed text. */
+export function listMuscleOptions(searchText: string): MuscleOption[] {
+    const normalizedText = normalizeSearchText(searchText);
     // Without its plural "s", "quads" or "glutes" is a prefix of the full name.
-    const queryWords = normalizedQuery.split(' ').map((word) => word.replace(/(...)s$/, '$1'));
+    const tokens = normalizedText.split(' ').map((token) => token.replace(/(...)s$/, '$1'));
     const matches = [false, true]
         .flatMap(listCatalogueMuscles)
         .filter(({ muscle, description }) => {
-            const searchText = normalizeSearchText(`${muscle} ${description}`);
-            return queryWords.every((word) => searchText.includes(word));
+            const muscleText = normalizeSearchText(`${muscle} ${description}`);
+            return tokens.every((token) => muscleText.includes(token));
         });
-    const isListed = matches.some(({ muscle }) => normalizeSearchText(muscle) === normalizedQuery);
-    if (normalizedQuery === '' || isListed) {
+    const isListed = matches.some(({ muscle }) => normalizeSearchText(muscle) === normalizedText);
+    if (normalizedText === '' || isListed) {
         return matches;
     }
-    const muscle = query.trim();
+    const muscle = searchText.trim();
     const typedOptions = [false, true].map((isMidline) => ({
         muscle,
         label: i18n.t('measures:mmt.addTyped', { muscle }),

@@ -1,49 +1,17 @@
 import { Mutex } from 'async-mutex';
 
 import type { DataContext } from '../../database/dataContext';
-import { sql } from '../../database/kysely';
 import { i18n } from '../../i18n/i18n';
 import type { Reminder } from '../../services/scheduleServices';
 import { getDateFormatter } from '../../utils/dateFormatter';
-import { getTimestamp, getToday, toCalendarDate, type Timestamp } from '../../utils/dates';
-import { formatClientName, type ClientName } from '../clients/client';
+import { toCalendarDate } from '../../utils/dates';
+import { formatClientName } from '../clients/client';
 import type { Preferences } from '../preferences/preferences';
-import { getDayRange } from './scheduleDates';
-
-/** iOS keeps at most 64 pending notifications. */
-const MAX_REMINDER_COUNT = 60;
-
-const TRIGGER_TIME = sql<Timestamp>`strftime(
-    '%Y-%m-%dT%H:%M:%fZ', start, -reminder_min || ' minutes'
-)`;
+import { hasUpcomingReminder, listReminderRows, type ReminderRow } from './reminderRepository';
 
 const reconciliationMutex = new Mutex();
 
 type ReminderOptions = Pick<Preferences, 'includesClientNamesOutsideApp'>;
-
-interface ReminderRow extends ClientName {
-    appointmentId: string;
-    start: Timestamp;
-    localStart: string;
-    triggerTime: Timestamp;
-    clientUpdatedAt: Timestamp;
-}
-
-function listReminderRows({ database, services }: DataContext): Promise<ReminderRow[]> {
-    const now = getTimestamp(services.clock);
-    return database
-        .selectFrom('appointment')
-        .innerJoin('client', 'client.id', 'appointment.clientId')
-        .select(['appointment.id as appointmentId', 'start', 'firstName', 'lastName'])
-        .select(['client.updatedAt as clientUpdatedAt', TRIGGER_TIME.as('triggerTime')])
-        .select(sql<string>`datetime(start, 'localtime')`.as('localStart'))
-        .where('start', '>', now)
-        .where('status', '=', 'booked')
-        .where(TRIGGER_TIME, '>', now)
-        .orderBy('triggerTime')
-        .limit(MAX_REMINDER_COUNT)
-        .execute();
-}
 
 /** The id changes whenever the reminder's time or text does, and contains no client name. */
 function buildReminderId(row: ReminderRow, options: ReminderOptions): string {
@@ -91,17 +59,7 @@ export function reconcileReminders(context: DataContext, options: ReminderOption
 }
 
 /** True if a booking from today onwards has a reminder and notifications are not permitted. */
-export async function areRemindersBlocked({ database, services }: DataContext): Promise<boolean> {
-    if (await services.reminderScheduler.hasPermission()) {
-        return false;
-    }
-    const appointment = await database
-        .selectFrom('appointment')
-        .select('id')
-        .where('start', '>=', getDayRange(getToday(services.clock)).start)
-        .where('status', '=', 'booked')
-        .where('reminderMin', 'is not', null)
-        .limit(1)
-        .executeTakeFirst();
-    return appointment !== undefined;
+export async function areRemindersBlocked(context: DataContext): Promise<boolean> {
+    const hasPermission = await context.services.reminderScheduler.hasPermission();
+    return !hasPermission && hasUpcomingReminder(context);
 }

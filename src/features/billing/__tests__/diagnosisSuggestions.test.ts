@@ -1,7 +1,8 @@
 import { createTestContext } from '../../../../test/createTestContext';
 import { createTestClient } from '../../../../test/factories/clients';
 import { createTestInvoice } from '../../../../test/factories/invoices';
-import { listUsedDiagnosisCodes, suggestDiagnoses } from '../codes/diagnosisSuggestions';
+import { suggestDiagnoses } from '../codes/diagnosisSuggestions';
+import { listUsedDiagnosisCodes } from '../invoiceRepository';
 
 describe('suggestDiagnoses', () => {
     it('lists used codes before the starter codes', () => {

@@ -1,27 +1,10 @@
-import type { DataContext } from '../../../database/dataContext';
-import { sql } from '../../../database/kysely';
 import { normalizeSearchText } from '../../../utils/searchText';
 import { parseDiagnosisCode } from './diagnosisCode';
 import { STARTER_DIAGNOSES } from './starterDiagnoses';
 
-const RECENT_INVOICE_COUNT = 2_000;
-
 export interface DiagnosisSuggestion {
     code: string;
     source: 'typed' | 'used' | 'starter';
-}
-
-/** The codes on the practice's recent invoices, most recently used first. */
-export async function listUsedDiagnosisCodes({ database }: DataContext): Promise<string[]> {
-    const { rows } = await sql<{ code: string }>`
-        SELECT diagnosis.value AS code
-        FROM (
-            SELECT number, icd10 FROM invoice WHERE voided_at IS NULL
-            ORDER BY number DESC LIMIT ${RECENT_INVOICE_COUNT}
-        ) AS recent, json_each(recent.icd10) AS diagnosis
-        GROUP BY code ORDER BY max(recent.number) DESC, code
-    `.execute(database);
-    return rows.map(({ code }) => code);
 }
 
 function normalizeDiagnosisText(text: string): string {

@@ -5,7 +5,7 @@ import { joinDetails } from '../../../utils/text';
 import { updatePractice } from '../../practice/practiceRepository';
 import { updateBillingSettings } from '../billingSettingsRepository';
 
-export interface Letterhead {
+export interface LetterheadSettings {
     letterheadText: string;
     paperSize: PaperSize;
 }
@@ -24,7 +24,7 @@ export function formatProviderNumbers({
 
 export function saveLetterhead(
     context: DataContext,
-    { letterheadText, paperSize }: Letterhead,
+    { letterheadText, paperSize }: LetterheadSettings,
 ): Promise<void> {
     return runInTransaction(context, async (transactionContext) => {
         await updatePractice(transactionContext, { letterheadText: letterheadText.trim() });

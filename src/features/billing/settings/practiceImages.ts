@@ -3,19 +3,10 @@ import { encodePickedImage } from '../../file-storage/pickedFiles';
 import { deleteStoredFiles, storeFiles, type FileContent } from '../../file-storage/storedFiles';
 import { getPractice, updatePractice } from '../../practice/practiceRepository';
 import { getBillingSettings, updateBillingSettings } from '../billingSettingsRepository';
+import { isFileUsedByInvoice } from '../invoiceRepository';
 
 /** PNG keeps a transparent background. 480 pixels print 4 cm wide at 300 dpi. */
 const LOGO_ENCODING = { maxDimension: 480, mimeType: 'image/png' } as const;
-
-async function isFileUsedByInvoice({ database }: DataContext, fileId: string): Promise<boolean> {
-    const invoice = await database
-        .selectFrom('invoice')
-        .select('id')
-        .where((builder) => builder.or({ logoFileId: fileId, signatureFileId: fileId }))
-        .limit(1)
-        .executeTakeFirst();
-    return invoice !== undefined;
-}
 
 async function replaceImage(
     context: DataContext,

@@ -70,8 +70,8 @@ export function listRegionOptions(view: BodyView, origin?: Point): RegionOption[
 
 /** Every word of `searchText` must begin a word of the region's side, name, area or shorthand. */
 export function filterRegionOptions(options: RegionOption[], searchText: string): RegionOption[] {
-    const words = normalizeSearchText(searchText.replaceAll('.', ' ')).split(' ');
+    const tokens = normalizeSearchText(searchText.replaceAll('.', ' ')).split(' ');
     return options.filter(({ keywords }) =>
-        words.every((word) => keywords.some((keyword) => keyword.startsWith(word))),
+        tokens.every((token) => keywords.some((keyword) => keyword.startsWith(token))),
     );
 }

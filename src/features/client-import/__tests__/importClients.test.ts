@@ -3,14 +3,14 @@ import { buildCsvTable } from '../../../../test/factories/clientImport';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { TaskCancelledError, type ReportProgress } from '../../../utils/task';
 import { importClients } from '../importClients';
-import { getDefaultOptions } from '../importPlan';
+import { getDefaultImportOptions } from '../importPlan';
 import { pickImportFile } from '../readImportFile';
 
 const CSV = 'Name,Phone,DOB\nMaya Okafor,555-0142,\nCher,,\nTom,,1972-09-02\nTom,555-0118,';
 
 function importCsv(context: TestContext, csv: string, reportProgress: ReportProgress = jest.fn()) {
     const table = buildCsvTable(csv);
-    return importClients(context, table, getDefaultOptions(table), reportProgress);
+    return importClients(context, table, getDefaultImportOptions(table), reportProgress);
 }
 
 function listRows({ database }: TestContext, tableName: 'client' | 'auditEvent') {

@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CardList } from '../../../components/ui/CardList';
 import { InitialsAvatar } from '../../../components/ui/InitialsAvatar';
 import { ListRow } from '../../../components/ui/ListRow';
 import { QueryView } from '../../../components/ui/QueryView';
-import { useToday } from '../../../hooks/useCurrentTime';
-import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { formatClientName } from '../client';
-import type { ClientFilter, ClientListItem } from '../clientListRepository';
+import type { ClientFilter } from '../clientListRepository';
 import { useClientList } from '../useClients';
+import { useLastVisitFormatter } from '../useLastVisitFormatter';
 
 interface ClientListProps {
     filter: ClientFilter;
@@ -24,16 +22,8 @@ export function ClientList({
     onSelect,
     emptyState,
 }: ClientListProps): ReactNode {
-    const { t } = useTranslation('clients');
-    const formatter = useDateFormatter();
-    const today = useToday();
+    const formatLastVisit = useLastVisitFormatter();
     const query = useClientList(filter);
-
-    function describeLastVisit({ lastVisitDate }: ClientListItem): string {
-        return lastVisitDate === null
-            ? t('list.noVisits')
-            : t('list.lastVisit', { date: formatter.formatCompactDate(lastVisitDate, today) });
-    }
 
     return (
         <QueryView query={query}>
@@ -47,7 +37,7 @@ export function ClientList({
                         <ListRow
                             leading={<InitialsAvatar name={formatClientName(client)} />}
                             title={formatClientName(client)}
-                            subtitle={describeLastVisit(client)}
+                            subtitle={formatLastVisit(client.lastVisitDate)}
                             isSelected={client.id === selectedId}
                             onPress={() => onSelect(client.id)}
                         />

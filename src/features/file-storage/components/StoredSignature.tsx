@@ -4,27 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import type { ColorName } from '../../../../designs/theme';
 import { RetryBanner } from '../../../components/ui/RetryBanner';
 import { useTheme } from '../../../components/ui/useTheme';
 import { useDataContext } from '../../../hooks/useDataContext';
 import { getErrorMessage } from '../../../utils/errorMessage';
 import { readStoredFile } from '../storedFiles';
 
+const SIGNATURE_HEIGHT = 80;
+
 interface StoredSignatureProps {
     /** A stored file whose content came from `encodeSignature`. */
     fileId: string;
     accessibilityLabel: string;
-    height?: number;
-    color?: ColorName;
 }
 
-export function StoredSignature({
-    fileId,
-    accessibilityLabel,
-    height = 80,
-    color = 'text',
-}: StoredSignatureProps): ReactNode {
+export function StoredSignature({ fileId, accessibilityLabel }: StoredSignatureProps): ReactNode {
     const { t } = useTranslation();
     const { colors } = useTheme();
     const context = useDataContext();
@@ -48,13 +42,18 @@ export function StoredSignature({
         );
     }
     return (
-        <View accessible role="img" aria-label={accessibilityLabel} style={{ height }}>
+        <View
+            accessible
+            role="img"
+            aria-label={accessibilityLabel}
+            style={{ height: SIGNATURE_HEIGHT }}
+        >
             {svg !== undefined && (
                 <SvgXml
                     xml={svg}
                     width="100%"
-                    height={height}
-                    color={colors[color]}
+                    height={SIGNATURE_HEIGHT}
+                    color={colors.text}
                     preserveAspectRatio="xMinYMid meet"
                 />
             )}

@@ -18,7 +18,7 @@ interface WithdrawalProps {
     response: SignedFormResponse;
 }
 
-function WithdrawalFields({
+function WithdrawalForm({
     response,
     onSaved,
 }: WithdrawalProps & { onSaved: () => void }): ReactNode {
@@ -70,7 +70,7 @@ export function WithdrawalButton({ response }: WithdrawalProps): ReactNode {
             <Button variant="dangerLink" label={t('title')} onPress={() => setIsOpen(true)} />
             {isOpen && (
                 <Sheet title={t('title')} onClose={closeSheet}>
-                    <WithdrawalFields response={response} onSaved={closeSheet} />
+                    <WithdrawalForm response={response} onSaved={closeSheet} />
                 </Sheet>
             )}
         </>

@@ -1,5 +1,5 @@
 import { i18n } from '../../../i18n/i18n';
-import type { NoteContent, NoteRecord } from '../../notes/note';
+import { CHIP_FIELD_NAMES, type NoteContent, type NoteRecord } from '../../notes/note';
 import { getFormatLabel, listFilledSections } from '../../notes/noteFormats';
 import { formatSignerName } from '../../practice/practice';
 import type { DocumentContext } from '../documentContext';
@@ -11,8 +11,6 @@ import { renderTextSection } from './noteSections';
 import { renderNoteNotices } from './notice';
 import { renderPainMeter } from './painMeter';
 import { getLabels, renderTemplate } from './renderTemplate';
-
-const CHIP_FIELDS = ['areas', 'techniques', 'homeCare'] as const;
 
 const TREATMENT_TEMPLATE = `
 <section>
@@ -53,10 +51,12 @@ const NOTE_TEMPLATE = `
 </article>`;
 
 function renderTreatment(content: NoteContent): string {
-    const groups = CHIP_FIELDS.filter((field) => content[field].length > 0).map((field) => ({
-        label: getLabels().note[field],
-        chips: content[field],
-    }));
+    const groups = Object.values(CHIP_FIELD_NAMES)
+        .filter((field) => content[field].length > 0)
+        .map((field) => ({
+            label: getLabels().note[field],
+            chips: content[field],
+        }));
     return groups.length > 0 ? renderTemplate(TREATMENT_TEMPLATE, { groups }) : '';
 }
 

@@ -2,11 +2,7 @@ import Mustache from 'mustache';
 
 import type { documents } from '../../../i18n/en/documents';
 import { i18n } from '../../../i18n/i18n';
-
-/** Mustache's default also escapes "/" and "=", which are frequent in large data URIs. */
-function escapeHtml(value: unknown): string {
-    return String(value).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
+import { escapeMarkup } from '../../../utils/escapeMarkup';
 
 /** The `documents` catalogue. In a long record, i18n.t for each fixed label is measurably slow. */
 export function getLabels(): typeof documents {
@@ -19,5 +15,5 @@ export function getLabels(): typeof documents {
  */
 export function renderTemplate(template: string, view: object): string {
     const labels = getLabels();
-    return Mustache.render(template, { labels, ...view }, undefined, { escape: escapeHtml });
+    return Mustache.render(template, { labels, ...view }, undefined, { escape: escapeMarkup });
 }

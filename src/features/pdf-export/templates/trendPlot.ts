@@ -4,6 +4,7 @@ import {
     PLOT_FONT_SIZE,
     type TrendPlotData,
 } from '../../../components/ui/trendPlotLayout';
+import type { Size } from '../../../utils/geometry';
 import { renderTemplate } from './renderTemplate';
 
 const TEMPLATE = `
@@ -34,10 +35,7 @@ const TEMPLATE = `
 </ul>`;
 
 /** `size` is in viewBox units. The plot scales to the width of its container. */
-export function renderTrendPlot(
-    data: TrendPlotData,
-    size: { width: number; height: number },
-): string {
+export function renderTrendPlot(data: TrendPlotData, size: Size): string {
     const layout = layoutTrendPlot(data, size);
     const series = layout.series.map((seriesLayout) => ({
         ...seriesLayout,

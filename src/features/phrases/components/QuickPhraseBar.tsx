@@ -8,6 +8,7 @@ import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { Row } from '../../../components/ui/Flex';
 import { IconButton } from '../../../components/ui/IconButton';
 import { createStyleHook } from '../../../components/ui/useTheme';
+import { truncateText } from '../../../utils/text';
 import { useQuickPhrases } from '../usePhrases';
 
 const MAX_LABEL_LENGTH = 36;
@@ -17,12 +18,6 @@ interface QuickPhraseBarProps {
     onDismiss: () => void;
     /** Removes the footer's padding between the bar and the keyboard. */
     isLastInFooter: boolean;
-}
-
-function truncateLabel(phrase: string): string {
-    const characters = [...phrase.replace(/\s+/g, ' ')];
-    const label = characters.slice(0, MAX_LABEL_LENGTH).join('');
-    return characters.length > MAX_LABEL_LENGTH ? `${label}…` : label;
 }
 
 export function QuickPhraseBar({
@@ -40,7 +35,7 @@ export function QuickPhraseBar({
                     {phrases.map(({ id, text }) => (
                         <Chip
                             key={id}
-                            label={truncateLabel(text)}
+                            label={truncateText(text.replace(/\s+/g, ' '), MAX_LABEL_LENGTH)}
                             accessibilityLabel={text}
                             onPress={() => onSelect(text)}
                         />

@@ -9,12 +9,9 @@ import { SheetSearchField } from '../../../../components/ui/SheetSearchField';
 import { useDataQuery } from '../../../../hooks/useDataQuery';
 import { joinDetails } from '../../../../utils/text';
 import { parseDiagnosisCode } from '../../codes/diagnosisCode';
-import {
-    listUsedDiagnosisCodes,
-    suggestDiagnoses,
-    type DiagnosisSuggestion,
-} from '../../codes/diagnosisSuggestions';
+import { suggestDiagnoses, type DiagnosisSuggestion } from '../../codes/diagnosisSuggestions';
 import { STARTER_DIAGNOSES } from '../../codes/starterDiagnoses';
+import { listUsedDiagnosisCodes } from '../../invoiceRepository';
 
 interface DiagnosisPickerProps {
     selectedCodes: readonly string[];

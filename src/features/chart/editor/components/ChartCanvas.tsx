@@ -49,7 +49,7 @@ export function ChartCanvas({ editor, surface, size, controls }: ChartCanvasProp
         }
     }, [view]);
 
-    function zoomIn(): void {
+    function increaseZoom(): void {
         setViewport(
             zoomViewport(viewport, layout, ZOOM_STEP, getCenterPoint(layout.containerSize)),
         );
@@ -82,7 +82,7 @@ export function ChartCanvas({ editor, surface, size, controls }: ChartCanvasProp
                             icon="add"
                             accessibilityLabel={t('zoomIn')}
                             isDisabled={viewport.zoom === MAX_ZOOM}
-                            onPress={zoomIn}
+                            onPress={increaseZoom}
                         />
                         <IconButton
                             icon="scan-outline"
