@@ -11,6 +11,7 @@ import { seedDataset } from '../seedDataset';
 import { createPreviewBackupServices } from './backupServices';
 import { createBrowserStorage } from './browserStorage';
 import { createPreviewDocumentServices } from './documentServices';
+import { addFaultInjection } from './faultInjection';
 import { createKeyValueFileStore } from './keyValueFileStore';
 import { createKeyValuePreferenceStore, createKeyValueSecretStore } from './keyValueStores';
 import { createPreviewMediaServices } from './mediaServices';
@@ -55,7 +56,9 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
         secretStore: createKeyValueSecretStore(createBrowserStorage(options.data)),
         sqlConnectionFactory: options.unavailableServices.includes('database')
             ? { openConnection: () => Promise.reject(new Error('Simulated database failure.')) }
-            : createWasmSqlConnectionFactory({ sqlite, fileStore, persistence: 'onCommit' }),
+            : addFaultInjection(
+                  createWasmSqlConnectionFactory({ sqlite, fileStore, persistence: 'onCommit' }),
+              ),
         systemSettings: {
             openAppSettings: async () => window.alert('A device opens its settings here.'),
         },

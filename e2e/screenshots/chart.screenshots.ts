@@ -84,5 +84,5 @@ test('chart symbol settings', async ({ app }) => {
     await app.fillField('Name', 'Fascial restriction');
     await app.pressButton('Save');
     await app.pressButton('Delete Scar');
-    await app.captureScreenshots('settings-symbols-label-deleted');
+    await app.captureScreenshots('settings-symbols-label-deleted', { showsToast: true });
 });

@@ -61,7 +61,7 @@ test('a first note', async ({ app }) => {
     await app.pressControl('radio', '45 min');
     await app.pressButton('Show all, Techniques');
     await app.pressButton('Compose');
-    await app.captureScreenshots('note-editor-nothing-to-compose');
+    await app.captureScreenshots('note-editor-nothing-to-compose', { showsToast: true });
 });
 
 for (const [title, addLabel, name] of [

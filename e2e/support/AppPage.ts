@@ -1,18 +1,30 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page, type ViewportSize } from '@playwright/test';
 
 import { SAMPLE_PASSCODE } from '../../dev/sample-practice/sampleCredentials';
+import { findAccessibilityViolations } from './accessibility';
 
 type AccessibleName = string | RegExp;
+type ColorScheme = 'light' | 'dark';
 type Role = Parameters<Page['getByRole']>[0];
+
+export interface CaptureOptions {
+    includesDarkTheme?: boolean;
+    /** Runs axe-core on each captured state. */
+    checksAccessibility?: boolean;
+}
 
 /** Tuesday 12 January 2027, twelve minutes before Maya Okafor's appointment. */
 const START_TIME = '2027-01-12T10:18:00';
 const LOAD_TIMEOUT_MS = 180_000;
 const RENDER_DELAY_MS = 250;
+const HIDDEN_TOAST_STYLE = '[data-testid=toast] { display: none !important; }';
 
 /** Drives the preview by role and accessible name, as a screen reader user would. */
 export class AppPage {
-    constructor(readonly page: Page) {}
+    constructor(
+        readonly page: Page,
+        private readonly captureOptions: CaptureOptions = {},
+    ) {}
 
     /** `query` holds the preview's URL parameters, such as "data=empty". */
     async openPreview(query: string) {
@@ -83,13 +95,28 @@ export class AppPage {
         }
     }
 
-    /** Saves `<name>-<theme>-<project>.png` in both themes. `name` is "<screen>-<state>". */
-    async captureScreenshots(name: string) {
-        for (const colorScheme of ['dark', 'light'] as const) {
+    async resizeWindow(viewport: ViewportSize) {
+        await this.page.setViewportSize(viewport);
+        await this.page.waitForTimeout(RENDER_DELAY_MS);
+    }
+
+    /**
+     * Saves `<name>-<theme>-<project>.png`. `name` is "<screen>-<state>". A toast
+     * outlasts several test steps, so it is hidden unless `showsToast` is set.
+     */
+    async captureScreenshots(name: string, { showsToast = false } = {}) {
+        const { includesDarkTheme, checksAccessibility } = this.captureOptions;
+        const style = showsToast ? undefined : HIDDEN_TOAST_STYLE;
+        const colorSchemes: ColorScheme[] = includesDarkTheme ? ['dark', 'light'] : ['light'];
+        for (const colorScheme of colorSchemes) {
             await this.page.emulateMedia({ colorScheme });
             await this.page.waitForTimeout(RENDER_DELAY_MS);
             const fileName = `${name}-${colorScheme}-${test.info().project.name}.png`;
-            await this.page.screenshot({ path: `artifacts/screenshots/${fileName}` });
+            await this.page.screenshot({ path: `artifacts/screenshots/${fileName}`, style });
+        }
+        if (checksAccessibility) {
+            const violations = await findAccessibilityViolations(this.page);
+            expect.soft(violations, `Accessibility violations in ${name}`).toEqual([]);
         }
     }
 }

@@ -1,12 +1,21 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { AppPage } from './AppPage';
+import { AppPage, type CaptureOptions } from './AppPage';
+import { emulateFontScale } from './fontScale';
+
+export interface TestOptions {
+    captureOptions: CaptureOptions;
+    expectedConsoleMessage: RegExp | null;
+    fontScale: number;
+}
 
 /** Every test fails on a console warning, an uncaught error or a request to another origin. */
-export const test = baseTest.extend<{ app: AppPage; expectedConsoleMessage: RegExp | null }>({
+export const test = baseTest.extend<TestOptions & { app: AppPage }>({
+    captureOptions: [{}, { option: true }],
     expectedConsoleMessage: [null, { option: true }],
+    fontScale: [1, { option: true }],
 
-    async app({ page, baseURL, expectedConsoleMessage }, runTest) {
+    async app({ page, baseURL, captureOptions, expectedConsoleMessage, fontScale }, runTest) {
         const problems: string[] = [];
         page.on('pageerror', (error) => problems.push(`Uncaught error: ${error.stack}`));
         page.on('console', (message) => {
@@ -21,7 +30,11 @@ export const test = baseTest.extend<{ app: AppPage; expectedConsoleMessage: RegE
             }
         });
 
-        await runTest(new AppPage(page));
+        if (fontScale !== 1) {
+            await emulateFontScale(page, fontScale);
+        }
+
+        await runTest(new AppPage(page, captureOptions));
 
         expect(problems).toEqual([]);
     },

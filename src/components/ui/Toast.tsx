@@ -36,7 +36,7 @@ export function Toast({ options, onDismiss }: ToastProps): ReactNode {
 
     return (
         <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-            <View style={[styles.toast, !action && styles.inert]}>
+            <View testID="toast" style={[styles.toast, !action && styles.inert]}>
                 <Icon
                     name={isError ? 'alert-circle' : 'checkmark-circle'}
                     color={isError ? 'dangerText' : 'successText'}
