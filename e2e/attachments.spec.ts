@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import { attachFiles, createProtectedPdfFile, PDF_FILE, PHOTO_FILE } from './support/attachments';
 import { ChartPage } from './support/ChartPage';
+import { startDownload } from './support/fileTransfer';
 import { expect, test } from './support/test';
 
 async function getCenter(locator: Locator) {
@@ -9,7 +10,7 @@ async function getCenter(locator: Locator) {
     return { x: x + width / 2, y: y + height / 2 };
 }
 
-test('attaches a photo and a PDF and views both', async ({ app, page }) => {
+test('attaches a photo and a PDF and views both', async ({ app }) => {
     await app.openSamplePractice();
     await app.openClientFile('Priya Raman', 'Attachments');
 
@@ -19,9 +20,8 @@ test('attaches a photo and a PDF and views both', async ({ app, page }) => {
     await app.fillField('Caption', 'Right side');
     await app.pressButton('Save caption');
     await expect(app.getControl('img', 'Right side')).toHaveJSProperty('naturalWidth', 600);
-    const download = page.waitForEvent('download');
-    await app.pressButton('Share');
-    expect((await download).suggestedFilename()).toBe('2027-01-12 Right side.jpg');
+    const download = await startDownload(app, 'Share');
+    expect(download.suggestedFilename()).toBe('2027-01-12 Right side.jpg');
     await app.pressButton('Back');
 
     await attachFiles(app, 'Import a PDF', [PDF_FILE]);

@@ -1,6 +1,7 @@
 import { PNG } from 'pngjs';
 
 import { addInvoiceLine } from './support/billing';
+import { chooseFiles } from './support/fileTransfer';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ app }) => app.openSamplePractice());
@@ -107,14 +108,12 @@ test('drawing a signature keeps the unsaved billing details', async ({ app, page
     await expect(app.getText('Discard your changes?')).toBeVisible();
 });
 
-test('the letterhead preview shows typed text and a picked logo', async ({ app, page }) => {
+test('the letterhead preview shows typed text and a picked logo', async ({ app }) => {
     await app.openSettingsPage('Letterhead');
     await app.fillField('Address and contact details', '9 Quay Street');
 
-    const fileChooserPromise = page.waitForEvent('filechooser');
-    await app.pressButton('Change logo');
     const buffer = PNG.sync.write(new PNG({ width: 8, height: 8 }));
-    await (await fileChooserPromise).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+    await chooseFiles(app, 'Change logo', { name: 'logo.png', mimeType: 'image/png', buffer });
 
     const preview = app.getControl('group', 'Letterhead preview');
     await expect(preview.locator('img[src^="data:image/png"]')).toBeVisible();

@@ -3,6 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { drawPostureFigure } from '../../dev/sample-practice/postureFigure';
 import { buildTextPdf } from '../../dev/sample-practice/textPdf';
 import type { AppPage } from './AppPage';
+import { chooseFiles } from './fileTransfer';
 
 interface PickedFile {
     name: string;
@@ -31,7 +32,5 @@ export async function createProtectedPdfFile(userPassword: string): Promise<Pick
 /** `actionLabel` is a row of the "Add attachment" sheet. */
 export async function attachFiles(app: AppPage, actionLabel: string, files: PickedFile[]) {
     await app.pressButton('Add attachment');
-    const fileChooser = app.page.waitForEvent('filechooser');
-    await app.pressButton(actionLabel);
-    await (await fileChooser).setFiles(files);
+    await chooseFiles(app, actionLabel, files);
 }

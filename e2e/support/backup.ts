@@ -1,4 +1,5 @@
 import type { AppPage } from './AppPage';
+import { chooseFiles, startDownload } from './fileTransfer';
 
 export const BACKUP_PASSWORD = 'harbour otter violet';
 
@@ -22,17 +23,13 @@ export async function setBackupPassword(app: AppPage) {
 }
 
 export async function downloadBackup(app: AppPage, buttonName = 'Back up to a folder') {
-    const pendingDownload = app.page.waitForEvent('download');
-    await app.pressButton(buttonName);
-    const download = await pendingDownload;
+    const download = await startDownload(app, buttonName);
     const chunks = await (await download.createReadStream()).toArray();
     return { name: download.suggestedFilename(), buffer: Buffer.concat(chunks) };
 }
 
 export async function chooseBackupFile(app: AppPage, file: { name: string; buffer: Buffer }) {
-    const pendingChooser = app.page.waitForEvent('filechooser');
-    await app.pressButton('Choose backup file');
-    await (await pendingChooser).setFiles({ ...file, mimeType: 'application/octet-stream' });
+    await chooseFiles(app, 'Choose backup file', { ...file, mimeType: 'application/octet-stream' });
 }
 
 export async function submitRestorePassword(app: AppPage, password = BACKUP_PASSWORD) {

@@ -1,4 +1,5 @@
 import type { AppPage } from './AppPage';
+import { chooseFiles } from './fileTransfer';
 
 /** Against the sample practice: three new clients, one duplicate and two rejected rows. */
 export const CLIENT_CSV = `First Name,Last Name,Email Address,Phone Number,Birthday,Last Visit,Source
@@ -11,8 +12,6 @@ Ruth,Abara,ruth@example,(971) 555-0233,02/30/1975,,Walk-in
 `;
 
 export async function chooseImportFile(app: AppPage, content: string, name = 'clients.csv') {
-    const fileChooserPromise = app.page.waitForEvent('filechooser');
-    await app.pressButton('Choose CSV file');
     const file = { name, mimeType: 'text/csv', buffer: Buffer.from(content, 'latin1') };
-    await (await fileChooserPromise).setFiles(file);
+    await chooseFiles(app, 'Choose CSV file', file);
 }

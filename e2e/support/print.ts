@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { test } from '@playwright/test';
 
 import type { AppPage } from './AppPage';
+import { startDownload } from './fileTransfer';
 
 const RENDER_TIMEOUT_MS = 120_000;
 
@@ -22,9 +23,8 @@ export async function openPdfPreview(app: AppPage) {
 /** From the print options, previews and shares the PDF. `fileName` keeps it in artifacts/. */
 export async function exportPdf(app: AppPage, fileName?: string) {
     await openPdfPreview(app);
-    const downloadPromise = app.page.waitForEvent('download');
-    await app.pressButton('Share');
+    const download = await startDownload(app, 'Share');
     const path = fileName ? `artifacts/documents/${fileName}` : test.info().outputPath('note.pdf');
-    await (await downloadPromise).saveAs(path);
+    await download.saveAs(path);
     return readFile(path);
 }

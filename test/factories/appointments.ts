@@ -1,8 +1,7 @@
 import type { DataContext } from '../../src/database/dataContext';
 import type { Appointment } from '../../src/features/schedule/appointment';
 import { createAppointment } from '../../src/features/schedule/appointmentRepository';
-import { createTestContext } from '../createTestContext';
-import { createTestClient } from './clients';
+import { createClientContext } from './clients';
 
 /** `start` may be a local time such as "2027-01-12T10:30", which is the default. */
 export function createTestAppointment(
@@ -23,8 +22,7 @@ export function createTestAppointment(
 export async function createAppointmentFixture(
     details?: Parameters<typeof createTestAppointment>[2],
 ) {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const appointment = await createTestAppointment(context, clientId, details);
     return { context, clientId, appointment };
 }

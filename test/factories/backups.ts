@@ -3,18 +3,18 @@ import { join } from 'node:path';
 
 import type { DataContext } from '../../src/database/dataContext';
 import { sql } from '../../src/database/kysely';
-import { setBackupPassword } from '../../src/features/backup-key/backupKeyStore';
 import { encodeUint32, HEADER_BYTE_COUNT } from '../../src/features/backup/format/header';
 import { openBackup } from '../../src/features/backup/openBackup';
 import { restoreBackup, type RestoreOrigin } from '../../src/features/backup/restoreBackup';
 import { writeBackup } from '../../src/features/backup/writeBackup';
+import { setBackupPassword } from '../../src/features/backup-key/backupKeyStore';
 import { getStoredFileUri, storeFiles } from '../../src/features/file-storage/storedFiles';
 import { openDataContext } from '../../src/features/startup/openDataContext';
 import type { Services } from '../../src/services/services';
 import type { ReportProgress } from '../../src/utils/task';
-import { createEmptyContext, createTestContext, type TestContext } from '../createTestContext';
+import { createEmptyContext, type TestContext } from '../createTestContext';
 import type { TestServices } from '../createTestServices';
-import { createTestClient } from './clients';
+import { createClientContext } from './clients';
 import { createSignedNote } from './notes';
 
 /** It also opens the committed fixtures, so it must not change. */
@@ -30,8 +30,7 @@ export async function storeTestFile(context: DataContext, id: string, text = `Co
 
 /** A practice with one client, one signed note, two stored files and a backup password. */
 export async function createBackupContext() {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     await createSignedNote(context, client.id);
     await storeTestFile(context, 'file-a');
     await storeTestFile(context, 'file-b');

@@ -1,10 +1,10 @@
+import type { ComparableClient } from '../../src/features/client-import/duplicateIndex';
 import {
     buildImportPlan,
     getDefaultImportOptions,
     type ImportOptions,
 } from '../../src/features/client-import/importPlan';
 import { parseCsvTable } from '../../src/features/client-import/parseCsvTable';
-import type { ClientIdentity } from '../../src/features/pdf-export/templates/factList';
 
 /** A string is encoded as UTF-8. */
 export function buildCsvTable(content: string | Uint8Array) {
@@ -15,7 +15,7 @@ export function buildCsvTable(content: string | Uint8Array) {
 export function buildTestPlan(
     content: string | Uint8Array,
     options: Partial<ImportOptions> = {},
-    existingClients: ClientIdentity[] = [],
+    existingClients: ComparableClient[] = [],
 ) {
     const table = buildCsvTable(content);
     const allOptions = { ...getDefaultImportOptions(table), ...options };

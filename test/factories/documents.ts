@@ -8,6 +8,8 @@ import {
 import { generateDocument } from '../../src/features/pdf-export/generateDocument';
 import type { TestContext } from '../createTestContext';
 
+const HTML_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
+
 export async function ignoreProgress() {}
 
 /** By default the full clinical record. */
@@ -22,7 +24,7 @@ export function buildRecordRequest(
 export function extractHtmlText(html: string) {
     return html
         .replace(/<head>.*?<\/head>|<[^>]+>|&ensp;/gs, ' ')
-        .replace(/&#(\d+);/g, (_, code: string) => String.fromCharCode(Number(code)))
+        .replace(/&(amp|lt|gt|quot|#39);/g, (_, name: string) => HTML_ENTITIES[name])
         .replace(/\s+/g, ' ')
         .trim();
 }

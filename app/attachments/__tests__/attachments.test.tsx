@@ -2,14 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getStoredFileUri } from '../../../src/features/file-storage/storedFiles';
 import type { EncodedImage } from '../../../src/services/media';
-import { createTestContext } from '../../../test/createTestContext';
 import {
     buildTestImage,
     createTestPdf,
     createTestPhoto,
     writePickedFile,
 } from '../../../test/factories/attachments';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { launchApp, renderUnlockedApp, TEST_PASSCODE } from '../../../test/renderApp';
 import {
     enterPasscode,
@@ -19,8 +18,7 @@ import {
 } from '../../../test/userActions';
 
 async function openAttachmentsTab() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const photo = await createTestPhoto(context, { clientId });
     await createTestPdf(context, { clientId });
     const readFile = jest.spyOn(context.services.fileStore, 'readFile');

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { listInvoicesInRange } from '../../../src/features/billing/invoiceRepository';
-import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
 
@@ -12,8 +11,7 @@ async function submitDiagnosis(text: string) {
 }
 
 it('acceptance 8: a superbill with 97140 × 2 at 60.00 totals 120.00 and rejects ICD-10 "ZZ"', async () => {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     await renderUnlockedApp(context);
     await openClientFile('Maya Okafor', 'Billing');
     await pressButton('New invoice');

@@ -1,21 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { listChartMarks } from '../../../src/features/chart/chartMarkRepository';
 import {
     getBackRegionPoint,
     listDisplayedMarks,
     openNewNoteChart,
     tracePoints,
 } from '../../../test/chartActions';
-import { createTestContext } from '../../../test/createTestContext';
 import { buildSymbolMark, createChartedSignedNote } from '../../../test/factories/chart';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
-import { listChartMarks } from '../../../src/features/chart/chartMarkRepository';
 
 it('acceptance 5: shows the previous note’s marks faintly and does not save them', async () => {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const marks = [buildSymbolMark('back', 'right-rhomboids'), buildSymbolMark('back', 'sacrum')];
     await createChartedSignedNote(context, client.id, { visitDate: '2026-12-29', marks });
     await renderUnlockedApp(context);

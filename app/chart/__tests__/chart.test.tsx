@@ -15,7 +15,7 @@ import {
 } from '../../../test/chartActions';
 import { createTestContext } from '../../../test/createTestContext';
 import { buildSymbolMark, createChartedDraft } from '../../../test/factories/chart';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../test/factories/clients';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import {
     fillField,
@@ -36,8 +36,7 @@ function listPathProps() {
 }
 
 it('re-renders neither the figure nor 200 existing marks for a new stroke', async () => {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const marks = Array.from({ length: 200 }, () => buildSymbolMark('back', 'sacrum'));
     await createChartedDraft(context, client.id, { marks });
     await updateChartSymbol(context, RENAMED_SYMBOL);

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { findClient } from '../../../src/features/clients/clientRepository';
-import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
 
 async function renderWithClient() {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     await renderUnlockedApp(context);
     return { context, client };
 }

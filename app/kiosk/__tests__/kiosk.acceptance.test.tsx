@@ -2,16 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { startKioskSession } from '../../../src/features/forms/kioskSession';
-import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { ALLERGY_QUESTION, createTestTemplate } from '../../../test/factories/forms';
 import { drawSignature, exitKiosk } from '../../../test/kioskActions';
 import { launchApp, setTestPasscode, TEST_PASSCODE } from '../../../test/renderApp';
 import { enterPasscode, pressButton, pressControl } from '../../../test/userActions';
 
 async function openIntake() {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const template = await createTestTemplate(context, {
         kind: 'intake',
         questions: [ALLERGY_QUESTION],

@@ -5,7 +5,7 @@ import { ScreenStack } from 'react-native-screens';
 import { startKioskSession } from '../../../src/features/forms/kioskSession';
 import { signResponses } from '../../../src/features/forms/signResponses';
 import { createTestContext, type TestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../test/factories/clients';
 import {
     ALLERGY_QUESTION,
     createTestTemplate,
@@ -32,8 +32,7 @@ import {
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
 async function arrangeSession({ allowsBiometrics = false } = {}) {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const template = await createTestTemplate(context, { questions: [ALLERGY_QUESTION] });
     await setTestPasscode(context.services, { allowsBiometrics });
     return { ...context, session: await startKioskSession(context, client.id, [template.id]) };

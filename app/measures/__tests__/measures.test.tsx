@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listClientMeasures } from '../../../src/features/measures/measureRepository';
-import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { createTestMeasure } from '../../../test/factories/measures';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
@@ -11,8 +10,7 @@ import { fillField, openClientFile, pressButton, pressControl } from '../../../t
 const LEFT_ROTATION_LABEL = 'Cervical rotation, active, left';
 
 async function openClientWithMeasure(tabLabel: string) {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     await createTestMeasure(context, { clientId, takenDate: '2026-12-29' });
     await renderUnlockedApp(context);
     await openClientFile('Maya Okafor', tabLabel);

@@ -5,7 +5,7 @@ import { SectionCard } from '../../../src/features/notes/editor/components/Secti
 import type { NoteDraft } from '../../../src/features/notes/note';
 import { findNoteRecord } from '../../../src/features/notes/noteRecordRepository';
 import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../test/factories/clients';
 import { createDraftNote, createSignedNote } from '../../../test/factories/notes';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
@@ -18,8 +18,7 @@ import {
 } from '../../../test/userActions';
 
 async function openDraft(fields: Partial<NoteDraft> = {}) {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const draft = await createDraftNote(context, client.id, fields);
     await renderUnlockedApp(context);
     await openClientFile('Maya Okafor');

@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestContext } from '../../../test/createTestContext';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { createSignedNote } from '../../../test/factories/notes';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { fillField, openClientFile, pressButton } from '../../../test/userActions';
 
 async function openFileWithSignedNote() {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     await createSignedNote(context, client.id, {
         visitDate: '2027-01-05',
         sections: { subjective: 'Neck ache.', plan: 'Recheck rotation.' },

@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { countAppointments } from '../../../src/features/schedule/appointmentRepository';
-import { createTestContext } from '../../../test/createTestContext';
 import { createTestAppointment } from '../../../test/factories/appointments';
-import { createTestClient } from '../../../test/factories/clients';
+import { createClientContext } from '../../../test/factories/clients';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { pressButton, pressControl } from '../../../test/userActions';
 
 it('acceptance 11: a client 15 days past a visit, with an interval of 14, is due', async () => {
-    const context = await createTestContext();
-    const client = await createTestClient(context, { rebookDays: 14 });
+    const { context, client } = await createClientContext({ rebookDays: 14 });
     await createTestAppointment(context, client.id, { start: '2026-12-28T10:30', status: 'done' });
 
     await renderUnlockedApp(context);
@@ -19,8 +17,7 @@ it('acceptance 11: a client 15 days past a visit, with an interval of 14, is due
 });
 
 it('acceptance 12: with notifications denied, an appointment saves and a banner shows', async () => {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     context.services.reminderScheduler.isPermissionGranted = false;
     await renderUnlockedApp(context);
 

@@ -1,4 +1,4 @@
-import { createTestContext, type TestContext } from '../../../../test/createTestContext';
+import type { TestContext } from '../../../../test/createTestContext';
 import {
     buildTestImage,
     createTestPdf,
@@ -6,7 +6,7 @@ import {
     TEST_PDF_BYTES,
     writePickedFile,
 } from '../../../../test/factories/attachments';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { FIRST_PAGE } from '../../../database/page';
 import { getErrorMessage } from '../../../utils/errorMessage';
@@ -27,8 +27,7 @@ const EMPTY_STORAGE = {
 };
 
 async function createFixture() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     return { context, clientId, target: { clientId, kind: 'photo' as const } };
 }
 

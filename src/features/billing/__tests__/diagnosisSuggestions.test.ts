@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { suggestDiagnoses } from '../codes/diagnosisSuggestions';
 import { listUsedDiagnosisCodes } from '../invoiceRepository';
@@ -29,8 +28,7 @@ describe('suggestDiagnoses', () => {
 
 describe('listUsedDiagnosisCodes', () => {
     it('lists each code once, most recently used first', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
         await createTestInvoice(context, client.id, { icd10: ['M54.2', 'R51.9'] });
         await createTestInvoice(context, client.id, { icd10: ['R51.9'] });
 

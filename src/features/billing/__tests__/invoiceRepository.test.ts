@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { buildInvoiceLine, createTestInvoice } from '../../../../test/factories/invoices';
 import { FIRST_PAGE } from '../../../database/page';
 import { updateBillingSettings } from '../billingSettingsRepository';
@@ -17,8 +16,7 @@ const PART_PAYMENT: Payment = { amountCents: 5000, date: '2027-01-06', method: '
 const MUTABLE_COLUMNS = ['voidedAt', 'paidCents', 'paymentDate', 'paymentMethod'];
 
 async function createUnpaidInvoice() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const invoice = await createTestInvoice(context, clientId);
     return { context, clientId, invoice };
 }

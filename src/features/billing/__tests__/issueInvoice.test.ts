@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { buildInvoiceLine, createTestInvoice } from '../../../../test/factories/invoices';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { deleteClient } from '../../client-deletion/deleteClient';
@@ -9,11 +8,6 @@ import { updateBillingSettings } from '../billingSettingsRepository';
 import type { InvoiceDraft } from '../invoice';
 import { countInvoices, getInvoice } from '../invoiceRepository';
 import { getInvoiceSequence, setNextInvoiceNumber } from '../invoiceSequenceRepository';
-
-async function createClientContext() {
-    const context = await createTestContext();
-    return { context, clientId: (await createTestClient(context)).id };
-}
 
 describe('issueInvoice', () => {
     it('stores the lines in chronological order with the latest service date', async () => {

@@ -5,7 +5,7 @@ import {
     createChartedDraft,
     createChartedSignedNote,
 } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { deleteClient } from '../../client-deletion/deleteClient';
 import { getStoredFileUri } from '../../file-storage/storedFiles';
 import { getNoteRecord } from '../../notes/noteRecordRepository';
@@ -13,8 +13,7 @@ import { deleteChartImage, listChartImages, renameChartImage } from '../chartIma
 import { encodeChartImage } from '../encodeChartImage';
 
 async function createImages() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const template = await createTestChartImage(context, null, 'Dental chart');
     const image = await createTestChartImage(context, clientId, 'Left ear');
     return { context, clientId, image, template };

@@ -1,4 +1,3 @@
-import { createTestContext } from '../../../../test/createTestContext';
 import {
     buildLabelMark,
     buildStrokeMark,
@@ -6,14 +5,9 @@ import {
     createChartedDraft,
     createChartedSignedNote,
 } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { createTestAddendum } from '../../../../test/factories/notes';
 import { listChartMarks, listPreviousChartMarks, replaceChartMarks } from '../chartMarkRepository';
-
-async function createClientContext() {
-    const context = await createTestContext();
-    return { context, clientId: (await createTestClient(context)).id };
-}
 
 describe('replaceChartMarks', () => {
     it('stores every kind of mark unchanged and in order', async () => {

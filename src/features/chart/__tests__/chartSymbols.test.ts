@@ -10,7 +10,7 @@ import {
     createChartedDraft,
     createChartedSignedNote,
 } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { PROFESSIONS } from '../../../database/tables/core';
 import { getNoteRecord } from '../../notes/noteRecordRepository';
 import { getDefaultSymbol, SYMBOL_INDEXES } from '../chartSymbol';
@@ -55,8 +55,7 @@ it.each([
 ])(
     'after a symbol is edited, %s name and colour',
     async (_description, createNote, expectedSymbol) => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
         const note = await createNote(context, client.id, {
             marks: [buildSymbolMark('back', 'sacrum')],
         });

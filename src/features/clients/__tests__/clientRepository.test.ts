@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import type { DataContext } from '../../../database/dataContext';
 import { FIRST_PAGE } from '../../../database/page';
 import { formatClientName } from '../client';
@@ -50,8 +50,7 @@ describe('listClients', () => {
     });
 
     it('omits archived clients', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
 
         await setClientArchived(context, client.id, true);
 
@@ -59,8 +58,7 @@ describe('listClients', () => {
     });
 
     it('finds a renamed client by the new name', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
 
         await updateClient(context, client.id, { lastName: 'Adeyemi' });
 
@@ -87,8 +85,7 @@ describe('findLikelyDuplicate', () => {
     });
 
     it('ignores the client that is being edited', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
 
         expect(await findLikelyDuplicate(context, client, client.id)).toBeNull();
     });

@@ -5,7 +5,7 @@ import { parse } from 'papaparse';
 
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { createTestPhoto } from '../../../../test/factories/attachments';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { createSignedResponse } from '../../../../test/factories/forms';
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { buildPsfsContent, createTestMeasure } from '../../../../test/factories/measures';
@@ -15,11 +15,6 @@ import { getStoredFileUri, readStoredFile } from '../../file-storage/storedFiles
 import { splitCamelCase } from '../csvText';
 import { exportData, type ExportOptions } from '../exportData';
 import { EXPORT_TABLE_NAMES } from '../exportTables';
-
-async function createContextWithClient(details = {}) {
-    const context = await createTestContext();
-    return { context, clientId: (await createTestClient(context, details)).id };
-}
 
 async function exportBytes(context: TestContext, options: ExportOptions) {
     const { uri } = await exportData(context, options, async () => undefined);
@@ -51,7 +46,7 @@ it('covers every table of the database', async () => {
 });
 
 it('leaves no file when it is cancelled', async () => {
-    const { context } = await createContextWithClient();
+    const { context } = await createClientContext();
 
     const result = exportData(context, { format: 'csv', includesFiles: false }, () =>
         Promise.reject(new TaskCancelledError()),
@@ -72,7 +67,7 @@ describe('JSON', () => {
     });
 
     it('contains signed content that matches its hash', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         await createSignedNote(context, clientId);
 
         const [note] = (await exportJson(context)).notes;
@@ -83,7 +78,7 @@ describe('JSON', () => {
     });
 
     it('contains no file key', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         await createSignedResponse(context, clientId);
 
         const [file] = (await exportJson(context)).files;
@@ -94,7 +89,7 @@ describe('JSON', () => {
 
 describe('CSV', () => {
     it('starts with a byte order mark and readable headers', async () => {
-        const { context } = await createContextWithClient();
+        const { context } = await createClientContext();
 
         const { text } = await exportCsv(context, 'clients.csv');
 
@@ -109,13 +104,13 @@ describe('CSV', () => {
         '0412345678',
         '123456789012345678',
     ])('keeps %j as text', async (alert) => {
-        const { context } = await createContextWithClient({ alert });
+        const { context } = await createClientContext({ alert });
 
         expect((await exportCsv(context, 'clients.csv')).rows[0].Alert).toBe(`'${alert}`);
     });
 
     it('has the client name and one column for each note section', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         const sections = { subjective: 'Says "sharp", then\ndull 🙂', plan: '两周后复查' };
         await createSignedNote(context, clientId, { sections, painAfter: 0 });
 
@@ -132,7 +127,7 @@ describe('CSV', () => {
     });
 
     it('has one row for each form answer', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         await createSignedResponse(context, clientId);
 
         expect((await exportCsv(context, 'form-responses.csv')).rows).toMatchObject([
@@ -142,7 +137,7 @@ describe('CSV', () => {
     });
 
     it('has one row for each item of a measure', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         await createTestMeasure(context, {
             clientId,
             content: buildPsfsContent({ Running: 4, Stairs: 7 }),
@@ -155,7 +150,7 @@ describe('CSV', () => {
     });
 
     it('has amounts in currency units', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         await createTestInvoice(context, clientId);
 
         expect((await exportCsv(context, 'invoices.csv')).rows).toMatchObject([
@@ -166,7 +161,7 @@ describe('CSV', () => {
 
 describe('attachments', () => {
     it('contains the plaintext at the path in attachments.csv', async () => {
-        const { context, clientId } = await createContextWithClient({ firstName: '../Łucja' });
+        const { context, clientId } = await createClientContext({ firstName: '../Łucja' });
         const { fileId } = await createTestPhoto(context, { clientId });
 
         const { archive, rows } = await exportCsv(context, 'attachments.csv', true);
@@ -177,7 +172,7 @@ describe('attachments', () => {
     });
 
     it('counts a missing file instead of failing', async () => {
-        const { context, clientId } = await createContextWithClient();
+        const { context, clientId } = await createClientContext();
         const { fileId } = await createTestPhoto(context, { clientId });
         context.services.files.delete(getStoredFileUri(context, fileId));
 

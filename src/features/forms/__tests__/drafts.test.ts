@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import { createDraftResponse } from '../../../../test/factories/forms';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { FIRST_PAGE } from '../../../database/page';
@@ -73,8 +73,7 @@ describe('a draft response', () => {
 
 describe('contact details', () => {
     it('are prefilled from the client record', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context, { dob: '1985-03-14' });
+        const { context, client } = await createClientContext({ dob: '1985-03-14' });
 
         const draft = await createDraftResponse(context, client.id, INTAKE_TEMPLATE);
 

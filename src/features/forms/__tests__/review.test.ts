@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { createSignedResponse, TEST_ANSWERS } from '../../../../test/factories/forms';
 import { TEST_START_DATE } from '../../../../test/fakes/systemServices';
 import { FIRST_PAGE } from '../../../database/page';
@@ -13,8 +12,7 @@ import { listResponsesToReview, summarizeUnreviewedFlags } from '../unreviewedFl
 const WITHDRAWAL = { withdrawalDate: '2027-01-12', comment: ' By phone ' };
 
 async function arrangeTwoFlags(kind: FormKind = 'history') {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context, { alert: 'Light pressure.' });
+    const { context, clientId } = await createClientContext({ alert: 'Light pressure.' });
     const answers = { ...TEST_ANSWERS, bloodThinners: { values: ['yes'], text: '' } };
     const response = await createSignedResponse(context, clientId, { kind, answers });
     return { context, clientId, response, firstFlagId: response.flags[0]!.id };

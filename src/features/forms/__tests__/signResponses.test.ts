@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import {
     createDraftResponse,
     createSignedResponse,
@@ -16,8 +15,7 @@ import { markFlagReviewed, withdrawConsent } from '../reviewRepository';
 import { signResponses } from '../signResponses';
 
 async function arrangeTwoDrafts() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const history = await createDraftResponse(context, clientId);
     const consent = await createDraftResponse(context, clientId, { kind: 'consent' });
     const answersByResponseId = { [history.id]: TEST_ANSWERS, [consent.id]: TEST_ANSWERS };
@@ -26,8 +24,7 @@ async function arrangeTwoDrafts() {
 }
 
 async function arrangeSignedResponse(options?: Parameters<typeof createSignedResponse>[2]) {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     return { context, response: await createSignedResponse(context, client.id, options) };
 }
 

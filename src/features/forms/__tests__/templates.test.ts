@@ -1,5 +1,5 @@
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import {
     ALLERGY_QUESTION,
     createDraftResponse,
@@ -94,8 +94,7 @@ describe('a template with responses', () => {
     });
 
     it('is not preselected for a client who has signed it', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
 
         const { title } = await createSignedResponse(context, client.id, { isPreselected: true });
 
@@ -103,8 +102,7 @@ describe('a template with responses', () => {
     });
 
     it('is offered after archiving only to a client with a draft of it', async () => {
-        const context = await createTestContext();
-        const client = await createTestClient(context);
+        const { context, client } = await createClientContext();
         const otherClient = await createTestClient(context, { firstName: 'Tom' });
         const { templateId, title } = await createDraftResponse(context, client.id, {
             isPreselected: true,

@@ -1,5 +1,4 @@
-import { createTestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { buildPsfsContent, createTestMeasure } from '../../../../test/factories/measures';
 import { createDraftNote, createTestAddendum } from '../../../../test/factories/notes';
 import { deleteClient } from '../../client-deletion/deleteClient';
@@ -15,8 +14,7 @@ import {
 } from '../measureRepository';
 
 async function createDraftWithMeasure() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const draft = await createDraftNote(context, clientId);
     const measure = await createTestMeasure(context, {
         clientId,

@@ -1,6 +1,5 @@
-import { createTestContext } from '../../../../test/createTestContext';
 import { buildSymbolMark } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { saveDraft } from '../draftRepository';
 import { createNoteEditor } from '../editor/noteEditor';
@@ -10,8 +9,7 @@ import { findNoteRecord } from '../noteRecordRepository';
 const NOTE_ID = 'note-1';
 
 async function openNewNote() {
-    const context = await createTestContext();
-    const client = await createTestClient(context);
+    const { context, client } = await createClientContext();
     const loadedDraft = (await loadNewNote(context, NOTE_ID, {
         clientId: client.id,
     })) as LoadedDraft;

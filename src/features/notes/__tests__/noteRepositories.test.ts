@@ -1,7 +1,6 @@
-import { createTestContext } from '../../../../test/createTestContext';
 import { createTestAppointment } from '../../../../test/factories/appointments';
 import { buildSymbolMark } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import {
     createDraftNote,
     createSignedNote,
@@ -18,11 +17,6 @@ import {
     listRecentPainScores,
 } from '../noteHistoryRepository';
 import { listNoteRecords } from '../noteRecordRepository';
-
-async function createClientContext() {
-    const context = await createTestContext();
-    return { context, clientId: (await createTestClient(context)).id };
-}
 
 /** A signed note, a later draft and a still later note entered in error, created in reverse. */
 async function createHistory() {

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { createTestContext } from '../../../../test/createTestContext';
 import { createTestAppointment } from '../../../../test/factories/appointments';
 import { buildSymbolMark } from '../../../../test/factories/chart';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { createTestMeasure } from '../../../../test/factories/measures';
 import { createDraftNote, createTestAddendum } from '../../../../test/factories/notes';
 import { rejectWrites } from '../../../../test/rejectWrites';
@@ -19,8 +18,7 @@ import { getNoteRecord } from '../noteRecordRepository';
 import { signNote } from '../signNote';
 
 async function createBookedDraft(fields: Partial<NoteDraft> = {}) {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context);
+    const { context, clientId } = await createClientContext();
     const appointment = await createTestAppointment(context, clientId);
     const draft = await createDraftNote(context, clientId, fields);
     return { context, clientId, appointment, draft, noteId: draft.id };

@@ -1,6 +1,6 @@
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { createTestAppointment } from '../../../../test/factories/appointments';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext, createTestClient } from '../../../../test/factories/clients';
 import {
     createDraftNote,
     createSignedNote,
@@ -12,8 +12,7 @@ import { listDueClients } from '../dueClientRepository';
 
 /** The client's interval is 14 days, and the last visit was 15 days ago. */
 async function createOverdueClient() {
-    const context = await createTestContext();
-    const { id: clientId } = await createTestClient(context, { rebookDays: 14 });
+    const { context, clientId } = await createClientContext({ rebookDays: 14 });
     await createTestAppointment(context, clientId, { start: '2026-12-28T10:30', status: 'done' });
     return { context, clientId };
 }

@@ -1,6 +1,5 @@
-import { createTestContext } from '../../../../test/createTestContext';
 import { createTestAppointment } from '../../../../test/factories/appointments';
-import { createTestClient } from '../../../../test/factories/clients';
+import { createClientContext } from '../../../../test/factories/clients';
 import { applyTimeZone } from '../../../../test/timeZone';
 import { FIRST_PAGE } from '../../../database/page';
 import { addDays } from '../../../utils/dates';
@@ -51,8 +50,7 @@ describe.each(TIME_ZONES)('date rules in $timeZone', ({ timeZone, changes }) => 
         }
 
         async function createDoneVisits(starts: string[]) {
-            const context = await createTestContext();
-            const client = await createTestClient(context, { rebookDays: 14 });
+            const { context, client } = await createClientContext({ rebookDays: 14 });
             for (const start of starts) {
                 await createTestAppointment(context, client.id, { start, status: 'done' });
             }

@@ -1,5 +1,5 @@
-import { createTestContext, type TestContext } from '../../../../test/createTestContext';
-import { createTestClient } from '../../../../test/factories/clients';
+import type { TestContext } from '../../../../test/createTestContext';
+import { createClientContext } from '../../../../test/factories/clients';
 import { createSignedResponse } from '../../../../test/factories/forms';
 import {
     createDraftNote,
@@ -13,8 +13,7 @@ import { saveDraft } from '../../notes/draftRepository';
 import { searchRecords } from '../searchRepository';
 
 async function createContextWithNote(subjective: string) {
-    const context = await createTestContext();
-    const client = await createTestClient(context, {
+    const { context, client } = await createClientContext({
         firstName: 'Søren',
         lastName: 'O’Brien',
         phone: '(503) 555-0142',
