@@ -28,14 +28,19 @@ const commonConfig = {
     modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
 };
 
+function createTransform(babelOptions) {
+    const transformer = ['<rootDir>/test/setup/transformer.js', babelOptions];
+    // The first key replaces the same key in the native presets.
+    return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
+}
+
 function createNativeProject(platform, testMatch) {
     return {
         ...commonConfig,
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch,
-        // Merged with the preset's transforms, which do not match .mjs files.
-        transform: { '\\.mjs$': 'babel-jest' },
+        transform: createTransform({ caller: { name: 'metro', bundler: 'jest', platform } }),
         resolver: 'react-native-worklets/jest/resolver',
         setupFilesAfterEnv: [
             '<rootDir>/test/setup/hermesBuiltIns.ts',
@@ -48,12 +53,12 @@ const DEVICE_SERVICE_TESTS = '<rootDir>/src/services/device/__tests__/*.test.{ts
 
 module.exports = {
     testTimeout: 120_000,
-    workerIdleMemoryLimit: '1500MB',
+    maxWorkers: '100%',
     projects: [
         {
             ...commonConfig,
             displayName: 'logic',
-            transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+            transform: createTransform({}),
             testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
             testPathIgnorePatterns: ['/node_modules/', '/src/services/device/'],
             setupFilesAfterEnv: ['<rootDir>/test/setup/hermesBuiltIns.ts'],

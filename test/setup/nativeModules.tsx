@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -30,8 +30,22 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The preset's TextInput mock lacks setSelection.
 TextInput.prototype.setSelection = () => {};
 
+// React captures a stack trace for each element, at a cost that grows with this limit.
+Error.stackTraceLimit = 5;
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => act(notify));
 
-beforeEach(() => setWindowSize(WINDOW_SIZES.phone));
+// The query cache's eviction timers must not keep a worker process alive.
+timeoutManager.setTimeoutProvider({
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+    setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+    clearTimeout,
+    clearInterval,
+});
+
+beforeEach(() => {
+    // Screen tests use real timers and wait for results, so updates outside act() are expected.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    setWindowSize(WINDOW_SIZES.phone);
+});
