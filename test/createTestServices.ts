@@ -36,6 +36,7 @@ export async function createTestServices() {
     const services = {
         appInfo: { version: '1.0.0', buildNumber: '1' },
         appLifecycle: createFakeAppLifecycle(),
+        appWindow: { hideSplashScreen() {}, async setBackgroundColor() {}, setColorScheme() {} },
         biometrics: createFakeBiometrics(),
         clock: createFakeClock(),
         crashReporter: createFakeCrashReporter(),

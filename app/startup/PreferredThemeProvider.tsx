@@ -5,6 +5,7 @@ import { darkTheme } from '../../designs/darkTheme';
 import { lightTheme } from '../../designs/lightTheme';
 import { DesignProvider } from '../../src/components/ui/DesignProvider';
 import { usePreference } from '../../src/features/preferences/usePreferences';
+import { WindowAppearance } from './WindowAppearance';
 
 export function PreferredThemeProvider({ children }: PropsWithChildren): ReactNode {
     const systemScheme = useColorScheme();
@@ -12,6 +13,7 @@ export function PreferredThemeProvider({ children }: PropsWithChildren): ReactNo
     const scheme = preference === 'system' ? systemScheme : preference;
     return (
         <DesignProvider theme={scheme === 'dark' ? darkTheme : lightTheme}>
+            <WindowAppearance />
             {children}
         </DesignProvider>
     );

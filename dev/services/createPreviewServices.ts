@@ -40,6 +40,11 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     const services: Services = {
         appInfo: { version, buildNumber: 'preview' },
         appLifecycle,
+        appWindow: {
+            hideSplashScreen: () => undefined,
+            setBackgroundColor: async () => undefined,
+            setColorScheme: () => undefined,
+        },
         biometrics: {
             isAvailable: async () => !options.unavailableServices.includes('biometrics'),
             authenticateUser: async ({ message }) =>

@@ -10,6 +10,7 @@ import type { SqlConnectionFactory } from './sqlConnection';
 import type {
     AppInfo,
     AppLifecycle,
+    AppWindow,
     Clock,
     CrashReporter,
     DeviceLocale,
@@ -21,6 +22,7 @@ import type {
 export interface Services extends BackupServices, DocumentServices, ScheduleServices {
     appInfo: AppInfo;
     appLifecycle: AppLifecycle;
+    appWindow: AppWindow;
     biometrics: Biometrics;
     clock: Clock;
     crashReporter: CrashReporter;

@@ -12,6 +12,14 @@ export interface AppLifecycle {
     addListener(listener: (state: LifecycleState) => void): () => void;
 }
 
+export interface AppWindow {
+    hideSplashScreen(): void;
+    /** The window's background is visible during a rotation. */
+    setBackgroundColor(color: string): Promise<void>;
+    /** Applies to native pickers, text menus and the share sheet. */
+    setColorScheme(scheme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface DeviceLocale {
     languageTag: string;
     regionCode: string | null;

@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import type { Services } from '../services';
 import { getAppInfo } from './appInfo';
 import { appLifecycle } from './appLifecycle';
+import { appWindow } from './appWindow';
 import { createDeviceBackupServices } from './backupServices';
 import { biometrics } from './biometrics';
 import { clock } from './clock';
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
     return {
         appInfo,
         appLifecycle,
+        appWindow,
         biometrics,
         clock,
         crashReporter: createCrashReporter(appInfo, { dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
