@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { PNG } from 'pngjs';
-
 import { markColors } from '../../designs/markColors';
 import type { DataContext } from '../../src/database/dataContext';
 import type { BodyView } from '../../src/database/tables/chart';
@@ -14,6 +12,7 @@ import { getDefaultSymbol, SYMBOL_INDEXES } from '../../src/features/chart/chart
 import { locateRegion } from '../../src/features/chart/editor/markEditing';
 import type { NoteDraft } from '../../src/features/notes/note';
 import { signNote } from '../../src/features/notes/signNote';
+import { buildTestImage } from './attachments';
 import { createDraftNote } from './notes';
 
 type ChartedNoteFields = Partial<NoteDraft> & { marks: ChartMark[] };
@@ -71,13 +70,7 @@ export function createTestChartImage(
     clientId: string | null,
     name = 'Left ear',
 ) {
-    const size = { width: 4, height: 2 };
-    const bytes = new Uint8Array(PNG.sync.write(new PNG(size)));
-    return createChartImage(context, {
-        clientId,
-        name,
-        content: { ...size, bytes, mimeType: 'image/png' },
-    });
+    return createChartImage(context, { clientId, name, content: buildTestImage(4, 2) });
 }
 
 export async function createChartedDraft(

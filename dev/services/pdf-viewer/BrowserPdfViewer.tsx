@@ -8,6 +8,7 @@ import {
     type UIEvent,
 } from 'react';
 
+import { documentColors } from '../../../designs/documentTheme';
 import { spacing } from '../../../designs/tokens';
 import type { PdfViewerProps } from '../../../src/services/documentServices';
 import { useServices } from '../../../src/services/ServicesContext';
@@ -23,7 +24,7 @@ function getPageStyle(page: PDFPageProxy, isZoomed: boolean): CSSProperties {
         width: isZoomed ? '200%' : '100%',
         aspectRatio: width / height,
         marginBottom: spacing.md,
-        background: 'white',
+        background: documentColors.paper,
     };
 }
 
