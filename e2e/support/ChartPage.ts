@@ -28,10 +28,14 @@ export class ChartPage {
     async openOnNewNote(clientName: string) {
         await this.app.openClientFile(clientName);
         await this.app.pressButton('New note');
+        await this.openFromNote();
+        await this.app.getControl('switch', 'Last visit').waitFor();
+    }
+
+    async openFromNote() {
         if (this.isFullScreen()) {
             await this.app.pressButton(/^Body chart/);
         }
-        await this.app.getControl('switch', 'Last visit').waitFor();
     }
 
     async returnToNote() {

@@ -19,14 +19,14 @@ export async function selectAnswer(app: AppPage, question: string, answer: strin
     await app.getControl('radiogroup', question).getByRole('radio', { name: answer }).click();
 }
 
-/** Answers "Yes" to ALLERGY_QUESTION and "No" to every other question. */
-export async function fillHealthHistory(app: AppPage) {
-    await app.getControl('radiogroup', ALLERGY_QUESTION).waitFor();
+/** Answers "Yes" to `question` and "No" to every other question. */
+export async function fillHealthHistory(app: AppPage, { question = ALLERGY_QUESTION, details = 'Almonds and walnuts' } = {}) {
+    await app.getControl('radiogroup', question).waitFor();
     for (const option of await app.getControl('radio', 'No').all()) {
         await option.click();
     }
-    await selectAnswer(app, ALLERGY_QUESTION, 'Yes');
-    await app.fillField(`Tell us a little more: ${ALLERGY_QUESTION}`, 'Almonds and walnuts');
+    await selectAnswer(app, question, 'Yes');
+    await app.fillField(`Tell us a little more: ${question}`, details);
 }
 
 export async function acceptStatements(app: AppPage) {
