@@ -1,4 +1,3 @@
-import { DEFAULT_DURATION_MIN } from '../../src/features/schedule/appointment';
 import { createAppointment } from '../../src/features/schedule/appointmentRepository';
 import type { SamplePractice, SampleVisit } from './samplePractice';
 
@@ -14,7 +13,7 @@ export async function addSampleAppointments({ context, visits }: SamplePractice)
         const appointment = await createAppointment(context, {
             clientId: visit.clientId,
             start: visit.start.toISOString(),
-            durationMin: DEFAULT_DURATION_MIN,
+            durationMin: 60,
             reminderMin: REMINDER_MIN,
             status: isVisitDone(visit) ? 'done' : 'booked',
         });

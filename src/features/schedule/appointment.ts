@@ -18,5 +18,4 @@ export const APPOINTMENT_STATUSES = ['booked', 'done', 'noShow', 'cancelled'] as
 /** The statuses of a visit that took place or is expected to. */
 export const ACTIVE_STATUSES: readonly AppointmentStatus[] = ['booked', 'done'];
 
-export const DEFAULT_DURATION_MIN = 60;
 export const MAX_DURATION_MIN = 480;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import type { DataContext } from '../../database/dataContext';
+import type { Profession } from '../../database/tables/core';
 import {
     getTimestamp,
     getToday,
@@ -8,13 +9,20 @@ import {
     type CalendarDate,
     type Timestamp,
 } from '../../utils/dates';
-import { DEFAULT_DURATION_MIN, type TimeSlot } from './appointment';
+import { getPractice } from '../practice/practiceRepository';
+import type { TimeSlot } from './appointment';
 import { findLatestAppointment } from './appointmentRepository';
 import { buildTimestamp, getDayRange, getSlotEnd, toTimeOfDay } from './scheduleDates';
 import { isActiveVisit } from './visit';
 import { listVisits } from './visitRepository';
 
 const DEFAULT_TIME = '09:00';
+const DEFAULT_DURATIONS_MIN: Record<Profession, number> = {
+    massage: 60,
+    physio: 45,
+    chiro: 15,
+    acupuncture: 60,
+};
 const HALF_HOUR_MIN = 30;
 
 function getNextHalfHour(now: Timestamp): Timestamp {
@@ -41,12 +49,13 @@ export async function suggestSlot(
     date: CalendarDate = getToday(context.services.clock),
 ): Promise<TimeSlot> {
     const now = getTimestamp(context.services.clock);
+    const { profession } = await getPractice(context);
     const latest = await findLatestAppointment(context, clientId);
     const usualStart = buildTimestamp(date, latest ? toTimeOfDay(latest.start) : DEFAULT_TIME);
     const hasPassedToday = usualStart <= now && date === toCalendarDate(now);
     const preferredSlot = {
         start: hasPassedToday ? getNextHalfHour(now) : usualStart,
-        durationMin: latest?.durationMin ?? DEFAULT_DURATION_MIN,
+        durationMin: latest?.durationMin ?? DEFAULT_DURATIONS_MIN[profession],
     };
     const visits = await listVisits(context, getDayRange(date));
     return findFreeSlot(preferredSlot, visits.filter(isActiveVisit));

@@ -148,6 +148,7 @@ export const chart = {
         ochre: 'Ochre',
         grey: 'Grey',
     },
+    // The chart opens with `circledCross` selected, so it names the profession's most used mark.
     defaultSymbols: {
         massage: COMMON_SYMBOL_NAMES,
         physio: {
@@ -160,19 +161,23 @@ export const chart = {
         },
         chiro: {
             ...COMMON_SYMBOL_NAMES,
+            circledCross: 'Subluxation',
             parallelLines: 'Hypertonicity',
-            cross: 'Subluxation',
-            dot: 'Tenderness',
-            inwardArrows: 'Restriction',
+            cross: 'Restriction',
+            dot: 'Trigger point',
+            inwardArrows: 'Short leg',
             outwardArrows: 'Hypermobility',
         },
         acupuncture: {
             ...COMMON_SYMBOL_NAMES,
+            circledCross: 'Needle',
+            parallelLines: 'Gua sha',
             cross: 'Ashi point',
-            dot: 'Needle',
-            asterisk: 'Moxa',
-            slantedLine: 'Gua sha',
-            curvedArrow: 'Cupping',
+            waves: 'Moxa',
+            dot: 'Cupping',
+            asterisk: 'E-stim',
+            slantedLine: 'Tension',
+            curvedArrow: 'Tui na',
             inwardArrows: 'Tonified',
             outwardArrows: 'Dispersed',
         },
@@ -181,6 +186,6 @@ export const chart = {
         massage: ['Referred pain', 'Bruise', 'Scar', 'Avoided'],
         physio: ['Radiating pain', 'Weakness', 'Pins and needles', 'Scar', 'Taped'],
         chiro: ['Adjusted', 'Radiating pain', 'Not adjusted', 'Scar'],
-        acupuncture: ['De qi', 'E-stim', 'Ear seed', 'Bruise'],
+        acupuncture: ['BL23', 'GB20', 'GB34', 'KI3', 'LI4', 'LI11', 'LR3', 'PC6', 'SP6', 'ST36'],
     },
 } as const;

@@ -15,16 +15,16 @@ export const notePrompts = {
     },
     physio: {
         subjective:
-            'How have symptoms and daily function changed? How is the home programme going?',
+            'How have symptoms and daily function changed? How are the home exercises going?',
         objective: 'Range, strength and tests. List each intervention with its minutes.',
         assessment: 'Response to treatment, progress and remaining limits.',
         goals: 'Short- and long-term goals, each with a measure and a target date.',
-        plan: 'Frequency, progressions, home programme and next reassessment.',
+        plan: 'Frequency, progressions, home exercises and next reassessment.',
         data: 'Reported function, examination findings, and each intervention with its minutes.',
         condition: 'Current symptoms, function and examination findings.',
         action: 'Each intervention, with sets, repetitions and minutes.',
         response: 'Tolerance, and what changed on retest.',
-        evaluation: 'Progress towards goals, and changes to the programme.',
+        evaluation: 'Progress towards goals, and changes to the plan of care.',
         narrative:
             'Describe the visit: function, findings, interventions with minutes, response and next steps.',
     },

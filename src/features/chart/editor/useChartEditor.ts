@@ -4,6 +4,8 @@ import { markColors } from '../../../../designs/markColors';
 import type { BodyView } from '../../../database/tables/chart';
 import { useServices } from '../../../services/ServicesContext';
 import type { Point } from '../../../utils/geometry';
+import type { Practice } from '../../practice/practice';
+import { usePractice } from '../../practice/usePractice';
 import type { Region } from '../artwork';
 import {
     filterSurfaceMarks,
@@ -26,7 +28,9 @@ import {
 import { useMarkHistory, type MarkHistory } from './useMarkHistory';
 import { useToolSettings, type ToolSettingsState } from './useToolSettings';
 
-const DEFAULT_SURFACE_KEY: SurfaceKey = { view: 'back', customImageId: null };
+function getDefaultSurfaceKey({ profession }: Practice): SurfaceKey {
+    return { view: profession === 'chiro' ? 'spine' : 'back', customImageId: null };
+}
 
 export interface ControlledMarks {
     marks: ChartMark[];
@@ -65,6 +69,7 @@ export function useChartEditor(
 ): ChartEditorState {
     const { symbols, images } = resources;
     const { cryptography, haptics } = useServices();
+    const defaultSurfaceKey = getDefaultSurfaceKey(usePractice());
     const settings = useToolSettings();
     const [selectedSurfaceKey, selectSurface] = useState<SurfaceKey | null>(null);
     const [selectedMarkId, setSelectedMarkId] = useState<string | null>(null);
@@ -76,7 +81,7 @@ export function useChartEditor(
         onChange(nextMarks);
     });
 
-    const surfaceKey = selectedSurfaceKey ?? marks[0] ?? previousMarks[0] ?? DEFAULT_SURFACE_KEY;
+    const surfaceKey = selectedSurfaceKey ?? marks[0] ?? previousMarks[0] ?? defaultSurfaceKey;
     const { view, customImageId } = surfaceKey;
     const surface = useMemo(() => {
         if (view !== 'custom') {

@@ -139,6 +139,25 @@ const HISTORIES: Record<
     },
 };
 
+const PROFESSION_QUESTIONS: Record<Profession, Record<string, string>> = {
+    massage: {
+        pressure: 'Have you had massage before, and what pressure do you like?',
+        avoidedAreas: 'Any areas you’d like left out, or positions you can’t lie in?',
+    },
+    physio: {
+        limitedActivities: 'Which activities are hard for you now?',
+        imaging: 'Any X-rays, scans or other tests for this problem?',
+    },
+    chiro: {
+        previousCare: 'Have you been adjusted before, and how did you respond?',
+        imaging: 'Any X-rays or scans of your spine?',
+    },
+    acupuncture: {
+        previousCare: 'Have you had acupuncture or herbal medicine before?',
+        generalHealth: 'How are your sleep, digestion, energy and mood?',
+    },
+};
+
 const OPEN_QUESTIONS = {
     medications: 'Which medications and supplements do you take?',
     pastHistory: 'Any earlier operations, injuries or serious illnesses?',
@@ -156,7 +175,8 @@ export function buildHealthHistoryTemplate(profession: Profession): TemplateCont
             contraFlagValues: ['yes'],
         }),
     );
-    const openQuestions = Object.entries(OPEN_QUESTIONS).map(([id, text]) =>
+    const textById = { ...PROFESSION_QUESTIONS[profession], ...OPEN_QUESTIONS };
+    const openQuestions = Object.entries(textById).map(([id, text]) =>
         buildQuestion({ id, type: 'longText', text }),
     );
     return {

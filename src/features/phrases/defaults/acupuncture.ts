@@ -2,7 +2,7 @@ import { COMMON_ABBREVIATIONS, type PhraseSet } from './phraseSet';
 
 export const ACUPUNCTURE_PHRASES: PhraseSet = {
     quickPhrases: [
-        'Client reports',
+        'Patient reports',
         'Tongue:',
         'Pulse:',
         'Points:',
@@ -14,6 +14,8 @@ export const ACUPUNCTURE_PHRASES: PhraseSet = {
     ],
     abbreviations: {
         ...COMMON_ABBREVIATIONS,
+        Pt: 'Patient',
+        pt: 'patient',
         CNT: 'clean needle technique',
         EA: 'electroacupuncture',
         TCM: 'traditional Chinese medicine',

@@ -2,7 +2,7 @@ import { COMMON_ABBREVIATIONS, type PhraseSet } from './phraseSet';
 
 export const CHIRO_PHRASES: PhraseSet = {
     quickPhrases: [
-        'Client reports',
+        'Patient reports',
         'No new injury or symptoms.',
         'Segmental restriction at',
         'Paraspinal tenderness at',
@@ -13,6 +13,8 @@ export const CHIRO_PHRASES: PhraseSet = {
     ],
     abbreviations: {
         ...COMMON_ABBREVIATIONS,
+        Pt: 'Patient',
+        pt: 'patient',
         'C/S': 'cervical spine',
         'L/S': 'lumbar spine',
         'T/S': 'thoracic spine',
@@ -28,7 +30,7 @@ export const CHIRO_PHRASES: PhraseSet = {
             'Instrument adjustment',
             'Flexion-distraction',
             'Gonstead',
-            'Mobilisation',
+            'Mobilization',
             'Extremity adjustment',
             'Pelvic blocking',
             'Soft tissue therapy',

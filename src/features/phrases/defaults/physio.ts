@@ -2,7 +2,7 @@ import { COMMON_ABBREVIATIONS, type PhraseSet } from './phraseSet';
 
 export const PHYSIO_PHRASES: PhraseSet = {
     quickPhrases: [
-        'Client reports',
+        'Patient reports',
         'No new symptoms.',
         'Doing home exercises as prescribed.',
         'Verbal consent given.',
@@ -10,12 +10,15 @@ export const PHYSIO_PHRASES: PhraseSet = {
         'Needed verbal cues for form.',
         'Tolerated progression well.',
         'Progressing towards goals.',
+        'Red flags screened.',
         'Continue plan of care.',
     ],
     abbreviations: {
         ...COMMON_ABBREVIATIONS,
+        Pt: 'Patient',
+        pt: 'patient',
         AROM: 'active range of motion',
-        HEP: 'home exercise programme',
+        HEP: 'home exercise plan',
         LTG: 'long-term goal',
         PROM: 'passive range of motion',
         SLR: 'straight leg raise',
@@ -25,8 +28,8 @@ export const PHYSIO_PHRASES: PhraseSet = {
     chips: {
         technique: [
             'Therapeutic exercise',
-            'Joint mobilisation',
-            'Soft tissue mobilisation',
+            'Joint mobilization',
+            'Soft tissue mobilization',
             'Neuromuscular re-education',
             'Gait training',
             'Balance training',
@@ -54,7 +57,7 @@ export const PHYSIO_PHRASES: PhraseSet = {
             'Strength exercises',
             'Mobility exercises',
             'Balance practice',
-            'Walking programme',
+            'Walking plan',
             'Activity pacing',
             'Graded return to sport',
             'Workstation changes',

@@ -1,3 +1,4 @@
+import { createTestContext } from '../../../../test/createTestContext';
 import {
     createAppointmentFixture,
     createTestAppointment,
@@ -112,6 +113,15 @@ describe('listOverlappingVisits', () => {
 });
 
 describe('suggestSlot', () => {
+    it.each([
+        ['massage', 60],
+        ['chiro', 15],
+    ] as const)('uses the default duration of %s', async (profession, expectedDurationMin) => {
+        const context = await createTestContext({ profession });
+
+        expect((await suggestSlot(context, '')).durationMin).toBe(expectedDurationMin);
+    });
+
     it('uses the time and duration of the latest appointment', async () => {
         const { context, clientId } = await createAppointmentFixture({ durationMin: 45 });
 
