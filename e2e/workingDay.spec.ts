@@ -12,8 +12,7 @@ import { WORKING_DAY_SCENARIOS, type WorkingDayScenario } from './support/workin
 /** From the print options, shares the PDF and returns to the screen that opened them. */
 async function exportPdfText(app: AppPage) {
     const pageTexts = await readPageTexts(await exportPdf(app));
-    await app.pressButton('Back');
-    await app.pressButton('Back');
+    await app.pressButton('Done');
     return pageTexts.join(' ');
 }
 
@@ -51,9 +50,12 @@ async function collectIntake(app: AppPage, scenario: WorkingDayScenario) {
     await expect(app.getText('All done')).toBeVisible();
     await exitKiosk(app);
 
-    await app.pressButton(/^Client intake, Signed/);
+    await app.pressButton('Open intake');
     await app.pressButton('Update client file');
     await expect(app.getText('Client file updated')).toBeVisible();
+    await app.pressButton('Back');
+    await expect(app.getText(/^41 years/)).toBeVisible();
+    await expect(app.getControl('button', 'Open intake')).toBeHidden();
     await app.returnToMainTabs();
     await app.pressControl('tab', 'Today');
 }
@@ -102,11 +104,20 @@ async function billVisit(app: AppPage, { invoice, expected }: WorkingDayScenario
     await app.pressButton('Bill this visit');
     await app.pressControl('radio', invoice.kind);
     await addInvoiceLine(app, invoice.lineFields);
+    await app.pressButton('Add address');
+    await app.fillField('Address and contact details', '9 Quay Street');
+    await app.pressButton('Save');
+    await expect(app.getText('Letterhead saved')).toBeVisible();
+    await app.pressButton('Back');
     await app.pressButton(/^Issue /);
     await app.pressButton('Print or share');
 
-    expect(await exportPdfText(app)).toContain(expected.total);
+    const text = await exportPdfText(app);
     await app.pressButton('Back');
+
+    expect(text).toContain('9 Quay Street');
+    expect(text).toContain(expected.total);
+    await expect(app.getControl('button', `${invoice.kind} 0001`)).toBeVisible();
 }
 
 async function printNote(app: AppPage, { measureTitle, expected }: WorkingDayScenario) {
@@ -133,6 +144,9 @@ async function writeReturnNote(app: AppPage, { expected }: WorkingDayScenario) {
     await expect(app.getText('Pain went from 7 to 4.')).toBeVisible();
 
     await app.pressButton('Copy last note');
+    await app.pressButton('More actions');
+    await app.pressButton('Open client file');
+    await app.pressButton(/, Draft,/);
     await scorePainAndSign(app, 5, 2);
 
     await expect(app.getText(expected.typedText)).toBeVisible();
@@ -159,6 +173,7 @@ async function printRecords(app: AppPage) {
     expect(cleanText).toContain('Down from 5 to 2 out of 10.');
     expect(cleanText).not.toContain('SHA-256');
     await app.pressButton('Done');
+    await app.pressButton('Back');
 }
 
 async function backUpFromReminder(app: AppPage) {

@@ -2,18 +2,32 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/ui/Banner';
+import type { InvoiceKind } from '../../src/database/tables/billing';
 import { usePractice } from '../../src/features/practice/usePractice';
 import type { ClientProps } from '../navigation/appArea';
 import { useStackNavigation } from '../navigation/stack';
 
-/** Names the details that insurers expect on a superbill, before its snapshot is taken. */
-export function MissingDetailBanners({ client }: ClientProps): ReactNode {
+/** Names the details that the invoice would lack, before its snapshot is taken. */
+export function MissingDetailBanners({
+    client,
+    kind,
+}: ClientProps & { kind: InvoiceKind }): ReactNode {
     const { t } = useTranslation('billing', { keyPrefix: 'missing' });
     const navigation = useStackNavigation();
-    const { npi, taxId } = usePractice();
+    const { letterheadText, npi, taxId } = usePractice();
+    const isSuperbill = kind === 'superbill';
     return (
         <>
-            {(npi === null || taxId === null) && (
+            {letterheadText === '' && (
+                <Banner
+                    message={t('address')}
+                    action={{
+                        label: t('addAddress'),
+                        onPress: () => navigation.push('SettingsPage', { pageId: 'letterhead' }),
+                    }}
+                />
+            )}
+            {isSuperbill && (npi === null || taxId === null) && (
                 <Banner
                     message={t('provider')}
                     action={{
@@ -22,7 +36,7 @@ export function MissingDetailBanners({ client }: ClientProps): ReactNode {
                     }}
                 />
             )}
-            {client.dob === null && (
+            {isSuperbill && client.dob === null && (
                 <Banner
                     message={t('dob')}
                     action={{

@@ -72,7 +72,7 @@ function InvoiceEditor({ data }: { data: InvoiceEditorData }): ReactNode {
                 value={form.kind}
                 onChange={(kind) => setForm({ ...form, kind })}
             />
-            {form.kind === 'superbill' && <MissingDetailBanners client={data.client} />}
+            <MissingDetailBanners client={data.client} kind={form.kind} />
             <VisitChips visitDates={data.visitDates} form={form} onChange={setForm} />
             {form.visits.map((visit) => (
                 <VisitEditor

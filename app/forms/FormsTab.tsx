@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/ui/Button';
 import { EmptyState } from '../../src/components/ui/EmptyState';
+import { IntakeDetailsBanner } from '../../src/features/forms/components/IntakeDetailsBanner';
 import { ResponseCard } from '../../src/features/forms/components/ResponseCard';
 import { listClientResponses } from '../../src/features/forms/responseListRepository';
 import { usePagedDataQuery } from '../../src/hooks/usePagedDataQuery';
@@ -16,16 +17,30 @@ export function FormsTab({ client }: ClientProps): ReactNode {
     const query = usePagedDataQuery(['clientResponses', client.id], (context, page) =>
         listClientResponses(context, client.id, page),
     );
+    const latestIntake = query.data?.find(
+        ({ kind, signedAt }) => kind === 'intake' && signedAt !== null,
+    );
+
+    function openResponse(responseId: string): void {
+        navigation.navigate('FormResponse', { responseId });
+    }
+
     return (
         <ClientTabLayout
             query={query}
             keyExtractor={(response) => response.id}
             renderItem={({ item }) => (
-                <ResponseCard
-                    response={item}
-                    onPress={() => navigation.navigate('FormResponse', { responseId: item.id })}
-                />
+                <ResponseCard response={item} onPress={() => openResponse(item.id)} />
             )}
+            summary={
+                latestIntake && (
+                    <IntakeDetailsBanner
+                        client={client}
+                        responseId={latestIntake.id}
+                        onOpen={() => openResponse(latestIntake.id)}
+                    />
+                )
+            }
             emptyState={
                 <EmptyState
                     icon="clipboard-outline"

@@ -15,7 +15,13 @@ import { useServices } from '../../src/services/ServicesContext';
 import type { StackScreenProps } from '../navigation/routes';
 import { StackHeader } from '../navigation/StackHeader';
 
-export function PrintPreviewScreen({ route }: StackScreenProps<'PrintPreview'>): ReactNode {
+/** The print options and the preview. */
+const PRINT_SCREEN_COUNT = 2;
+
+export function PrintPreviewScreen({
+    navigation,
+    route,
+}: StackScreenProps<'PrintPreview'>): ReactNode {
     const { t } = useTranslation(['print', 'common']);
     const { document } = route.params;
     const { previewUri, protectedUri, pageCount, omissionCount } = document;
@@ -38,6 +44,14 @@ export function PrintPreviewScreen({ route }: StackScreenProps<'PrintPreview'>):
                 <StackHeader
                     title={t('preview.title')}
                     subtitle={t('preview.pageNumber', { pageNumber, pageCount })}
+                    actions={
+                        <Button
+                            isCompact
+                            variant="raised"
+                            label={t('common:done')}
+                            onPress={() => navigation.pop(PRINT_SCREEN_COUNT)}
+                        />
+                    }
                 />
             }
             footer={

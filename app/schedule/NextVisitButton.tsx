@@ -9,6 +9,7 @@ import {
     getAppointment,
 } from '../../src/features/schedule/appointmentRepository';
 import { RebookButton } from '../../src/features/schedule/components/RebookButton';
+import { DAYS_PER_WEEK } from '../../src/features/schedule/scheduleDates';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
@@ -24,7 +25,7 @@ interface NextVisitButtonProps extends Omit<ButtonProps, 'label' | 'onPress' | '
 
 /**
  * Shows the client's next booking if there is one. Otherwise it rebooks the appointment or, for a
- * visit without one, opens the appointment form at the client's interval.
+ * visit without one, opens the appointment form at the client's interval, or a week later.
  */
 export function NextVisitButton({
     clientId,
@@ -67,7 +68,7 @@ export function NextVisitButton({
         const visit = { ...appointment, rebookDays, clientName: formatClientName(client) };
         return <RebookButton {...buttonProps} visit={visit} />;
     }
-    const dueDate = addDays(visitDate, rebookDays ?? 0);
+    const dueDate = addDays(visitDate, rebookDays ?? DAYS_PER_WEEK);
     const date = dueDate > today ? dueDate : today;
     return (
         <Button

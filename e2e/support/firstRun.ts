@@ -1,7 +1,10 @@
 import type { AppPage } from './AppPage';
 
 /** Completes first run on a new installation, with the sample passcode. */
-export async function completeFirstRun(app: AppPage, { profession = 'Massage therapist', format = 'SOAP' } = {}) {
+export async function completeFirstRun(
+    app: AppPage,
+    { profession = 'Massage therapist', format = 'SOAP' } = {},
+) {
     await app.openPreview('data=empty');
     await app.pressButton('Set up my practice');
     await app.fillField('Practice name', 'Harbour Clinic');

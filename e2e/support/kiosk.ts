@@ -20,7 +20,10 @@ export async function selectAnswer(app: AppPage, question: string, answer: strin
 }
 
 /** Answers "Yes" to `question` and "No" to every other question. */
-export async function fillHealthHistory(app: AppPage, { question = ALLERGY_QUESTION, details = 'Almonds and walnuts' } = {}) {
+export async function fillHealthHistory(
+    app: AppPage,
+    { question = ALLERGY_QUESTION, details = 'Almonds and walnuts' } = {},
+) {
     await app.getControl('radiogroup', question).waitFor();
     for (const option of await app.getControl('radio', 'No').all()) {
         await option.click();

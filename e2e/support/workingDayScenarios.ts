@@ -72,7 +72,7 @@ export const WORKING_DAY_SCENARIOS: WorkingDayScenario[] = [
         },
         expected: {
             finding: 'Tightness: left rectus femoris.',
-            typedText: 'Progress the home exercise programme weekly.',
+            typedText: 'Progress the home exercise plan weekly.',
             birthDate: '3 Apr 1985',
             total: 'Total (GBP) £65.00',
         },

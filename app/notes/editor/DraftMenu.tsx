@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../src/components/ui/ActionSheet';
 import { OverflowMenu } from '../../../src/components/ui/OverflowMenu';
 import { useConfirmation, useToast } from '../../../src/components/ui/overlayContexts';
-import { useNoteEditor } from '../../../src/features/notes/editor/NoteEditorContext';
+import { useDraftField, useNoteEditor } from '../../../src/features/notes/editor/NoteEditorContext';
 import { useCopyNote } from '../../../src/features/notes/editor/useCopyNote';
 import type { NoteRecord } from '../../../src/features/notes/note';
 import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
@@ -15,6 +15,7 @@ export function DraftMenu({ mostRecentNote }: { mostRecentNote: NoteRecord | nul
     const { t } = useTranslation('notes');
     const navigation = useStackNavigation();
     const editor = useNoteEditor();
+    const clientId = useDraftField('clientId');
     const copyNote = useCopyNote();
     const formatVisitDate = useVisitDateFormatter();
     const requestConfirmation = useConfirmation();
@@ -44,6 +45,12 @@ export function DraftMenu({ mostRecentNote }: { mostRecentNote: NoteRecord | nul
         };
     }
 
+    const clientFileAction: SheetAction = {
+        icon: 'person-outline',
+        label: t('openClientFile'),
+        // The editor closes, because the client file could open a second one for this draft.
+        onPress: () => navigation.popTo('ClientFile', { clientId }),
+    };
     const discardAction: SheetAction = {
         icon: 'trash-outline',
         label: t('discard.action'),
@@ -51,7 +58,7 @@ export function DraftMenu({ mostRecentNote }: { mostRecentNote: NoteRecord | nul
         onPress: () => void confirmAndDiscard().catch(handleDiscardError),
     };
     const actions = mostRecentNote
-        ? [buildCopyAction(mostRecentNote), discardAction]
-        : [discardAction];
+        ? [buildCopyAction(mostRecentNote), clientFileAction, discardAction]
+        : [clientFileAction, discardAction];
     return <OverflowMenu title={t('menuTitle')} actions={actions} />;
 }

@@ -6,6 +6,7 @@ import { spacing } from '../../../designs/tokens';
 import { Button } from '../../../src/components/ui/Button';
 import { Row } from '../../../src/components/ui/Flex';
 import type { NoteRecord } from '../../../src/features/notes/note';
+import { VisitInvoiceButton } from '../../billing/VisitInvoiceButton';
 import { useStackNavigation } from '../../navigation/stack';
 import { NextVisitButton } from '../../schedule/NextVisitButton';
 
@@ -32,12 +33,7 @@ export function VisitActions({ note, offersRebook }: VisitActionsProps): ReactNo
                     style={styles.fullWidth}
                 />
             )}
-            <Button
-                {...BUTTON_PROPS}
-                icon="receipt-outline"
-                label={t('bill')}
-                onPress={() => navigation.navigate('NewInvoice', { clientId, noteId })}
-            />
+            <VisitInvoiceButton {...BUTTON_PROPS} note={note} />
             <Button
                 {...BUTTON_PROPS}
                 icon="print-outline"

@@ -4,7 +4,7 @@ import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { InvoiceKind } from '../../database/tables/billing';
 import { toCalendarDate, type CalendarDate } from '../../utils/dates';
-import { formatInvoiceNumber } from './invoice';
+import { formatInvoiceNumber, type Invoice } from './invoice';
 
 /** More than a year of weekly visits. An earlier date is selected in the calendar. */
 const MAX_VISIT_COUNT = 60;
@@ -88,4 +88,21 @@ export async function listBilledDates(
         ORDER BY number
     `.execute(database);
     return rows.map((row) => ({ ...row, number: formatInvoiceNumber(row.number) }));
+}
+
+/** The latest invoice that has a line on `visitDate` and is not void. */
+export async function findVisitInvoice(
+    { database }: DataContext,
+    clientId: string,
+    visitDate: CalendarDate,
+): Promise<Pick<Invoice, 'id' | 'kind' | 'number'> | null> {
+    const { rows } = await sql<{ id: string; kind: InvoiceKind; number: number }>`
+        SELECT invoice.id, kind, number
+        FROM invoice, json_each(invoice.lines) AS line
+        WHERE client_id = ${clientId} AND voided_at IS NULL
+            AND line.value ->> 'serviceDate' = ${visitDate}
+        ORDER BY number DESC
+        LIMIT 1
+    `.execute(database);
+    return rows[0] ? { ...rows[0], number: formatInvoiceNumber(rows[0].number) } : null;
 }

@@ -6,7 +6,14 @@ export const backup = {
         overdue: 'Your last backup was on {{date}}.',
         action: 'Back up',
     },
-    counts: { clientCount: 'Clients', noteCount: 'Notes', fileCount: 'Files' },
+    counts: {
+        clientCount_one: 'Client',
+        clientCount_other: 'Clients',
+        noteCount_one: 'Note',
+        noteCount_other: 'Notes',
+        fileCount_one: 'File',
+        fileCount_other: 'Files',
+    },
     status: {
         label: 'Last backup',
         never: 'No backup yet',

@@ -67,6 +67,8 @@ export const billing = {
         issueFailed: 'Couldn’t issue this invoice. No number was used. Try again.',
     },
     missing: {
+        address: 'Your letterhead has no address yet.',
+        addAddress: 'Add address',
         provider: 'Insurers usually ask for your NPI and tax ID.',
         addProvider: 'Add them',
         dob: 'Insurers usually ask for the client’s date of birth.',

@@ -48,7 +48,7 @@ export function BackupSummaryCard({
                             {counts[key].toLocaleString(i18n.language)}
                         </Typography>
                         <Typography variant="caption" color="textSecondary">
-                            {t(`counts.${key}`)}
+                            {t(`counts.${key}`, { count: counts[key] })}
                         </Typography>
                     </Column>
                 ))}

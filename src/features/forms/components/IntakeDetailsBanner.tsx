@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/ui/Banner';
+import { useDataQuery } from '../../../hooks/useDataQuery';
+import type { Client } from '../../clients/client';
+import { listContactDifferences } from '../contactDetails';
+import { getResponse } from '../responseRepository';
+
+interface IntakeDetailsBannerProps {
+    client: Client;
+    responseId: string;
+    onOpen: () => void;
+}
+
+/** Counts only fields that are blank on file, so a later correction does not bring it back. */
+export function IntakeDetailsBanner({
+    client,
+    responseId,
+    onOpen,
+}: IntakeDetailsBannerProps): ReactNode {
+    const { t } = useTranslation('forms', { keyPrefix: 'contact' });
+    const { data: response } = useDataQuery(['intakeResponse', responseId], (context) =>
+        getResponse(context, responseId),
+    );
+    const differences = response ? listContactDifferences(response, client) : [];
+    const blankFieldCount = differences.filter(({ recordValue }) => recordValue === null).length;
+    return (
+        blankFieldCount > 0 && (
+            <Banner
+                icon="person-outline"
+                message={t('notOnFile', { count: blankFieldCount })}
+                action={{ label: t('open'), onPress: onOpen }}
+            />
+        )
+    );
+}
