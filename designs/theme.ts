@@ -9,6 +9,7 @@ export interface Theme {
         cardBorder: string;
         text: string;
         textSecondary: string;
+        placeholderText: string;
         /** For marks and borders. It has too little contrast for text. */
         accent: string;
         accentText: string;
@@ -17,6 +18,7 @@ export interface Theme {
         primaryButtonText: string;
         dangerButton: string;
         raisedBorder: string;
+        thumbBorder: string;
         chip: string;
         track: string;
         switchThumb: string;

@@ -12,6 +12,7 @@ export const layout = {
     tabletBreakpoint: 768,
     formMaxWidth: 640,
     contentMaxWidth: 820,
+    dateFieldMinWidth: 150,
     dialogMaxWidth: 400,
     listPaneWidth: 340,
     railWidth: 88,

@@ -37,4 +37,7 @@ export const textStyles = {
     },
 } as const;
 
+/** Headers, footers and toolbars do not scroll, so larger text there would displace the content. */
+export const maxFontScales = { content: 2, pinned: 1.3 } as const;
+
 export type TextVariant = keyof typeof textStyles;

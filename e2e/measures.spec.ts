@@ -63,7 +63,7 @@ test('records and retests each of the five measures and shows its trend', async 
         await startMeasure(app, 'PSFS');
         await app.fillField('Activity 1', 'Gardening');
         await app.tapSlider('Rating for activity 1', 0);
-        await app.pressButton('Add an activity');
+        await app.pressButton('Add activity');
         await app.fillField('Activity 2', 'Driving');
         await app.tapSlider('Rating for activity 2', 5);
         await saveAndRetest(app, 'Was 0');

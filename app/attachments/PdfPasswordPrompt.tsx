@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '../../src/components/ui/Button';
-import { FieldError } from '../../src/components/ui/FieldFrame';
 import { NoticeCard } from '../../src/components/ui/NoticeCard';
 import { PasswordInput } from '../../src/components/ui/PasswordInput';
 import { Screen } from '../../src/components/ui/Screen';
@@ -28,6 +27,7 @@ export function PdfPasswordPrompt({
     });
     const submitForm = form.handleSubmit(({ password }) => onSubmit(password));
     const { isDirty, isSubmitted } = form.formState;
+    const showsRejection = wasPasswordRejected && !isDirty && !isSubmitted;
 
     return (
         <Screen
@@ -44,13 +44,11 @@ export function PdfPasswordPrompt({
                 form={form}
                 name="password"
                 label={t('password')}
+                error={showsRejection ? t('wrongPassword') : undefined}
                 autoFocus
                 enterKeyHint="go"
                 onSubmitEditing={() => void submitForm()}
             />
-            {wasPasswordRejected && !isDirty && !isSubmitted && (
-                <FieldError message={t('wrongPassword')} />
-            )}
         </Screen>
     );
 }

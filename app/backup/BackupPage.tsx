@@ -33,15 +33,15 @@ export function BackupPage(): ReactNode {
     const footer = hasPassword ? (
         <>
             <Button
+                icon="folder-outline"
+                label={t('create.saveToDirectory')}
+                onPress={() => startBackup('directory')}
+            />
+            <Button
                 variant="raised"
                 icon="share-outline"
                 label={t('create.share')}
                 onPress={() => startBackup('shareSheet')}
-            />
-            <Button
-                icon="folder-outline"
-                label={t('create.saveToDirectory')}
-                onPress={() => startBackup('directory')}
             />
         </>
     ) : (

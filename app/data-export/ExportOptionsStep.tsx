@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
-import { LargeHeader } from '../../src/components/ui/LargeHeader';
+import { HelpText } from '../../src/components/ui/HelpText';
 import { OptionList } from '../../src/components/ui/OptionList';
 import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SwitchRow } from '../../src/components/ui/SwitchRow';
@@ -39,13 +39,7 @@ export function ExportOptionsStep({
         <TaskScreen
             task={task}
             header={<StackHeader title={t('title')} />}
-            heading={
-                <LargeHeader
-                    title={t('heading')}
-                    emphasis={t('emphasis')}
-                    description={t('description')}
-                />
-            }
+            heading={<HelpText text={t('description')} />}
             progressTitle={t('progressTitle')}
             progressMessage={t('progressMessage')}
             errorMessage={t('failed')}

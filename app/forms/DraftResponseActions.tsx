@@ -30,7 +30,7 @@ export function DraftResponseActions({ response }: { response: FormResponse }): 
     }
 
     return (
-        <Row gap="sm" wraps>
+        <Row gap="md" wraps>
             <Button variant="raised" label={t('discard')} onPress={confirmDeletion} />
             <Button
                 grows

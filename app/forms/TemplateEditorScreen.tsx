@@ -67,7 +67,7 @@ export function TemplateEditorScreen({
             width="form"
             header={<StackHeader title={t(templateId ? 'editor.editTitle' : 'templates.create')} />}
             footer={
-                <Row gap="sm" wraps>
+                <Row gap="md" wraps>
                     <Button
                         variant="raised"
                         label={t('templates.preview')}

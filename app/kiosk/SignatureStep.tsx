@@ -119,7 +119,7 @@ export function SignatureStep({
     }
 
     const footer = (
-        <Row gap="sm" wraps>
+        <Row gap="md" wraps>
             <Button
                 variant="raised"
                 label={t('previous')}

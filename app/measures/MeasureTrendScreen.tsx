@@ -22,6 +22,7 @@ import { TrendSummary } from '../../src/features/measures/components/TrendSummar
 import type { Measure } from '../../src/features/measures/measure';
 import { buildMeasureHistory } from '../../src/features/measures/measureHistory';
 import { useClientMeasures } from '../../src/features/measures/useClientMeasures';
+import { useIsTablet } from '../../src/hooks/useIsTablet';
 import { ClientRecordHeader } from '../clients/ClientRecordHeader';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
@@ -30,6 +31,7 @@ const PLOT_HEIGHT = 190;
 
 function TrendList({ measures, type }: { measures: Measure[]; type: MeasureType }): ReactNode {
     const { t } = useTranslation('measures');
+    const isTablet = useIsTablet();
     const navigation = useStackNavigation();
     const history = useMemo(() => buildMeasureHistory(measures, type), [measures, type]);
     const [selectedKey, setSelectedKey] = useState<string>();
@@ -49,7 +51,11 @@ function TrendList({ measures, type }: { measures: Measure[]; type: MeasureType 
     const listHeader = (
         <Column gap="sm">
             {trends.length > 1 && (
-                <ChipGroup role="tablist" accessibilityLabel={t('trend.selector')} isScrollable>
+                <ChipGroup
+                    role="tablist"
+                    accessibilityLabel={t('trend.selector')}
+                    isScrollable={!isTablet}
+                >
                     {trends.map(({ key, title }) => (
                         <Chip
                             key={key}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { layout } from '../../designs/tokens';
 import { Row } from '../../src/components/ui/Flex';
 import { HideableView } from '../../src/components/ui/HideableView';
+import { createStyleHook } from '../../src/components/ui/useTheme';
 import { useHardwareBack } from '../../src/hooks/useHardwareBack';
 import { useIsTablet } from '../../src/hooks/useIsTablet';
 import { UnsavedInputContext, useDiscardConfirmation } from '../../src/hooks/useUnsavedInput';
@@ -31,6 +32,7 @@ export function TwoPaneLayout<Id extends string>({
     renderDetail,
     emptyDetail,
 }: TwoPaneLayoutProps<Id>): ReactNode {
+    const styles = useStyles();
     const isTablet = useIsTablet();
     const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
     const runAfterConfirmation = useDiscardConfirmation(hasUnsavedInput);
@@ -63,7 +65,12 @@ export function TwoPaneLayout<Id extends string>({
     );
 }
 
-const styles = StyleSheet.create({
-    listPane: { width: '42%', maxWidth: layout.listPaneWidth },
+const useStyles = createStyleHook(({ colors }) => ({
+    listPane: {
+        width: '42%',
+        maxWidth: layout.listPaneWidth,
+        borderRightWidth: 1,
+        borderColor: colors.chip,
+    },
     fill: { flex: 1 },
-});
+}));

@@ -2,8 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../designs/tokens';
+import { maxFontScales } from '../../designs/typography';
 import { Card } from '../../src/components/ui/Card';
 import { Column, Row } from '../../src/components/ui/Flex';
+import { MaxFontScaleContext } from '../../src/components/ui/fontScale';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
 import { ReminderBanner } from '../../src/features/schedule/components/ReminderBanner';
@@ -97,7 +99,9 @@ export function ScheduleScreen(): ReactNode {
                     </Card>
                 )}
                 <Column flex={1}>
-                    {controls}
+                    <MaxFontScaleContext value={maxFontScales.pinned}>
+                        {controls}
+                    </MaxFontScaleContext>
                     <QueryView query={weekQuery}>
                         {(visits) => (
                             <VisitList

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../designs/tokens';
 import { Card } from '../../src/components/ui/Card';
 import { Column, Row } from '../../src/components/ui/Flex';
+import { useIsLargeText } from '../../src/components/ui/fontScale';
 import { Separator } from '../../src/components/ui/Separator';
 import { Touchable } from '../../src/components/ui/Touchable';
 import { Typography } from '../../src/components/ui/Typography';
@@ -38,6 +39,7 @@ export function VisitCard({
     const formatter = useDateFormatter();
     const { describeVisit } = useVisitFormatter();
     const now = useCurrentMinute();
+    const isLargeText = useIsLargeText();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
     const title = isInClientFile
@@ -76,7 +78,7 @@ export function VisitCard({
                 </Column>
             </Touchable>
             <Separator />
-            <Row justify="space-between" gap="sm">
+            <Row justify="space-between" wraps={isLargeText} style={styles.footer}>
                 <Typography variant="caption" color="textSecondary">
                     {describeVisit(visit)}
                 </Typography>
@@ -84,7 +86,7 @@ export function VisitCard({
                     variant="link"
                     visit={visit}
                     actionName={actionName}
-                    style={styles.action}
+                    style={!isLargeText && styles.action}
                 />
             </Row>
             {isSheetOpen && (
@@ -108,5 +110,6 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.md,
     },
     cancelled: { textDecorationLine: 'line-through' },
+    footer: { columnGap: spacing.sm },
     action: { maxWidth: '55%' },
 });

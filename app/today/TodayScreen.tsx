@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../src/components/ui/Button';
+import { useIsLargeText } from '../../src/components/ui/fontScale';
+import { IconButton } from '../../src/components/ui/IconButton';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
@@ -20,10 +22,13 @@ export function TodayScreen(): ReactNode {
     const navigation = useStackNavigation();
     const formatter = useDateFormatter();
     const now = useCurrentMinute();
+    const isLargeText = useIsLargeText();
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const query = useDataQuery(['todayOverview', now], getTodayOverview, {
         keepsPreviousData: true,
     });
+
+    const openPicker = (): void => setIsPickerOpen(true);
 
     const header = (
         <LargeHeader
@@ -31,12 +36,16 @@ export function TodayScreen(): ReactNode {
             title={t('greeting')}
             emphasis={t(`dayPeriods.${getDayPeriod(now)}`)}
             actions={
-                <Button
-                    isCompact
-                    icon="add"
-                    label={t('newNote')}
-                    onPress={() => setIsPickerOpen(true)}
-                />
+                isLargeText ? (
+                    <IconButton
+                        variant="primary"
+                        icon="add"
+                        accessibilityLabel={t('newNote')}
+                        onPress={openPicker}
+                    />
+                ) : (
+                    <Button isCompact icon="add" label={t('newNote')} onPress={openPicker} />
+                )
             }
         />
     );

@@ -13,6 +13,7 @@ const MIN_GRAPHIC_CONTRAST = 3;
 const TEXT_SURFACES = {
     text: ['background', 'card', 'chip', 'chartFill', 'accentSurface'],
     textSecondary: ['background', 'card', 'chip', 'accentSurface'],
+    placeholderText: ['card'],
     accentText: ['background', 'card', 'accentSurface'],
     dangerText: ['background', 'card', 'dangerSurface'],
     successText: ['background', 'card', 'successSurface'],

@@ -48,7 +48,7 @@ test('muscle test and LEFS', async ({ app }) => {
     await app.pressControl('radio', 'Gluteus medius, right, 5');
     await app.pressControl('checkbox', 'Gluteus medius, right, minus');
     await app.captureScreenshots('measure-form-mmt');
-    await app.pressButton('Add a muscle');
+    await app.pressButton('Add muscle');
     await app.fillField('Search or type a muscle', 'Hip');
     await app.captureScreenshots('measure-form-muscle-sheet');
     await app.pressButton('Close');

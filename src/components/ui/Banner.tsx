@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, radii, spacing } from '../../../designs/tokens';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -29,9 +30,16 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'warning', icon, action }: BannerProps): ReactNode {
     const { colors } = useTheme();
+    const isLargeText = useIsLargeText();
     const { surface, color, icon: defaultIcon } = TONES[tone];
     return (
-        <View style={[styles.banner, { backgroundColor: colors[surface] }]}>
+        <View
+            style={[
+                styles.banner,
+                isLargeText && styles.wrapping,
+                { backgroundColor: colors[surface] },
+            ]}
+        >
             <Icon name={icon ?? defaultIcon} color={color} />
             <Typography
                 role={tone === 'danger' ? 'alert' : undefined}
@@ -42,7 +50,11 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
                 {message}
             </Typography>
             {action && (
-                <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+                <Touchable
+                    aria-label={action.label}
+                    onPress={action.onPress}
+                    style={[styles.action, isLargeText && styles.fullWidthAction]}
+                >
                     <Typography variant="captionStrong" color={color} align="right">
                         {action.label}
                     </Typography>
@@ -60,6 +72,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.md,
         borderRadius: radii.sm,
     },
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
     message: { flex: 1, paddingVertical: spacing.md },
     action: {
         minHeight: layout.touchTarget,
@@ -67,4 +80,5 @@ const styles = StyleSheet.create({
         maxWidth: '40%',
         justifyContent: 'center',
     },
+    fullWidthAction: { width: '100%', maxWidth: '100%', paddingBottom: spacing.md },
 });

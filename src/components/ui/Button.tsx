@@ -99,7 +99,11 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
         paddingVertical: spacing.sm,
         borderRadius: radii.full,
     },
-    compactPill: { minHeight: layout.compactControlHeight, paddingHorizontal: spacing.lg },
+    compactPill: {
+        minHeight: layout.compactControlHeight,
+        marginVertical: spacing.xs,
+        paddingHorizontal: spacing.lg,
+    },
     primary: { backgroundColor: colors.primaryButton, boxShadow: shadows.button },
     danger: { backgroundColor: colors.dangerButton },
     raised: {},

@@ -59,8 +59,9 @@ const useStyles = createStyleHook(({ colors }) => ({
         minWidth: layout.touchTarget,
         flexShrink: 1,
         justifyContent: 'center',
+        paddingVertical: spacing.xs,
     },
-    growingTarget: { flex: 1 },
+    growingTarget: { flex: 1, paddingVertical: 0 },
     pill: {
         minHeight: layout.compactControlHeight,
         flexDirection: 'row',

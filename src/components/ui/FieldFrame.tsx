@@ -2,7 +2,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { layout, radii, spacing } from '../../../designs/tokens';
+import { textStyles } from '../../../designs/typography';
 import { Column, Row } from './Flex';
+import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
 import { createStyleHook } from './useTheme';
@@ -17,9 +19,12 @@ export interface FieldFrameProps {
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+    const lineHeight = textStyles.caption.lineHeight * useFontScale();
     return (
-        <Row gap="xs">
-            <Icon name="alert-circle" color="dangerText" size="sm" />
+        <Row gap="xs" align="flex-start">
+            <Row style={{ height: lineHeight }}>
+                <Icon name="alert-circle" color="dangerText" size="sm" />
+            </Row>
             <Typography
                 role="alert"
                 accessibilityLiveRegion="polite"

@@ -10,7 +10,7 @@ import { InputField, type InputFieldProps } from './InputField';
 
 interface FormInputProps<Values extends FieldValues, Output> extends Omit<
     InputFieldProps,
-    'value' | 'onChangeText' | 'error'
+    'value' | 'onChangeText'
 > {
     form: UseFormReturn<Values, unknown, Output>;
     name: FieldPath<Values>;
@@ -45,7 +45,7 @@ export function FormInput<Values extends FieldValues, Output>({
             value={value}
             onChangeText={(text) => onChange(formatText(text, value))}
             onBlur={onBlur}
-            error={fieldState.error?.message}
+            error={fieldState.error?.message ?? fieldProps.error}
         />
     );
 }

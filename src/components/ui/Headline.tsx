@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../designs/tokens';
 import { Typography, type TypographyProps } from './Typography';
 
-const MAX_HEADLINE_FONT_SCALE = 1.4;
+const MAX_HEADLINE_FONT_SCALE = 1.2;
 
 interface HeadlineProps extends Pick<TypographyProps, 'align' | 'numberOfLines'> {
     text: string;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { radii, spacing } from '../../../designs/tokens';
 import { Column, Row } from './Flex';
+import { useIsLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -39,6 +40,7 @@ export function ListRow({
     accessibilityLabel = subtitle ? `${title}, ${subtitle}` : title,
 }: ListRowProps): ReactNode {
     const styles = useStyles();
+    const subtitleLineCount = useIsLargeText() ? 4 : 2;
     const defaultColor = isSelected ? 'accentText' : 'text';
     const color = isDestructive ? 'dangerText' : defaultColor;
     const content = (
@@ -51,7 +53,11 @@ export function ListRow({
                     {title}
                 </Typography>
                 {Boolean(subtitle) && (
-                    <Typography variant="caption" color="textSecondary" numberOfLines={2}>
+                    <Typography
+                        variant="caption"
+                        color="textSecondary"
+                        numberOfLines={subtitleLineCount}
+                    >
                         {subtitle}
                     </Typography>
                 )}

@@ -31,7 +31,7 @@ export function PickerField({
                 style={[boxStyles.box, frameProps.error !== undefined && boxStyles.invalid]}
             >
                 <Row justify="space-between" gap="sm">
-                    <Typography color={valueText === undefined ? 'textSecondary' : 'text'}>
+                    <Typography color={valueText === undefined ? 'placeholderText' : 'text'}>
                         {text}
                     </Typography>
                     <Icon name={icon} color="textSecondary" />

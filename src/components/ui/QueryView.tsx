@@ -1,17 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { radii, spacing } from '../../../designs/tokens';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { Button } from './Button';
 import { Delayed } from './Delayed';
 import { EmptyState } from './EmptyState';
-import { Column } from './Flex';
-import { createStyleHook } from './useTheme';
-
-const SKELETON_HEIGHTS = [56, 120, 120];
+import { Skeleton } from './Skeleton';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'error'> & {
     data: Data | undefined;
@@ -26,7 +21,6 @@ export interface QueryViewProps<Data> {
 /** Renders a query's data, its failure with a retry button, or a skeleton. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
     const { t } = useTranslation();
-    const styles = useStyles();
 
     // Data takes precedence, so that a failed refetch does not unmount a form.
     if (query.data !== undefined) {
@@ -46,16 +40,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     }
     return (
         <Delayed>
-            <Column role="progressbar" aria-label={t('loading')} gap="md" style={styles.container}>
-                {SKELETON_HEIGHTS.map((height, index) => (
-                    <View key={index} style={[styles.skeleton, { height }]} />
-                ))}
-            </Column>
+            <Skeleton />
         </Delayed>
     );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-    container: { padding: spacing.sm },
-    skeleton: { borderRadius: radii.lg, backgroundColor: colors.chip },
-}));

@@ -5,12 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { radii } from '../../../designs/tokens';
 import { createStyleHook, useTheme } from './useTheme';
 
+interface RaisedSurfaceProps {
+    /** Outlines a surface that shows a value by its position on a track. */
+    isThumb?: boolean;
+}
+
 /** The background of pills and discs. It fills its parent, so render it as the first child. */
-export function RaisedSurface(): ReactNode {
+export function RaisedSurface({ isThumb = false }: RaisedSurfaceProps): ReactNode {
     const styles = useStyles();
     const { gradients } = useTheme();
     return (
-        <View style={styles.surface}>
+        <View style={[styles.surface, isThumb && styles.thumb]}>
             <LinearGradient colors={gradients.raisedSurface} style={styles.gradient} />
         </View>
     );
@@ -26,5 +31,6 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
         boxShadow: shadows.button,
         pointerEvents: 'none',
     },
+    thumb: { borderColor: colors.thumbBorder },
     gradient: { flex: 1, borderRadius: radii.full },
 }));

@@ -11,6 +11,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, spacing } from '../../../designs/tokens';
+import { maxFontScales } from '../../../designs/typography';
+import { MaxFontScaleContext } from './fontScale';
 import { ScreenGradient, type ScreenGradientName } from './ScreenGradient';
 import { createStyleHook, useTheme } from './useTheme';
 
@@ -56,18 +58,25 @@ export function Screen({
             {isFooterOpaque && (
                 <LinearGradient colors={gradients.footer} style={styles.footerGradient} />
             )}
-            <View style={[columnStyle, styles.footerContent]}>{footer}</View>
+            <View style={[columnStyle, styles.footerContent]}>
+                <MaxFontScaleContext value={maxFontScales.pinned}>{footer}</MaxFontScaleContext>
+            </View>
         </View>
     );
 
     return (
         <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
             {gradient && <ScreenGradient name={gradient} />}
-            {Boolean(header) && <View style={[columnStyle, styles.header]}>{header}</View>}
+            {Boolean(header) && (
+                <View style={[columnStyle, styles.header]}>
+                    <MaxFontScaleContext value={maxFontScales.pinned}>{header}</MaxFontScaleContext>
+                </View>
+            )}
             {isScrollable ? (
                 <>
                     <KeyboardAwareScrollView
                         ref={scrollRef}
+                        tabIndex={0}
                         bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
                         keyboardShouldPersistTaps="handled"
                         style={styles.body}

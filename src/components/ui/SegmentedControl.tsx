@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
                     >
                         {isSelected && (
                             <View style={styles.thumb}>
-                                <RaisedSurface />
+                                <RaisedSurface isThumb />
                             </View>
                         )}
                         <Typography

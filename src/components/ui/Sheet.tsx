@@ -77,7 +77,7 @@ export function Sheet({
     const content = (
         <UnsavedInputContext value={setHasUnsavedInput}>
             <Row justify="space-between" gap="sm" style={styles.header}>
-                <Typography role="heading" variant="heading">
+                <Typography role="heading" variant="heading" maxFontSizeMultiplier={1.6}>
                     {title}
                 </Typography>
                 <IconButton
@@ -134,7 +134,7 @@ const useStyles = createStyleHook(({ colors }) => ({
         borderRadius: radii.full,
         backgroundColor: colors.track,
     },
-    header: { paddingLeft: spacing.xl, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+    header: { paddingLeft: layout.gutter, paddingRight: spacing.sm, paddingBottom: spacing.sm },
     body: { gap: spacing.md, paddingHorizontal: layout.gutter, paddingBottom: spacing.xl },
     fullHeightBody: { flex: 1 },
 }));

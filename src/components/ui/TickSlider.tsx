@@ -80,7 +80,7 @@ export function TickSlider({
                     <TickBar fraction={value === null ? null : value / maxValue} height={20} />
                     {value !== null && (
                         <View style={[styles.thumb, { left: Math.max(0, value * stepWidth) }]}>
-                            <RaisedSurface />
+                            <RaisedSurface isThumb />
                         </View>
                     )}
                 </View>

@@ -1,9 +1,10 @@
 import { Text } from '@rneui/base';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '../../../designs/theme';
 import { textStyles, type TextVariant } from '../../../designs/typography';
+import { MaxFontScaleContext } from './fontScale';
 import { useTheme } from './useTheme';
 
 export const MAX_FONT_SCALE = 2;
@@ -24,7 +25,7 @@ export function Typography({
     const { colors } = useTheme();
     return (
         <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={use(MaxFontScaleContext)}
             {...textProps}
             style={[
                 styles.text,

@@ -38,6 +38,7 @@ export function VirtualList<Item>(listProps: FlashListProps<Item>): ReactNode {
     return (
         <FlashList
             CellRendererComponent={ListCell}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={POSITION_MAINTENANCE}

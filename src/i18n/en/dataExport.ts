@@ -1,7 +1,5 @@
 export const dataExport = {
     title: 'Export',
-    heading: 'Take your',
-    emphasis: 'records',
     description: 'A full copy of everything in Thenar, in a form that other software can read.',
     format: 'Format',
     formats: {

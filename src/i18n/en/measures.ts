@@ -89,9 +89,9 @@ export const measures = {
         movement: 'Movement',
         otherJoint: 'Other',
         jointName: 'Joint name',
-        jointPlaceholder: 'Thumb MCP',
+        jointPlaceholder: 'For example: Thumb MCP',
         movementName: 'Movement name',
-        movementPlaceholder: 'flexion',
+        movementPlaceholder: 'For example: flexion',
         hasSides: 'Measure left and right',
         add: 'Add movements',
         addSelection_zero: 'Choose a movement',
@@ -139,7 +139,7 @@ export const measures = {
         },
     },
     mmt: {
-        add: 'Add a muscle',
+        add: 'Add muscle',
         search: 'Search or type a muscle',
         addTyped: 'Add “{{muscle}}”',
         bothSides: 'Left and right',
@@ -198,7 +198,7 @@ export const measures = {
         activityName: 'In the client’s words',
         rating: 'Rating for activity {{activityNumber}}',
         ratingScale: '0 can’t do it · 10 as before',
-        add: 'Add an activity',
+        add: 'Add activity',
         activitiesChanged:
             'These activities differ from last time, so the two averages won’t be compared.',
         errors: {

@@ -44,7 +44,7 @@ export const print = {
         subtitle: 'The PDF opens only with the password',
         label: 'PDF password',
         hint: 'At least {{minLength}} characters. Send it separately from the PDF.',
-        tooShort: 'Use at least {{minLength}} characters.',
+        tooShort: 'Use {{minLength}} characters or more.',
         tooLong: 'That’s longer than a PDF allows. Use a shorter password.',
         outerSpace: 'Remove the space at the start or end of the password.',
     },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/ui/Card';
 import { Column, Row } from '../../../components/ui/Flex';
+import { useIsLargeText } from '../../../components/ui/fontScale';
 import { Typography } from '../../../components/ui/Typography';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { joinDetails } from '../../../utils/text';
@@ -19,6 +20,7 @@ interface InvoiceCardProps {
 export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
     const { t } = useTranslation('billing');
     const formatter = useDateFormatter();
+    const isLargeText = useIsLargeText();
     const title = formatInvoiceTitle(invoice);
     const status = getInvoiceStatus(invoice);
     const totalText = formatMoney(invoice.totalCents, invoice.currencyCode);
@@ -37,8 +39,8 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
                 <Typography variant="title">{title}</Typography>
                 <InvoiceStatusLabel status={status} />
             </Row>
-            <Row gap="md" align="flex-end">
-                <Column flex={1}>
+            <Row gap="md" align="flex-end" wraps={isLargeText}>
+                <Column style={isLargeText ? styles.fullWidthDetails : styles.details}>
                     <Typography numberOfLines={1}>{joinDetails([...serviceNames])}</Typography>
                     <Typography variant="caption" color="textSecondary">
                         {visitText}
@@ -56,4 +58,8 @@ export function InvoiceCard({ invoice, onPress }: InvoiceCardProps): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ voidAmount: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+    details: { flex: 1 },
+    fullWidthDetails: { width: '100%' },
+    voidAmount: { textDecorationLine: 'line-through' },
+});

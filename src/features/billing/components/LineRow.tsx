@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { layout } from '../../../../designs/tokens';
 import { Column, Row } from '../../../components/ui/Flex';
+import { useIsLargeText } from '../../../components/ui/fontScale';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { Typography } from '../../../components/ui/Typography';
@@ -21,6 +22,7 @@ interface LineRowProps {
 
 export function LineRow({ line, icd10, currencyCode, onPress }: LineRowProps): ReactNode {
     const { t } = useTranslation('billing');
+    const isLargeText = useIsLargeText();
     const codeText = [line.cpt, ...line.modifiers].filter(Boolean).join('-');
     const pointers = formatDiagnosisPointers(line, icd10);
     const [title, ...details] = [
@@ -34,8 +36,8 @@ export function LineRow({ line, icd10, currencyCode, onPress }: LineRowProps): R
     const content = (
         <Row gap="sm" style={styles.row}>
             <Column flex={1}>
-                <Row gap="sm" align="flex-start">
-                    <Typography variant="bodyMedium" style={styles.title}>
+                <Row gap="sm" align="flex-start" justify="space-between" wraps={isLargeText}>
+                    <Typography variant="bodyMedium" style={!isLargeText && styles.title}>
                         {title}
                     </Typography>
                     <Typography variant="bodyStrong">{amountText}</Typography>

@@ -72,7 +72,7 @@ export function QuestionStep({
                     <FieldError message={errorSummary} />
                 </Column>
             )}
-            <Row gap="sm" wraps>
+            <Row gap="md" wraps>
                 {onPrevious && (
                     <Button variant="raised" label={t('previous')} onPress={onPrevious} />
                 )}

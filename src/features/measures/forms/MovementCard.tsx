@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { FieldError } from '../../../components/ui/FieldFrame';
 import { Column, Row } from '../../../components/ui/Flex';
+import { useFontScale } from '../../../components/ui/fontScale';
 import { FormInput } from '../../../components/ui/FormInput';
 import { SelectField } from '../../../components/ui/SelectField';
 import type { RomRow, Side } from '../measure';
@@ -22,6 +23,7 @@ import { ItemCard } from './ItemCard';
 import type { MeasureFormProps } from './measureForm';
 import { ROM_MODE_OPTIONS, type RomFormValues, type RomItem } from './romForm';
 
+const MIN_INPUT_WIDTH = 60;
 /** The iOS number pads have no minus key. */
 const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -46,6 +48,7 @@ export function MovementCard({
         field: { value: mode, onChange: setMode },
         fieldState: { error: modeError },
     } = useController({ control: form.control, name: `items.${itemIndex}.mode` });
+    const minWidth = MIN_INPUT_WIDTH * useFontScale();
     const movement = { ...item, mode };
     const movementKey = getMovementKey(movement);
 
@@ -71,7 +74,11 @@ export function MovementCard({
         >
             <Row gap="sm" align="flex-start" wraps>
                 {item.inputs.map(({ side }, inputIndex) => (
-                    <Column key={inputIndex} gap="xs" style={styles.input}>
+                    <Column
+                        key={inputIndex}
+                        gap="xs"
+                        style={{ flexGrow: 1, flexBasis: minWidth, minWidth }}
+                    >
                         <FormInput
                             form={form}
                             name={`items.${itemIndex}.inputs.${inputIndex}.text`}
@@ -102,5 +109,3 @@ export function MovementCard({
         </ItemCard>
     );
 }
-
-const styles = StyleSheet.create({ input: { flexGrow: 1, flexBasis: 60, minWidth: 60 } });

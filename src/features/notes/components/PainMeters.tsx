@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../../designs/tokens';
 import { Column, Row } from '../../../components/ui/Flex';
+import { useFontScale } from '../../../components/ui/fontScale';
 import { TickBar } from '../../../components/ui/TickBar';
-import { MAX_FONT_SCALE, Typography } from '../../../components/ui/Typography';
+import { Typography } from '../../../components/ui/Typography';
 import { BLANK_VALUE } from '../../../utils/text';
 import { MAX_PAIN_SCORE, PAIN_FIELD_NAMES, type PainScores } from '../note';
 
@@ -16,7 +17,7 @@ export function PainRow({
     children,
 }: PropsWithChildren<{ fieldName: keyof PainScores }>): ReactNode {
     const { t } = useTranslation('notes', { keyPrefix: 'pain' });
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale();
     const labelStyle = { minWidth: LABEL_MIN_WIDTH * fontScale, flexShrink: 0 };
     return (
         <Row gap="xs">

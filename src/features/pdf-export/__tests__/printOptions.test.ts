@@ -12,7 +12,7 @@ it('requests the full clinical record with every section by default', () => {
 });
 
 it.each([
-    ['7 characters', 'harbour', 'Use at least 8 characters.'],
+    ['7 characters', 'harbour', 'Use 8 characters or more.'],
     ['a trailing space', 'harbour-2027 ', 'Remove the space at the start or end of the password.'],
     ['128 bytes', 'é'.repeat(64), 'That’s longer than a PDF allows. Use a shorter password.'],
 ])('rejects a password with %s', (_, password, expectedMessage) => {

@@ -1,14 +1,14 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../../designs/tokens';
 import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { DateField } from '../../../components/ui/DateField';
-import { Row } from '../../../components/ui/Flex';
+import { FieldRow } from '../../../components/ui/FieldRow';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { i18n } from '../../../i18n/i18n';
 import type { CalendarDate } from '../../../utils/dates';
@@ -16,7 +16,6 @@ import type { DateRange } from '../documentRequest';
 import { getRecentRange } from '../printOptions';
 
 const PRESET_DAY_COUNTS = [30, 90];
-const MIN_FIELD_WIDTH = 150;
 
 interface DateRangeCardProps {
     range: DateRange;
@@ -46,14 +45,13 @@ export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps
     const { startDate, endDate } = range;
     return (
         <Card gap="md">
-            <Row gap="md" wraps>
+            <FieldRow minFieldWidth={layout.dateFieldMinWidth}>
                 <DateField
                     label={t('range.startDate')}
                     value={startDate}
                     onChange={(date) =>
                         onChange({ startDate: date, endDate: date > endDate ? date : endDate })
                     }
-                    containerStyle={styles.field}
                 />
                 <DateField
                     label={t('range.endDate')}
@@ -61,9 +59,8 @@ export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps
                     onChange={(date) =>
                         onChange({ startDate: date < startDate ? date : startDate, endDate: date })
                     }
-                    containerStyle={styles.field}
                 />
-            </Row>
+            </FieldRow>
             <ChipGroup accessibilityLabel={t('range.presets')}>
                 {listPresets(today).map(({ label, ...preset }) => (
                     <Chip
@@ -86,7 +83,3 @@ export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps
         </Card>
     );
 }
-
-const styles = StyleSheet.create({
-    field: { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH },
-});

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { layout } from '../../../../designs/tokens';
 import { Card } from '../../../components/ui/Card';
 import { DateField } from '../../../components/ui/DateField';
-import { Row } from '../../../components/ui/Flex';
+import { FieldRow } from '../../../components/ui/FieldRow';
 import { FormInput } from '../../../components/ui/FormInput';
 import { InputField } from '../../../components/ui/InputField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
@@ -85,21 +85,15 @@ export function AppointmentFields({ form, appointmentId }: AppointmentFieldsProp
                         onChange={client.field.onChange}
                     />
                 )}
-                <Row gap="md" wraps>
-                    <DateField
-                        label={t('date')}
-                        containerStyle={styles.dateField}
-                        value={date.value}
-                        onChange={date.onChange}
-                    />
+                <FieldRow minFieldWidth={layout.dateFieldMinWidth}>
+                    <DateField label={t('date')} value={date.value} onChange={date.onChange} />
                     <TimeField
                         label={t('time')}
-                        containerStyle={styles.timeField}
                         date={date.value}
                         value={time.value}
                         onChange={time.onChange}
                     />
-                </Row>
+                </FieldRow>
                 <OverlapBanner slots={slots} appointmentId={appointmentId} />
                 <FormInput
                     form={form}
@@ -127,8 +121,3 @@ export function AppointmentFields({ form, appointmentId }: AppointmentFieldsProp
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    dateField: { flexGrow: 1, flexBasis: 160 },
-    timeField: { flexGrow: 1, flexBasis: 130 },
-});

@@ -3,7 +3,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../../../components/ui/Card';
-import { Row } from '../../../../components/ui/Flex';
+import { FieldRow } from '../../../../components/ui/FieldRow';
 import { FormInput } from '../../../../components/ui/FormInput';
 import type { Option } from '../../../../components/ui/option';
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
@@ -88,7 +88,7 @@ export function MoneyCard({ form }: BillingCardProps): ReactNode {
             />
             {chargesTax.value && (
                 <>
-                    <Row gap="md" align="flex-start">
+                    <FieldRow>
                         <FormInput
                             {...HALF_WIDTH}
                             form={form}
@@ -105,7 +105,7 @@ export function MoneyCard({ form }: BillingCardProps): ReactNode {
                             label={t('taxRate')}
                             inputMode="decimal"
                         />
-                    </Row>
+                    </FieldRow>
                     <SegmentedControl
                         accessibilityLabel={t('taxMode')}
                         options={[

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/ui/Button';
-import { Row } from '../../../../components/ui/Flex';
+import { FieldRow } from '../../../../components/ui/FieldRow';
 import { FormInput } from '../../../../components/ui/FormInput';
 import { useDataMutation } from '../../../../hooks/useDataMutation';
 import { useDestructiveConfirmation } from '../../../../hooks/useDestructiveConfirmation';
@@ -58,7 +58,7 @@ export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
                 label={t('line.description')}
                 placeholder={t('services.descriptionPlaceholder')}
             />
-            <Row gap="md" align="flex-start">
+            <FieldRow>
                 <FormInput
                     {...CPT_INPUT}
                     form={form}
@@ -67,7 +67,7 @@ export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
                     placeholder={t('line.optional')}
                 />
                 <FormInput {...FEE_INPUT} form={form} name="feeCents" />
-            </Row>
+            </FieldRow>
             <Button
                 label={t('services.save')}
                 isLoading={saveMutation.isPending}

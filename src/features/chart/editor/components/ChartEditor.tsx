@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing } from '../../../../../designs/tokens';
+import { maxFontScales } from '../../../../../designs/typography';
 import { Card } from '../../../../components/ui/Card';
 import { Column } from '../../../../components/ui/Flex';
+import { MaxFontScaleContext } from '../../../../components/ui/fontScale';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { QueryView } from '../../../../components/ui/QueryView';
 import { Screen } from '../../../../components/ui/Screen';
@@ -104,7 +106,11 @@ export function ChartEditor(props: ChartEditorProps): ReactNode {
     const query = useChartResources(props.clientId);
     const content = (
         <QueryView query={query}>
-            {(resources) => <LoadedChartEditor {...props} resources={resources} />}
+            {(resources) => (
+                <MaxFontScaleContext value={maxFontScales.pinned}>
+                    <LoadedChartEditor {...props} resources={resources} />
+                </MaxFontScaleContext>
+            )}
         </QueryView>
     );
     return query.data === undefined && props.header ? (

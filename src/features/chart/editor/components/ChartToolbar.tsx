@@ -72,11 +72,7 @@ export function ChartToolbar({ settings, hasPreviousMarks }: ChartToolbarProps):
                 >
                     <RaisedSurface />
                     <Icon name={showsPreviousMarks ? 'eye-outline' : 'eye-off-outline'} />
-                    <Typography
-                        variant="captionMedium"
-                        numberOfLines={2}
-                        maxFontSizeMultiplier={1.3}
-                    >
+                    <Typography variant="captionMedium" numberOfLines={2}>
                         {t('canvas.previousVisit')}
                     </Typography>
                 </Touchable>
