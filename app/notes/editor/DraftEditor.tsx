@@ -17,7 +17,10 @@ import { useIsTablet } from '../../../src/hooks/useIsTablet';
 import { useStackNavigation } from '../../navigation/stack';
 import { DraftForm } from './DraftForm';
 
-/** The chart is beside the form on a tablet and covers it on a phone. The form stays mounted. */
+/**
+ * The chart is beside the form on a tablet and covers it on a phone. The form stays mounted. If the
+ * window becomes narrow, the pane that was touched last stays visible, so rotation loses no input.
+ */
 export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): ReactNode {
     const navigation = useStackNavigation();
     const styles = useStyles();
@@ -52,14 +55,17 @@ export function DraftEditor({ loadedDraft }: { loadedDraft: LoadedDraft }): Reac
     return (
         <NoteEditorContext value={editor}>
             <Row flex={1} align="stretch">
-                <View aria-hidden={isFormCovered} style={styles.form}>
+                <View aria-hidden={isFormCovered} onTouchStart={closeChart} style={styles.form}>
                     <DraftForm
                         loadedDraft={loadedDraft}
                         chartSummary={!isTablet && <DraftChartSummary onPress={openChart} />}
                     />
                 </View>
                 {isChartVisible && (
-                    <View style={isTablet ? [styles.chartPane, paneInsets] : styles.chartOverlay}>
+                    <View
+                        onTouchStart={() => setIsChartOpen(true)}
+                        style={isTablet ? [styles.chartPane, paneInsets] : styles.chartOverlay}
+                    >
                         <DraftChartEditor
                             client={loadedDraft.client}
                             onBack={isTablet ? undefined : closeChart}

@@ -194,7 +194,7 @@ export const billing = {
         help: 'Thenar doesn’t include a CPT list. Enter the codes you use, in your own words.',
         add: 'Add service',
         edit: 'Edit service',
-        descriptionPlaceholder: 'Follow-up visit, 45 minutes',
+        descriptionPlaceholder: 'For example: Follow-up visit',
         save: 'Save service',
         saveFailed: 'Couldn’t save this to your services. It’s still on the invoice.',
         delete: 'Delete service',

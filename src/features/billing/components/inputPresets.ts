@@ -6,13 +6,9 @@ export const CODE_INPUT = {
     autoCorrect: false,
 } satisfies Partial<InputFieldProps>;
 
-/** One of two fields in a Row. */
-export const HALF_WIDTH = { containerStyle: { flex: 1 } } satisfies Partial<InputFieldProps>;
-
-export const CPT_INPUT = { ...CODE_INPUT, ...HALF_WIDTH, label: i18n.t('billing:line.cpt') };
+export const CPT_INPUT = { ...CODE_INPUT, label: i18n.t('billing:line.cpt') };
 
 export const FEE_INPUT = {
-    ...HALF_WIDTH,
     label: i18n.t('billing:line.fee'),
     inputMode: 'decimal',
 } satisfies Partial<InputFieldProps>;

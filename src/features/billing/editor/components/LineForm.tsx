@@ -4,12 +4,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../../components/ui/Button';
-import { Row } from '../../../../components/ui/Flex';
+import { FieldRow } from '../../../../components/ui/FieldRow';
 import { FormInput } from '../../../../components/ui/FormInput';
 import { SwitchRow } from '../../../../components/ui/SwitchRow';
 import { useUnsavedInput } from '../../../../hooks/useUnsavedInput';
 import type { BillingService } from '../../billingServiceRepository';
-import { CODE_INPUT, CPT_INPUT, FEE_INPUT, HALF_WIDTH } from '../../components/inputPresets';
+import { CODE_INPUT, CPT_INPUT, FEE_INPUT } from '../../components/inputPresets';
 import type { VisitLine } from '../../invoice';
 import { createLineFormSchema, toServiceFormValues } from '../../lineFormSchema';
 import { getDefaultPointers, type InvoiceForm } from '../invoiceForm';
@@ -65,7 +65,7 @@ export function LineForm({
                 }
             />
             <FormInput form={form} name="description" nextName="cpt" label={t('description')} />
-            <Row gap="md" align="flex-start">
+            <FieldRow>
                 <FormInput
                     {...CPT_INPUT}
                     form={form}
@@ -75,17 +75,15 @@ export function LineForm({
                 />
                 <FormInput
                     {...CODE_INPUT}
-                    {...HALF_WIDTH}
                     form={form}
                     name="modifiers"
                     nextName="units"
                     label={t('modifiers')}
                     placeholder={t('optional')}
                 />
-            </Row>
-            <Row gap="md" align="flex-start">
+            </FieldRow>
+            <FieldRow>
                 <FormInput
-                    {...HALF_WIDTH}
                     form={form}
                     name="units"
                     nextName="feeCents"
@@ -94,7 +92,7 @@ export function LineForm({
                     selectTextOnFocus
                 />
                 <FormInput {...FEE_INPUT} form={form} name="feeCents" />
-            </Row>
+            </FieldRow>
             {invoice.icd10.length > 0 && (
                 <PointerField control={form.control} icd10={invoice.icd10} />
             )}

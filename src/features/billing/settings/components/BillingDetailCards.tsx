@@ -10,7 +10,7 @@ import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
 import { SelectField } from '../../../../components/ui/SelectField';
 import { SwitchRow } from '../../../../components/ui/SwitchRow';
 import { useServices } from '../../../../services/ServicesContext';
-import { CODE_INPUT, HALF_WIDTH } from '../../components/inputPresets';
+import { CODE_INPUT } from '../../components/inputPresets';
 import type { BillingDetailChanges } from '../billingDetails';
 import type { BillingDetailsFormValues } from '../billingDetailsSchema';
 
@@ -90,7 +90,6 @@ export function MoneyCard({ form }: BillingCardProps): ReactNode {
                 <>
                     <FieldRow>
                         <FormInput
-                            {...HALF_WIDTH}
                             form={form}
                             name="taxLabel"
                             nextName="taxRate"
@@ -99,7 +98,6 @@ export function MoneyCard({ form }: BillingCardProps): ReactNode {
                             autoCorrect={false}
                         />
                         <FormInput
-                            {...HALF_WIDTH}
                             form={form}
                             name="taxRate"
                             label={t('taxRate')}

@@ -82,21 +82,32 @@ function LoadedChartEditor({
             {surface && (
                 <ChartToolbar settings={editor} hasPreviousMarks={previousMarks.length > 0} />
             )}
-            <PendingLabelSheet editor={editor} />
         </Column>
     );
-    if (header === undefined) {
-        return content;
-    }
+    // The sheet is outside the conditional, so that rotation does not remount its input.
     return (
-        <Screen
-            isScrollable={false}
-            header={<ScreenHeader title={t('title')} {...header} actions={historyButtons} />}
-        >
-            <View style={[styles.screenContent, { paddingBottom: insets.bottom + spacing.md }]}>
-                {content}
-            </View>
-        </Screen>
+        <>
+            {header === undefined ? (
+                content
+            ) : (
+                <Screen
+                    isScrollable={false}
+                    header={
+                        <ScreenHeader title={t('title')} {...header} actions={historyButtons} />
+                    }
+                >
+                    <View
+                        style={[
+                            styles.screenContent,
+                            { paddingBottom: insets.bottom + spacing.md },
+                        ]}
+                    >
+                        {content}
+                    </View>
+                </Screen>
+            )}
+            <PendingLabelSheet editor={editor} />
+        </>
     );
 }
 
