@@ -57,7 +57,7 @@ export async function createTestServices() {
         ...createFakeMediaServices(fileStore),
         ...createFakeBackupServices(fileStore),
         ...createFakeDocumentServices(fileStore),
-        ...createFakeScheduleServices(fileStore),
+        ...createFakeScheduleServices(),
     } satisfies Services;
     return { ...services, files };
 }

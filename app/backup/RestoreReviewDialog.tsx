@@ -54,7 +54,7 @@ function RestoreReviewForm({ missingFileCount, invoiceSequence }: RestoreReview)
     );
 }
 
-/** Opens after a restore. If it is dismissed without confirmation, it returns at the next launch. */
+/** Opens after a restore. If dismissed without confirmation, it returns at the next launch. */
 export function RestoreReviewDialog(): ReactNode {
     const { t } = useTranslation('backup', { keyPrefix: 'review' });
     const { data: review } = useDataQuery(['restoreReview'], findRestoreReview);

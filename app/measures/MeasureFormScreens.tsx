@@ -13,7 +13,7 @@ import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { MeasureEditor } from './MeasureEditor';
 
-/** The form has its own query key, so that it never initialises from a hidden screen's stale data. */
+/** A separate query key, so that the form never initialises from a hidden screen's stale data. */
 function useFormMeasures(clientId: string): UseQueryResult<Measure[]> {
     return useDataQuery(['formMeasures', clientId], (context) =>
         listClientMeasures(context, clientId),

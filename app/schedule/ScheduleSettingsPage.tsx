@@ -32,7 +32,7 @@ import { useDataMutation } from '../../src/hooks/useDataMutation';
 import { useDiscardGuard } from '../../src/hooks/useDiscardGuard';
 import { StackHeader } from '../navigation/StackHeader';
 
-const templateFormSchema = z.object({ template: rebookingTemplateSchema });
+const rebookingTemplateFormSchema = z.object({ template: rebookingTemplateSchema });
 
 function ReminderSettings(): ReactNode {
     const { t } = useTranslation('schedule', { keyPrefix: 'settings' });
@@ -70,7 +70,7 @@ export function ScheduleSettingsPage(): ReactNode {
     const practice = usePractice();
     const preferencesStore = usePreferencesStore();
     const form = useForm({
-        resolver: zodResolver(templateFormSchema),
+        resolver: zodResolver(rebookingTemplateFormSchema),
         defaultValues: { template: useRebookingTemplate() },
     });
     const template = useWatch({ control: form.control, name: 'template' });
@@ -79,7 +79,7 @@ export function ScheduleSettingsPage(): ReactNode {
     useDiscardGuard(form.formState.isDirty);
 
     const saveMutation = useDataMutation(
-        (_context, values: z.infer<typeof templateFormSchema>) =>
+        (_context, values: z.infer<typeof rebookingTemplateFormSchema>) =>
             preferencesStore.getState().updatePreferences({ rebookingTemplate: values.template }),
         {
             errorMessage: t('common:saveFailed'),

@@ -1,10 +1,11 @@
-import type { CDPSession, FileChooser } from '@playwright/test';
+import type { CDPSession } from '@playwright/test';
 
 import { layout } from '../../designs/tokens';
 import type { BodyView } from '../../src/database/tables/chart';
 import { getArtwork } from '../../src/features/chart/artwork';
 import type { Point } from '../../src/utils/geometry';
 import type { AppPage } from './AppPage';
+import { chooseFiles, type ChosenFiles } from './fileTransfer';
 
 const GESTURE_STEP_COUNT = 10;
 
@@ -50,11 +51,9 @@ export class ChartPage {
         await this.app.pressButton(new RegExp(`^${regionName},`, 'i'));
     }
 
-    async pickImage(file: Parameters<FileChooser['setFiles']>[0]) {
-        const fileChooser = this.app.page.waitForEvent('filechooser');
+    async pickImage(file: ChosenFiles) {
         await this.app.pressButton('Add image');
-        await this.app.pressButton('Choose from library');
-        await (await fileChooser).setFiles(file);
+        await chooseFiles(this.app, 'Choose from library', file);
     }
 
     getMarks(layer: 'current' | 'previous' = 'current') {

@@ -75,7 +75,7 @@ export function panViewport(viewport: Viewport, layout: ViewportLayout, offset: 
     };
 }
 
-/** Multiplies the zoom by `factor`, keeping the content under the container's `focalPoint` fixed. */
+/** Multiplies the zoom by `factor`, about `focalPoint` in container coordinates. */
 export function zoomViewport(
     viewport: Viewport,
     layout: ViewportLayout,

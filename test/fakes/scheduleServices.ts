@@ -4,7 +4,6 @@ import {
     createMemoryCalendarExporter,
     createMemoryReminderScheduler,
 } from '../../dev/services/memorySchedule';
-import type { FileStore } from '../../src/services/fileStore';
 import type { DateTimePickerProps } from '../../src/services/scheduleServices';
 
 /** Tests select a time by firing its "confirm" event. */
@@ -27,7 +26,7 @@ function createFakeSmsComposer() {
     return composer;
 }
 
-export function createFakeScheduleServices(_fileStore: FileStore) {
+export function createFakeScheduleServices() {
     return {
         calendarExporter: createMemoryCalendarExporter(),
         DateTimePicker: FakeDateTimePicker,

@@ -12,7 +12,6 @@ export const preferencesSchema = z.object({
     theme: z.enum(THEME_PREFERENCES).catch('system'),
     idleTimeoutSeconds: z.literal(IDLE_TIMEOUT_OPTIONS_SECONDS).catch(120),
     sendsCrashReports: z.boolean().catch(true),
-    showsPreviousMarks: z.boolean().catch(true),
     defaultReminderMinutes: z.int().nonnegative().nullable().catch(15),
     includesClientNamesOutsideApp: z.boolean().catch(false),
     /** Null selects the default wording. */

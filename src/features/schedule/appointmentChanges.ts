@@ -10,10 +10,10 @@ export async function rescheduleAppointment(
     appointmentId: string,
     { start, durationMin, reminderMin }: Omit<NewAppointment, 'clientId'>,
 ): Promise<CalendarSyncResult> {
-    const previous = await getAppointment(context, appointmentId);
+    const previousAppointment = await getAppointment(context, appointmentId);
     const isMovedToFuture =
-        start !== previous.start && start > getTimestamp(context.services.clock);
-    const status = isMovedToFuture ? 'booked' : previous.status;
+        start !== previousAppointment.start && start > getTimestamp(context.services.clock);
+    const status = isMovedToFuture ? 'booked' : previousAppointment.status;
     const changes = { start, durationMin, reminderMin, status };
     return syncCalendarEvent(context, await updateAppointment(context, appointmentId, changes));
 }

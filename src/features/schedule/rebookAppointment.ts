@@ -20,32 +20,36 @@ export interface Rebooking {
 
 /** Duplicates the appointment at the next future multiple of the interval. */
 export function rebookAppointment(
-    outerContext: DataContext,
+    context: DataContext,
     { appointmentId, intervalDays }: RebookRequest,
 ): Promise<Rebooking> {
-    return runInTransaction(outerContext, async (context) => {
-        const source = await getAppointment(context, appointmentId);
+    return runInTransaction(context, async (transactionContext) => {
+        const source = await getAppointment(transactionContext, appointmentId);
         const { clientId, durationMin, reminderMin } = source;
-        const isIntervalNew = (await getClient(context, clientId)).rebookDays === null;
+        const isIntervalNew = (await getClient(transactionContext, clientId)).rebookDays === null;
         if (isIntervalNew) {
-            await updateClient(context, clientId, { rebookDays: intervalDays });
+            await updateClient(transactionContext, clientId, { rebookDays: intervalDays });
         }
         const now = getTimestamp(context.services.clock);
         const slot = { start: calculateRebookStart(source.start, intervalDays, now), durationMin };
-        const hasOverlap = (await listOverlappingVisits(context, [slot])).length > 0;
-        const appointment = await createAppointment(context, { ...slot, clientId, reminderMin });
+        const hasOverlap = (await listOverlappingVisits(transactionContext, [slot])).length > 0;
+        const appointment = await createAppointment(transactionContext, {
+            ...slot,
+            clientId,
+            reminderMin,
+        });
         return { appointment, hasOverlap, isIntervalNew };
     });
 }
 
 export function undoRebooking(
-    outerContext: DataContext,
+    context: DataContext,
     { appointment, isIntervalNew }: Rebooking,
 ): Promise<void> {
-    return runInTransaction(outerContext, async (context) => {
-        await deleteAppointment(context, appointment.id);
+    return runInTransaction(context, async (transactionContext) => {
+        await deleteAppointment(transactionContext, appointment.id);
         if (isIntervalNew) {
-            await updateClient(context, appointment.clientId, { rebookDays: null });
+            await updateClient(transactionContext, appointment.clientId, { rebookDays: null });
         }
     });
 }

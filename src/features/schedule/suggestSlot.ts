@@ -50,12 +50,15 @@ export async function suggestSlot(
 ): Promise<TimeSlot> {
     const now = getTimestamp(context.services.clock);
     const { profession } = await getPractice(context);
-    const latest = await findLatestAppointment(context, clientId);
-    const usualStart = buildTimestamp(date, latest ? toTimeOfDay(latest.start) : DEFAULT_TIME);
+    const latestAppointment = await findLatestAppointment(context, clientId);
+    const usualStart = buildTimestamp(
+        date,
+        latestAppointment ? toTimeOfDay(latestAppointment.start) : DEFAULT_TIME,
+    );
     const hasPassedToday = usualStart <= now && date === toCalendarDate(now);
     const preferredSlot = {
         start: hasPassedToday ? getNextHalfHour(now) : usualStart,
-        durationMin: latest?.durationMin ?? DEFAULT_DURATIONS_MIN[profession],
+        durationMin: latestAppointment?.durationMin ?? DEFAULT_DURATIONS_MIN[profession],
     };
     const visits = await listVisits(context, getDayRange(date));
     return findFreeSlot(preferredSlot, visits.filter(isActiveVisit));

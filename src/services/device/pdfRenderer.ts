@@ -32,12 +32,12 @@ async function renderInWebView(html: string, pageSetup: PageSetup): Promise<Uint
 /** expo-print never settles its promise if the web view's process terminates. */
 function renderWithTimeout(html: string, pageSetup: PageSetup): Promise<Uint8Array> {
     return new Promise((resolve, reject) => {
-        const timerId = setTimeout(
+        const timeoutId = setTimeout(
             () => reject(new Error(`printToFileAsync exceeded ${RENDER_TIMEOUT_MS} ms.`)),
             RENDER_TIMEOUT_MS,
         );
         renderInWebView(html, pageSetup)
-            .finally(() => clearTimeout(timerId))
+            .finally(() => clearTimeout(timeoutId))
             .then(resolve, reject);
     });
 }

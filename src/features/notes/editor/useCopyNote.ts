@@ -6,7 +6,7 @@ import { hasCopyableContent, type NoteRecord } from '../note';
 import { getFormatLabel } from '../noteFormats';
 import { useNoteEditor } from './NoteEditorContext';
 
-/** The returned function copies `source` into the draft, and asks first if that replaces content. */
+/** The returned function copies `source` into the draft, asking first if that replaces content. */
 export function useCopyNote(): (source: NoteRecord) => Promise<void> {
     const { t } = useTranslation('notes', { keyPrefix: 'copy' });
     const editor = useNoteEditor();

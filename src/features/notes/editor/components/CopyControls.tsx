@@ -14,7 +14,7 @@ import { useVisitDateFormatter } from '../../useVisitDateFormatter';
 import { useNoteEditor } from '../NoteEditorContext';
 import { useCopyNote } from '../useCopyNote';
 
-/** Shown in a note that was opened empty. Removing it on the first keystroke would shift the form. */
+/** Shown in a note that was opened empty. Removing it on first input would shift the form. */
 export function CopyLastNoteButton({ source }: { source: NoteRecord }): ReactNode {
     const { t } = useTranslation('notes');
     const copyNote = useCopyNote();
