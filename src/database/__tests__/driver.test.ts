@@ -2,6 +2,7 @@ import { createEmptyContext } from '../../../test/createTestContext';
 import { createTestClient } from '../../../test/factories/clients';
 import { runInTransaction } from '../dataContext';
 import { executeStatements } from '../executeStatements';
+import { openDatabase } from '../openDatabase';
 
 it('keeps a concurrent write when a transaction rolls back', async () => {
     const context = await createEmptyContext();
@@ -15,6 +16,27 @@ it('keeps a concurrent write when a transaction rolls back', async () => {
     ]);
 
     expect(await context.database.selectFrom('client').select('firstName').execute()).toEqual([
+        { firstName: 'Committed' },
+    ]);
+});
+
+it('repeats a failed rollback before the next write', async () => {
+    const { dataDirectory, services } = await createEmptyContext();
+    const openConnection = jest.spyOn(services.sqlConnectionFactory, 'openConnection');
+    const database = await openDatabase(services, dataDirectory);
+    const context = { database, dataDirectory, services };
+    const connection = await openConnection.mock.results[0]!.value;
+
+    await Promise.allSettled([
+        runInTransaction(context, async (transactionContext) => {
+            await createTestClient(transactionContext, { firstName: 'RolledBack' });
+            jest.spyOn(connection, 'executeStatement').mockRejectedValueOnce(new Error('I/O'));
+            throw new Error('transaction failed');
+        }),
+    ]);
+    await createTestClient(context, { firstName: 'Committed' });
+
+    expect(await database.selectFrom('client').select('firstName').execute()).toEqual([
         { firstName: 'Committed' },
     ]);
 });

@@ -1,6 +1,6 @@
 import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
-import { purgeDeletedData } from '../../database/purgeDeletedData';
+import { purgeSearchIndexes, purgeWriteAheadLog } from '../../database/purgeDeletedData';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { deleteStoredFiles, listClientFileIds } from '../file-storage/storedFiles';
 import { deletePlaintextCache } from '../file-storage/temporaryFiles';
@@ -32,11 +32,12 @@ export async function deleteClient(
     await deleteStoredFiles(context, fileIds, async (transactionContext) => {
         await transactionContext.database.deleteFrom('client').where('id', '=', clientId).execute();
         await recordAuditEvent(transactionContext, { type: 'clientDeleted', clientId });
+        await purgeSearchIndexes(transactionContext.database);
     });
 
     // The deletion has committed, so a failed cleanup step must not reject or skip the others.
     const reportError = (error: unknown): void => services.crashReporter.capture(error);
-    await purgeDeletedData(context.database).catch(reportError);
+    await purgeWriteAheadLog(context.database).catch(reportError);
     await deletePlaintextCache(services).catch(reportError);
     await removeObsoleteReminders(context).catch(reportError);
     return deleteCalendarEvents(services, exportedAppointments);

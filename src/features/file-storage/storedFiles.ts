@@ -55,13 +55,14 @@ async function deleteCiphertext(context: DataContext, fileIds: readonly string[]
 
 /**
  * Encrypts and writes `files`, then inserts their rows and runs `writeRecords` in one transaction.
- * A failure leaves no row and no file.
+ * A failure leaves no row. Its files are deleted at once, or at the next launch if COMMIT failed.
  */
 export async function storeFiles<Result>(
     context: DataContext,
     files: readonly NewStoredFile[],
     writeRecords: (transactionContext: DataContext) => Promise<Result>,
 ): Promise<Result> {
+    let isCommitting = false;
     try {
         const rows: StoredFileTable[] = [];
         for (const file of files) {
@@ -71,10 +72,13 @@ export async function storeFiles<Result>(
             for (const row of rows) {
                 await transactionContext.database.insertInto('storedFile').values(row).execute();
             }
-            return writeRecords(transactionContext);
+            const result = await writeRecords(transactionContext);
+            isCommitting = true;
+            return result;
         });
     } catch (error) {
-        const fileIds = files.map((file) => file.id);
+        // A COMMIT that reports an error may still have stored the rows.
+        const fileIds = isCommitting ? [] : files.map((file) => file.id);
         await deleteCiphertext(context, fileIds);
         throw error;
     }

@@ -1,4 +1,5 @@
 import { createEmptyContext, type TestContext } from '../../../../test/createTestContext';
+import { executeStatements } from '../../../database/executeStatements';
 import {
     deleteStoredFiles,
     deleteUnreferencedFiles,
@@ -55,6 +56,17 @@ it('leaves no row and no file when the record cannot be written', async () => {
     await expect(result).rejects.toThrow('write failed');
     expect(getCiphertext(context)).toBeUndefined();
     expect(await context.database.selectFrom('storedFile').selectAll().execute()).toEqual([]);
+});
+
+it('keeps the file when COMMIT reports an error after its row is stored', async () => {
+    const context = await createEmptyContext();
+
+    const result = storeFiles(context, [FILE], ({ database }) =>
+        executeStatements(database, ['COMMIT']),
+    );
+
+    await expect(result).rejects.toThrow('cannot commit');
+    expect((await readStoredFile(context, FILE.id)).bytes).toHaveLength(FILE.bytes.length);
 });
 
 it('keeps the file when the record cannot be deleted', async () => {
