@@ -10,7 +10,7 @@ import type { SecretKey } from '../../services/keyValueStores';
 import type { Services } from '../../services/services';
 import type { ReportProgress } from '../../utils/task';
 import { readBackupKey, writeBackupKey } from '../backup-key/backupKeyStore';
-import { getInvoiceSequence } from '../billing/invoiceSequenceRepository';
+import { getInvoiceSequence, setNextInvoiceNumber } from '../billing/invoiceSequenceRepository';
 import { writePreferences } from '../preferences/preferences';
 import { readFrames } from './format/frameReader';
 import { requireFreeSpace } from './freeSpace';
@@ -32,20 +32,27 @@ const LOCK_SECRET_KEYS: SecretKey[] = [
 export type RestoreOrigin =
     { screen: 'settings' | 'firstRun'; context: DataContext } | { screen: 'recovery' };
 
-async function findNextInvoiceNumber(origin: RestoreOrigin): Promise<number | null> {
+/** Invoices that were issued after the backup are with their clients, so their numbers stay used. */
+async function skipReplacedInvoiceNumbers(
+    context: DataContext,
+    origin: RestoreOrigin,
+): Promise<void> {
     if (origin.screen !== 'settings') {
-        return null;
+        return;
     }
     // A corrupted database must not prevent its own replacement.
-    const sequence = await getInvoiceSequence(origin.context).catch(() => null);
-    return sequence?.nextNumber ?? null;
+    const replacedSequence = await getInvoiceSequence(origin.context).catch(() => null);
+    const { nextNumber } = await getInvoiceSequence(context);
+    if (replacedSequence !== null && replacedSequence.nextNumber > nextNumber) {
+        await setNextInvoiceNumber(context, replacedSequence.nextNumber);
+    }
 }
 
 /** Builds a complete data directory beside the active one. */
 async function stageBackup(
     services: Services,
     backup: OpenedBackup,
-    replacedInvoiceNumber: number | null,
+    origin: RestoreOrigin,
     reportProgress: ReportProgress,
 ): Promise<DataDirectory> {
     const dataDirectory = generateDataDirectory(services);
@@ -53,10 +60,15 @@ async function stageBackup(
         await markDirectoryDisposable(services.fileStore, dataDirectory.name);
         const database = await openDatabase(services, dataDirectory);
         const context = { database, dataDirectory, services };
-        const missingFileCount = await readFrames(services, backup, (reader) =>
-            loadBackup(context, reader, reportProgress),
-        ).finally(() => database.destroy());
-        await writeRestoreReview(context, { missingFileCount, replacedInvoiceNumber });
+        try {
+            const missingFileCount = await readFrames(services, backup, (reader) =>
+                loadBackup(context, reader, reportProgress),
+            );
+            await skipReplacedInvoiceNumbers(context, origin);
+            await writeRestoreReview(context, { missingFileCount });
+        } finally {
+            await database.destroy();
+        }
         await reportProgress(1);
         return dataDirectory;
     } catch (error) {
@@ -113,8 +125,7 @@ export async function restoreBackup(
     const rowByteCount = Math.max(0, backupByteCount - fileByteCount);
     await requireFreeSpace(services, fileByteCount + rowByteCount * DATABASE_SIZE_FACTOR);
 
-    const replacedInvoiceNumber = await findNextInvoiceNumber(origin);
-    const directory = await stageBackup(services, backup, replacedInvoiceNumber, reportProgress);
+    const directory = await stageBackup(services, backup, origin, reportProgress);
     await releaseActiveDirectory(services, origin);
     await activateDataDirectory(services, directory);
 

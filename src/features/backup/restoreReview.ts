@@ -9,16 +9,11 @@ import {
     type InvoiceSequence,
 } from '../billing/invoiceSequenceRepository';
 
-const reviewFileSchema = z.object({
-    missingFileCount: z.int(),
-    /** The next invoice number of the replaced records, if they were readable. */
-    replacedInvoiceNumber: z.int().nullable(),
-});
+const reviewFileSchema = z.object({ missingFileCount: z.int() });
 
 /** What the user has yet to confirm after a restore. */
 export interface RestoreReview {
     missingFileCount: number;
-    /** `nextNumber` is a suggestion that also exceeds the numbers of the replaced invoices. */
     invoiceSequence: InvoiceSequence;
 }
 
@@ -42,10 +37,8 @@ export async function findRestoreReview(context: DataContext): Promise<RestoreRe
         return null;
     }
     const json = utf8toString(await fileStore.readFile(uri));
-    const { missingFileCount, replacedInvoiceNumber } = reviewFileSchema.parse(JSON.parse(json));
-    const sequence = await getInvoiceSequence(context);
-    const nextNumber = Math.max(sequence.nextNumber, replacedInvoiceNumber ?? 0);
-    return { missingFileCount, invoiceSequence: { ...sequence, nextNumber } };
+    const { missingFileCount } = reviewFileSchema.parse(JSON.parse(json));
+    return { missingFileCount, invoiceSequence: await getInvoiceSequence(context) };
 }
 
 export async function completeRestoreReview(
