@@ -6,15 +6,19 @@ import { useBackAction } from '../navigation/useBackAction';
 import { ExportOptionsStep } from './ExportOptionsStep';
 import { ExportReadyStep } from './ExportReadyStep';
 
-export function ExportPage(): ReactNode {
+function ExportSteps(): ReactNode {
     const [result, setResult] = useState<ExportResult | null>(null);
+    return result === null ? (
+        <ExportOptionsStep onExported={setResult} />
+    ) : (
+        <ExportReadyStep result={result} onDone={() => setResult(null)} />
+    );
+}
+
+export function ExportPage(): ReactNode {
     return (
         <AuthenticationGate onBack={useBackAction()}>
-            {result === null ? (
-                <ExportOptionsStep onExported={setResult} />
-            ) : (
-                <ExportReadyStep result={result} onDone={() => setResult(null)} />
-            )}
+            <ExportSteps />
         </AuthenticationGate>
     );
 }

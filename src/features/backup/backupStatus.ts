@@ -14,6 +14,10 @@ export function isBackupDue(status: BackupStatus, today: CalendarDate): boolean 
     if (status.lastBackupAt === null) {
         return status.hasSignedNote;
     }
+    // After the clock is set back, later changes have earlier timestamps and go unnoticed.
+    if (toCalendarDate(status.lastBackupAt) > today) {
+        return true;
+    }
     return (
         status.firstChangeAt !== null &&
         addDays(toCalendarDate(status.firstChangeAt), REMINDER_DELAY_DAYS) <= today

@@ -7,7 +7,7 @@ import { getTimestamp, getToday } from '../../utils/dates';
 import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
 import { readStoredFile } from '../file-storage/storedFiles';
-import { createOutgoingFileUri } from '../file-storage/temporaryFiles';
+import { createTemporaryFileUri } from '../file-storage/temporaryFiles';
 import { writeCsvExport } from './csvExport';
 import { createTableReader, readExportLookups, type ExportLookups } from './exportRepository';
 import { writeJsonExport } from './jsonExport';
@@ -24,7 +24,7 @@ export interface ExportOptions {
 }
 
 export interface ExportResult {
-    /** A plaintext file in the cache. */
+    /** A plaintext file in the cache. Its owner must call `markFileOutgoing`. */
     uri: string;
     mimeType: string;
     /** Stored files that are missing or fail authentication. */
@@ -117,7 +117,7 @@ export async function exportData(
 ): Promise<ExportResult> {
     const { services } = context;
     const extension = isArchive(options) ? 'zip' : 'json';
-    const uri = createOutgoingFileUri(
+    const uri = createTemporaryFileUri(
         services,
         `Thenar-export-${getToday(services.clock)}.${extension}`,
     );

@@ -1,6 +1,7 @@
 import type { Services } from '../../services/services';
 
 const TEMPORARY_DIRECTORY_NAME = 'Temporary';
+/** Holds one empty marker, named `<epoch ms>_<temporary directory>`, per outgoing file. */
 const OUTGOING_DIRECTORY_NAME = 'Outgoing';
 const OUTGOING_FILE_LIFETIME_MS = 10 * 60_000;
 const MAX_BASE_NAME_CODE_POINTS = 60;
@@ -35,7 +36,7 @@ export function createTemporaryFileUri(
     return `${directoryUri}/${cryptography.createUuid()}/${encodeURIComponent(fileName)}`;
 }
 
-/** Writes plaintext for a viewer or the share sheet and returns its URI. */
+/** Writes plaintext for a viewer and returns its URI. */
 export async function writeTemporaryFile(
     services: Services,
     fileName: string,
@@ -47,16 +48,13 @@ export async function writeTemporaryFile(
 }
 
 /**
- * Returns a cache URI for the share sheet or the printer. On Android the target reads the file
- * after the call resolves, so `deleteExpiredOutgoingFiles` deletes it instead of the caller.
+ * Lets `deleteExpiredOutgoingFiles` delete the temporary file at `uri`. The caller cannot: on
+ * Android the share target or printer reads the file after the call resolves.
  */
-export function createOutgoingFileUri(
-    { clock, cryptography, fileStore }: Services,
-    fileName: string,
-): string {
-    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
-    const entryName = `${clock.getCurrentDate().getTime()}_${cryptography.createUuid()}`;
-    return `${directoryUri}/${entryName}/${encodeURIComponent(fileName)}`;
+export function markFileOutgoing({ clock, fileStore }: Services, uri: string): Promise<void> {
+    const markerName = `${clock.getCurrentDate().getTime()}_${uri.split('/').at(-2)}`;
+    const markerUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}/${markerName}`;
+    return fileStore.writeFile(markerUri, new Uint8Array());
 }
 
 export async function writeOutgoingFile(
@@ -64,17 +62,22 @@ export async function writeOutgoingFile(
     fileName: string,
     bytes: Uint8Array,
 ): Promise<string> {
-    const uri = createOutgoingFileUri(services, fileName);
+    const uri = createTemporaryFileUri(services, fileName);
+    await markFileOutgoing(services, uri);
     await services.fileStore.writeFile(uri, bytes);
     return uri;
 }
 
 export async function deleteExpiredOutgoingFiles({ clock, fileStore }: Services): Promise<void> {
-    const directoryUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
-    for (const entryName of await fileStore.listDirectory(directoryUri)) {
-        const ageMs = clock.getCurrentDate().getTime() - Number.parseInt(entryName, 10);
-        if (ageMs >= OUTGOING_FILE_LIFETIME_MS) {
-            await fileStore.deleteDirectory(`${directoryUri}/${entryName}`);
+    const markersUri = `${fileStore.cacheDirectoryUri}/${OUTGOING_DIRECTORY_NAME}`;
+    const temporaryUri = `${fileStore.cacheDirectoryUri}/${TEMPORARY_DIRECTORY_NAME}`;
+    for (const markerName of await fileStore.listDirectory(markersUri)) {
+        const [markedAtMs, directoryName] = markerName.split('_');
+        // The age is negative after the clock is set back.
+        const ageMs = clock.getCurrentDate().getTime() - Number(markedAtMs);
+        if (Math.abs(ageMs) >= OUTGOING_FILE_LIFETIME_MS) {
+            await fileStore.deleteDirectory(`${temporaryUri}/${directoryName}`);
+            await fileStore.deleteFile(`${markersUri}/${markerName}`);
         }
     }
 }

@@ -43,6 +43,10 @@ describe('a later backup', () => {
         context.services.clock.advanceTime(3 * DAY_MS);
     });
 
+    it('is due if the clock is set to a day before the last backup', async () => {
+        expect(await isDueAfterDays(-4)).toBe(true);
+    });
+
     it('is not due if records were only printed', async () => {
         await recordAuditEvent(context, { type: 'documentPrinted', clientId });
 
