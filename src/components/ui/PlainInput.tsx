@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { textStyles } from '../../../designs/typography';
+import { sanitizeText } from '../../utils/sanitizeText';
 import { TEXT_LIMITS } from '../../utils/textLimits';
 import { useToast } from './overlayContexts';
 import { MAX_FONT_SCALE } from './Typography';
@@ -38,7 +39,7 @@ export function PlainInput({
         if (text.length > characterLimit && text.length > value.length) {
             showToast({ message: t('textTooLong', { limit: characterLimit }), tone: 'error' });
         } else {
-            onChangeText(text);
+            onChangeText(sanitizeText(text));
         }
     }
 
