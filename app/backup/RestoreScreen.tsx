@@ -1,22 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { LockContext } from '../../src/features/app-lock/useLock';
+import { useUserPresenceCheck } from '../../src/features/app-lock/useLock';
 import { useDataContext } from '../../src/hooks/useDataContext';
-import { useRequiredContext } from '../../src/hooks/useRequiredContext';
 import { AuthenticationGate } from '../lock/AuthenticationGate';
 import type { StackScreenProps } from '../navigation/routes';
 import { RestoreFlow } from './RestoreFlow';
 
 export function RestoreScreen({ navigation }: StackScreenProps<'Restore'>): ReactNode {
     const context = useDataContext();
-    const lockStore = useRequiredContext(LockContext, 'LockContext');
-    const goBack = (): void => navigation.goBack();
-
     // The user may leave the app during a long restore, which must not then unlock it.
-    function isUserPresent(): boolean {
-        const isActive = context.services.appLifecycle.getState() === 'active';
-        return isActive && !lockStore.getState().isLocked;
-    }
+    const isUserPresent = useUserPresenceCheck();
+    const goBack = (): void => navigation.goBack();
 
     return (
         <AuthenticationGate onBack={goBack}>

@@ -1,4 +1,5 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AuthenticationScreen } from './AuthenticationScreen';
@@ -10,6 +11,11 @@ export function AuthenticationGate({
 }: PropsWithChildren<{ onBack?: () => void }>): ReactNode {
     const { t } = useTranslation('lock');
     const [isAuthenticated, setIsAuthenticated] = useState(false);
+    const navigation = useNavigation();
+
+    // A tablet's settings pane stays mounted while another tab is open.
+    useEffect(() => navigation.addListener('blur', () => setIsAuthenticated(false)), [navigation]);
+
     if (isAuthenticated) {
         return children;
     }

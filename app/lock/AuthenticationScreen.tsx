@@ -12,6 +12,7 @@ import { PasscodeIndicator } from '../../src/features/app-lock/components/Passco
 import { PasscodeKeypad } from '../../src/features/app-lock/components/PasscodeKeypad';
 import { useBiometricPrompt } from '../../src/features/app-lock/useBiometricPrompt';
 import { usePasscodeEntry } from '../../src/features/app-lock/usePasscodeEntry';
+import { useIsVisible } from '../../src/hooks/useIsVisible';
 import { Wordmark } from '../startup/Wordmark';
 import { PasscodeResetFlow } from './PasscodeResetFlow';
 
@@ -30,7 +31,10 @@ export function AuthenticationScreen({
     const { t } = useTranslation('lock');
     const [isResetting, setIsResetting] = useState(false);
     const entry = usePasscodeEntry(onAuthenticated);
-    const promptBiometrics = useBiometricPrompt({ onMatch: onAuthenticated, isAutomatic: true });
+    const promptBiometrics = useBiometricPrompt({
+        onMatch: onAuthenticated,
+        isAutomatic: useIsVisible(),
+    });
 
     if (isResetting) {
         return <PasscodeResetFlow onBack={() => setIsResetting(false)} onReset={onAuthenticated} />;

@@ -19,12 +19,14 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
     const { isLocked, lockApp, unlockApp } = useLock();
     const idleTimeoutSeconds = usePreference('idleTimeoutSeconds');
     const [hasBeenUnlocked, setHasBeenUnlocked] = useState(!isLocked);
+    const [timeoutCount, setTimeoutCount] = useState(0);
 
     useEffect(
         () =>
             watchIdleTimeout(services, idleTimeoutSeconds * 1000, () => {
                 Keyboard.dismiss();
                 lockApp();
+                setTimeoutCount((count) => count + 1);
             }),
         [services, idleTimeoutSeconds, lockApp],
     );
@@ -42,6 +44,8 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
             {isLocked && (
                 <OverlayProvider>
                     <AuthenticationScreen
+                        // Remounting ends a passcode reset that was verified and then abandoned.
+                        key={timeoutCount}
                         prompt={t('enterPasscode')}
                         onAuthenticated={() => {
                             setHasBeenUnlocked(true);

@@ -32,7 +32,8 @@ function NoteView({ note }: { note: LoadedNote | null }): ReactNode {
 
 export function NoteScreen({ route }: StackScreenProps<'Note'>): ReactNode {
     const { noteId } = route.params;
-    const query = useDataQuery(['note', noteId], (context) => loadNote(context, noteId));
+    // An autosave does not refresh the query, so a second editor must not share its result.
+    const query = useDataQuery(['note', noteId, route.key], (context) => loadNote(context, noteId));
     return (
         <QueryScreen query={query}>{(note) => <NoteView key={noteId} note={note} />}</QueryScreen>
     );

@@ -5,16 +5,19 @@ import { useIsVisible } from './useIsVisible';
 
 /** Consumes Android's back button while visible. The most recently enabled handler wins. */
 export function useHardwareBack(onBack: () => void, isEnabled = true): void {
-    const handleBack = useEffectEvent(onBack);
     const isVisible = useIsVisible();
+    // A hidden handler stays subscribed. Resubscribing would put a screen's ahead of its sheet's.
+    const handleBack = useEffectEvent(() => {
+        if (isVisible) {
+            onBack();
+        }
+        return isVisible;
+    });
     useEffect(() => {
-        if (!isEnabled || !isVisible || Platform.OS !== 'android') {
+        if (!isEnabled || Platform.OS !== 'android') {
             return;
         }
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            handleBack();
-            return true;
-        });
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
         return () => subscription.remove();
-    }, [isEnabled, isVisible]);
+    }, [isEnabled]);
 }

@@ -6,6 +6,7 @@ import type { DataContext } from '../database/dataContext';
 import { PAGE_SIZE, type Page } from '../database/page';
 import { useDataContext } from './useDataContext';
 import { useIsVisible } from './useIsVisible';
+import { useQueryFailureToast } from './useQueryFailureToast';
 
 export interface PagedQuery<Item> extends QueryState<Item[]> {
     loadNextPage: () => void;
@@ -17,15 +18,18 @@ export function usePagedDataQuery<Item>(
     readPage: (context: DataContext, page: Page) => Promise<Item[]>,
 ): PagedQuery<Item> {
     const context = useDataContext();
-    const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    const isVisible = useIsVisible();
+    const query = useInfiniteQuery({
         queryKey,
         queryFn: ({ pageParam }) => readPage(context, { offset: pageParam, limit: PAGE_SIZE }),
         initialPageParam: 0,
         getNextPageParam: (lastPage, pages) =>
             lastPage.length < PAGE_SIZE ? null : pages.length * PAGE_SIZE,
-        enabled: useIsVisible(),
+        enabled: isVisible,
         placeholderData: keepPreviousData,
     });
+    useQueryFailureToast(query, isVisible);
+    const { data, error, refetch, hasNextPage, fetchNextPage } = query;
     return {
         data: useMemo(() => data?.pages.flat(), [data]),
         error,

@@ -6,12 +6,26 @@ import { useConfirmation } from '../components/ui/overlayContexts';
 /** Provided by containers that can be dismissed without navigation: sheets and detail panes. */
 export const UnsavedInputContext = createContext<((hasUnsavedInput: boolean) => void) | null>(null);
 
+let unsavedInputCount = 0;
+
+/** Includes covered screens and inactive tabs. */
+export function hasAnyUnsavedInput(): boolean {
+    return unsavedInputCount > 0;
+}
+
 /** Makes the enclosing sheet or detail pane ask for confirmation before it is dismissed. */
 export function useUnsavedInput(hasUnsavedInput: boolean): void {
     const setHasUnsavedInput = use(UnsavedInputContext);
     useEffect(() => {
-        setHasUnsavedInput?.(hasUnsavedInput);
-        return () => setHasUnsavedInput?.(false);
+        if (!hasUnsavedInput) {
+            return;
+        }
+        unsavedInputCount += 1;
+        setHasUnsavedInput?.(true);
+        return () => {
+            unsavedInputCount -= 1;
+            setHasUnsavedInput?.(false);
+        };
     }, [hasUnsavedInput, setHasUnsavedInput]);
 }
 

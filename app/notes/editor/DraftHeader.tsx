@@ -11,7 +11,7 @@ import {
 } from '../../../src/features/notes/editor/NoteEditorContext';
 import { getFormatLabel } from '../../../src/features/notes/noteFormats';
 import { useVisitDateFormatter } from '../../../src/features/notes/useVisitDateFormatter';
-import { useDiscardConfirmation } from '../../../src/hooks/useUnsavedInput';
+import { useDiscardConfirmation, useUnsavedInput } from '../../../src/hooks/useUnsavedInput';
 import { getErrorMessage } from '../../../src/utils/errorMessage';
 import { joinDetails } from '../../../src/utils/text';
 import { useStackNavigation } from '../../navigation/stack';
@@ -29,6 +29,7 @@ function SaveFailureBanner(): ReactNode {
     const editor = useNoteEditor();
     const saveError = useEditorState((state) => state.saveError);
     const runAfterConfirmation = useDiscardConfirmation(true);
+    useUnsavedInput(true);
 
     usePreventRemove(true, ({ data }) => {
         // A successful retry can navigate before this component unmounts.

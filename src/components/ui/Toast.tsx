@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing } from '../../../designs/tokens';
+import { useIsVisible } from '../../hooks/useIsVisible';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { ToastOptions } from './overlayContexts';
@@ -23,16 +24,21 @@ interface ToastProps {
 export function Toast({ options, onDismiss }: ToastProps): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const isVisible = useIsVisible();
     const { message, action } = options;
     const isError = options.tone === 'error';
     const durationMs = isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
     const handleTimeout = useEffectEvent(onDismiss);
     useEffect(() => {
+        // Behind the lock, a message must neither be spoken nor expire unread.
+        if (!isVisible) {
+            return;
+        }
         AccessibilityInfo.announceForAccessibility(options.message);
         const timeoutId = setTimeout(() => handleTimeout(), durationMs);
         return () => clearTimeout(timeoutId);
-    }, [options, durationMs]);
+    }, [options, durationMs, isVisible]);
 
     return (
         <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>

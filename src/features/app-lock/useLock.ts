@@ -15,6 +15,13 @@ export function useLock(): LockState {
     return useStore(useRequiredContext(LockContext, 'LockContext'));
 }
 
+/** The returned function is true while the app is active and unlocked. */
+export function useUserPresenceCheck(): () => boolean {
+    const { appLifecycle } = useServices();
+    const lockStore = useRequiredContext(LockContext, 'LockContext');
+    return () => appLifecycle.getState() === 'active' && !lockStore.getState().isLocked;
+}
+
 export function useIsBiometricsAvailable(): boolean {
     const { biometrics } = useServices();
     const { data = false } = useQuery({

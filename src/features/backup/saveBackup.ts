@@ -73,21 +73,29 @@ export async function saveBackupToDirectory(
     return backup;
 }
 
+interface SharePrompts {
+    confirmSharing: () => Promise<boolean>;
+    /** The share sheet does not report a cancellation. */
+    confirmSaved: () => Promise<boolean>;
+}
+
 /**
- * The share sheet does not report a cancellation, so `confirmSaved` asks the user. Resolves to
- * null if it answers false. A saved file stays in the cache: the target may still be reading it.
+ * Resolves to null if a prompt answers false. A saved file stays in the cache: the target may
+ * still be reading it.
  */
 export async function shareBackup(
     context: DataContext,
     reportProgress: ReportProgress,
-    confirmSaved: () => Promise<boolean>,
+    { confirmSharing, confirmSaved }: SharePrompts,
 ): Promise<WrittenBackup | null> {
     const backup = await writeBackup(context, reportProgress);
-    await context.services.shareSheet.shareFile(backup.uri, MIME_TYPE);
-    if (!(await confirmSaved())) {
-        await context.services.fileStore.deleteFile(backup.uri);
-        return null;
+    if (await confirmSharing()) {
+        await context.services.shareSheet.shareFile(backup.uri, MIME_TYPE);
+        if (await confirmSaved()) {
+            await recordBackup(context, backup.createdAt);
+            return backup;
+        }
     }
-    await recordBackup(context, backup.createdAt);
-    return backup;
+    await context.services.fileStore.deleteFile(backup.uri);
+    return null;
 }

@@ -6,6 +6,7 @@ import { useConfirmation } from '../../components/ui/overlayContexts';
 import type { CancellableTask } from '../../hooks/useCancellableTask';
 import { useDataContext } from '../../hooks/useDataContext';
 import { useWakeLockTask } from '../../hooks/useWakeLockTask';
+import { useUserPresenceCheck } from '../app-lock/useLock';
 import { saveBackupToDirectory, shareBackup } from './saveBackup';
 
 type BackupDestination = 'directory' | 'shareSheet';
@@ -27,8 +28,14 @@ export function useBackupTask(): BackupTask {
     const context = useDataContext();
     const queryClient = useQueryClient();
     const requestConfirmation = useConfirmation();
+    const isUserPresent = useUserPresenceCheck();
     const task = useWakeLockTask();
     const [result, setResult] = useState<BackupResult | null>(null);
+
+    // The share sheet would open above the lock screen. A dialog waits behind it.
+    async function confirmSharing(): Promise<boolean> {
+        return isUserPresent() || requestConfirmation(t('create.ready', { returnObjects: true }));
+    }
 
     function confirmSaved(): Promise<boolean> {
         return requestConfirmation(t('create.confirmation', { returnObjects: true }));
@@ -40,7 +47,7 @@ export function useBackupTask(): BackupTask {
             const backup =
                 destination === 'directory'
                     ? await saveBackupToDirectory(context, reportProgress)
-                    : await shareBackup(context, reportProgress, confirmSaved);
+                    : await shareBackup(context, reportProgress, { confirmSharing, confirmSaved });
             if (backup !== null) {
                 await queryClient.invalidateQueries();
                 context.services.haptics.playSuccess();

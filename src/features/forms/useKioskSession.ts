@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDataContext } from '../../hooks/useDataContext';
 import { useDataMutation, type DataMutation } from '../../hooks/useDataMutation';
+import { hasAnyUnsavedInput, useDiscardConfirmation } from '../../hooks/useUnsavedInput';
 import {
     endKioskSession,
     readKioskSession,
@@ -26,13 +27,22 @@ export function useKioskSession(): UseQueryResult<KioskSession | null> {
 export function useStartKioskSession(clientId: string): DataMutation<string[]> {
     const { t } = useTranslation('kiosk');
     const queryClient = useQueryClient();
-    return useDataMutation(
+    const runAfterConfirmation = useDiscardConfirmation(true);
+    const { mutate, isPending } = useDataMutation(
         (context, templateIds: string[]) => startKioskSession(context, clientId, templateIds),
         {
             errorMessage: t('startFailed'),
             onSuccess: (session) => queryClient.setQueryData(QUERY_KEY, session),
         },
     );
+    return {
+        isPending,
+        // Kiosk mode unmounts every screen, which bypasses their discard guards.
+        mutate: (templateIds) =>
+            hasAnyUnsavedInput()
+                ? runAfterConfirmation(() => mutate(templateIds))
+                : mutate(templateIds),
+    };
 }
 
 export function useEndKioskSession(onEnded: () => void): DataMutation<void> {

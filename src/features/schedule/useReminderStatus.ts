@@ -10,8 +10,12 @@ export const REMINDER_QUERY_KEY = ['reminderStatus'];
 export function useReminderStatus(): UseQueryResult<'scheduled' | 'blocked'> {
     const includesClientNamesOutsideApp = usePreference('includesClientNamesOutsideApp');
     const options = { includesClientNamesOutsideApp };
-    return useDataQuery([...REMINDER_QUERY_KEY, options], async (context) => {
-        await reconcileReminders(context, options);
-        return (await areRemindersBlocked(context)) ? 'blocked' : 'scheduled';
-    });
+    return useDataQuery(
+        [...REMINDER_QUERY_KEY, options],
+        async (context) => {
+            await reconcileReminders(context, options);
+            return (await areRemindersBlocked(context)) ? 'blocked' : 'scheduled';
+        },
+        { showsFailureToast: false },
+    );
 }

@@ -34,6 +34,11 @@ export const backup = {
             '{{count}} photo or file is damaged on this device and was left out. Keep your older backups: they may hold it.',
         missingFiles_other:
             '{{count}} photos or files are damaged on this device and were left out. Keep your older backups: they may hold them.',
+        ready: {
+            title: 'Your backup is ready',
+            message: 'Choose where to keep it.',
+            confirmLabel: 'Save or share',
+        },
         confirmation: {
             title: 'Did you save the backup?',
             message: 'Thenar can’t see where the file went. Check that it arrived.',

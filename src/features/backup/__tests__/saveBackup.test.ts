@@ -105,7 +105,10 @@ describe('shareBackup', () => {
         [true, TEST_START_DATE.toISOString()],
         [false, null],
     ])('with confirmation %s sets the last backup to %s', async (isSaved, expectedTimestamp) => {
-        await shareBackup(context, ignoreProgress, async () => isSaved);
+        await shareBackup(context, ignoreProgress, {
+            confirmSharing: async () => true,
+            confirmSaved: async () => isSaved,
+        });
 
         expect(context.services.shareSheet.sharedFiles).toHaveLength(1);
         expect((await getBackupStatus(context)).lastBackupAt).toBe(expectedTimestamp);
