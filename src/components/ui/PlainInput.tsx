@@ -1,12 +1,12 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { textStyles } from '../../../designs/typography';
 import { sanitizeText } from '../../utils/sanitizeText';
 import { TEXT_LIMITS } from '../../utils/textLimits';
+import { MaxFontScaleContext } from './fontScale';
 import { useToast } from './overlayContexts';
-import { MAX_FONT_SCALE } from './Typography';
 import { createStyleHook, useTheme } from './useTheme';
 
 export type PlainInputRef = TextInput;
@@ -49,8 +49,8 @@ export function PlainInput({
             autoComplete="off"
             importantForAutofill="no"
             keyboardAppearance={mode}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            placeholderTextColor={colors.textSecondary}
+            maxFontSizeMultiplier={use(MaxFontScaleContext)}
+            placeholderTextColor={colors.placeholderText}
             cursorColor={colors.accent}
             scrollEnabled={multiline ? false : undefined}
             {...inputProps}

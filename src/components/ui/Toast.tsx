@@ -13,8 +13,8 @@ import { createStyleHook } from './useTheme';
 
 const SHORT_DURATION_MS = 2_500;
 const LONG_DURATION_MS = 7_000;
-/** Clears the tab bar and a pinned button. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab bar, or a footer with two rows of buttons. */
+const BOTTOM_OFFSET = 144;
 
 interface ToastProps {
     options: ToastOptions;

@@ -7,8 +7,6 @@ import { textStyles, type TextVariant } from '../../../designs/typography';
 import { MaxFontScaleContext } from './fontScale';
 import { useTheme } from './useTheme';
 
-export const MAX_FONT_SCALE = 2;
-
 export interface TypographyProps extends TextProps {
     variant?: TextVariant;
     color?: ColorName;
