@@ -25,11 +25,7 @@ import {
     type PrintOptions,
     type PrintSource,
 } from '../../src/features/pdf-export/printOptions';
-import {
-    filterRecordContents,
-    getRecordContents,
-    isRecordEmpty,
-} from '../../src/features/pdf-export/recordContents';
+import { countRecordContents, isRecordEmpty } from '../../src/features/pdf-export/recordContents';
 import { useCancellableTask } from '../../src/hooks/useCancellableTask';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataContext } from '../../src/hooks/useDataContext';
@@ -57,15 +53,15 @@ function PrintForm({ client, source }: ClientProps & { source: PrintSource | nul
     });
 
     const range = scope === 'dateRange' ? selectedRange : undefined;
-    const contentsQuery = useDataQuery(
-        ['recordContents', client.id, range],
-        (context) => getRecordContents(context, client.id, range),
+    const countsQuery = useDataQuery(
+        ['recordContentCounts', client.id, range],
+        (context) => countRecordContents(context, client.id, range),
         { keepsPreviousData: true },
     );
     const isRangeEmpty =
         range !== undefined &&
-        contentsQuery.data !== undefined &&
-        isRecordEmpty(filterRecordContents(contentsQuery.data, includedSections));
+        countsQuery.data !== undefined &&
+        isRecordEmpty(countsQuery.data, includedSections);
 
     const createPdf = form.handleSubmit((options) =>
         startTask(async (reportProgress) => {
@@ -112,10 +108,8 @@ function PrintForm({ client, source }: ClientProps & { source: PrintSource | nul
             {state.status === 'failed' && (
                 <Banner tone="danger" message={getErrorMessage(state.error, t('failed'))} />
             )}
-            <QueryView query={contentsQuery}>
-                {(contents) => (
-                    <PrintOptionFields form={form} source={source} contents={contents} />
-                )}
+            <QueryView query={countsQuery}>
+                {(counts) => <PrintOptionFields form={form} source={source} counts={counts} />}
             </QueryView>
         </Screen>
     );

@@ -70,13 +70,10 @@ export function TodayListScreen({ route }: StackScreenProps<'TodayList'>): React
             return (
                 <PagedList
                     listName={listName}
-                    readPage={(context, page) =>
-                        listVisitsWithoutNote(
-                            context,
-                            getMissingNoteRange(context.services.clock),
-                            page,
-                        )
-                    }
+                    readPage={async (context, page) => {
+                        const range = getMissingNoteRange(context.services.clock);
+                        return (await listVisitsWithoutNote(context, range, page)).items;
+                    }}
                     ItemRow={VisitRow}
                 />
             );

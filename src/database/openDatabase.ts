@@ -24,6 +24,8 @@ const CONNECTION_PRAGMAS = [
     'PRAGMA journal_mode = WAL',
     'PRAGMA synchronous = FULL',
     'PRAGMA temp_store = MEMORY',
+    // 16 MB holds the indexes that Today reads. SQLCipher decrypts a page on every cache miss.
+    'PRAGMA cache_size = -16000',
 ];
 
 /** Opens or creates the database of `directory`. It does not run migrations. */

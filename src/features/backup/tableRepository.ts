@@ -94,8 +94,11 @@ export async function insertRowsJson(
 ): Promise<number> {
     const columns = sql.join(table.columnNames.map((name) => sql.id(name)));
     const values = sql.join(table.columnNames.map((_, index) => sql`value ->> ${sql.lit(index)}`));
+    // Without the materialised JSONB, SQLite serialises the whole row again for each column.
     const { numAffectedRows } = await sql`
-        INSERT INTO ${sql.id(table.name)} (${columns}) SELECT ${values} FROM json_each(${rowsJson})
+        INSERT INTO ${sql.id(table.name)} (${columns})
+        WITH source AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${rowsJson}))
+        SELECT ${values} FROM source
     `.execute(database);
     return Number(numAffectedRows);
 }

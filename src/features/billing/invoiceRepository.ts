@@ -1,13 +1,22 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
+import type { Schema } from '../../database/schema';
 import { getTimestamp, type CalendarDate } from '../../utils/dates';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { Invoice, Payment } from './invoice';
 import { toInvoice, toPaymentColumns } from './invoiceRow';
 
 const RECENT_INVOICE_COUNT = 2_000;
+
+/** Inclusive. An invoice matches if any of its service dates does. */
+interface ServiceDateRange {
+    startDate: CalendarDate;
+    endDate: CalendarDate;
+}
 
 interface UnpaidBalance {
     currencyCode: string;
@@ -57,24 +66,37 @@ export async function listInvoices(
     return rows.map(toInvoice);
 }
 
-/** Oldest first, void invoices included. `range` is inclusive and matches any service date. */
-export async function listInvoicesInRange(
+function selectInvoicesInRange(
     { database }: DataContext,
     clientId: string,
-    range?: { startDate: CalendarDate; endDate: CalendarDate },
-): Promise<Invoice[]> {
-    let query = database.selectFrom('invoice').selectAll().where('clientId', '=', clientId);
-    if (range !== undefined) {
-        query = query.where(sql<boolean>`EXISTS (
-            SELECT 1 FROM json_each(lines)
-            WHERE value ->> 'serviceDate' BETWEEN ${range.startDate} AND ${range.endDate}
-        )`);
+    range?: ServiceDateRange,
+): SelectQueryBuilder<Schema, 'invoice', object> {
+    const query = database.selectFrom('invoice').where('clientId', '=', clientId);
+    if (range === undefined) {
+        return query;
     }
-    return (await query.orderBy('number').execute()).map(toInvoice);
+    return query.where(sql<boolean>`EXISTS (
+        SELECT 1 FROM json_each(lines)
+        WHERE value ->> 'serviceDate' BETWEEN ${range.startDate} AND ${range.endDate}
+    )`);
 }
 
-export function countInvoices({ database }: DataContext, clientId: string): Promise<number> {
-    return countRows(database.selectFrom('invoice').where('clientId', '=', clientId));
+/** Oldest first, void invoices included. */
+export async function listInvoicesInRange(
+    context: DataContext,
+    clientId: string,
+    range?: ServiceDateRange,
+): Promise<Invoice[]> {
+    const query = selectInvoicesInRange(context, clientId, range);
+    return (await query.selectAll().orderBy('number').execute()).map(toInvoice);
+}
+
+export function countInvoices(
+    context: DataContext,
+    clientId: string,
+    range?: ServiceDateRange,
+): Promise<number> {
+    return countRows(selectInvoicesInRange(context, clientId, range));
 }
 
 /** One element for each currency in which the client owes money. */

@@ -47,7 +47,7 @@ async function buildNoteRecords(context: DataContext, rows: NoteRow[]): Promise<
     const noteIds = rows.map((row) => row.id);
     const draftIds = rows.filter((row) => row.status === 'draft').map((row) => row.id);
     const allAddenda = await listAddenda(context, noteIds);
-    const buildDraftContent = await createDraftContentBuilder(context, rows[0].clientId, draftIds);
+    let pendingBuilder: Promise<(row: NoteRow) => NoteContent> | undefined;
 
     async function buildRecord(row: NoteRow): Promise<NoteRecord> {
         const { id, clientId, appointmentId, signedContent, contentHash } = row;
@@ -55,6 +55,8 @@ async function buildNoteRecords(context: DataContext, rows: NoteRow[]): Promise<
         const isEnteredInError = addenda.some((addendum) => addendum.kind === 'enteredInError');
         const record = { id, clientId, appointmentId, addenda, isEnteredInError };
         if (signedContent === null || contentHash === null) {
+            pendingBuilder ??= createDraftContentBuilder(context, clientId, draftIds);
+            const buildDraftContent = await pendingBuilder;
             return { ...record, content: buildDraftContent(row), signature: null };
         }
         const { noteId, content, signature } = JSON.parse(signedContent) as SignedContent;

@@ -3,11 +3,12 @@ import { toCalendarDate, type CalendarDate } from '../../utils/dates';
 import type { ImageAttachment, PdfAttachment } from '../attachments/attachment';
 import { listAttachments } from '../attachments/attachmentRepository';
 import type { Invoice } from '../billing/invoice';
-import { listInvoicesInRange } from '../billing/invoiceRepository';
+import { countInvoices, listInvoicesInRange } from '../billing/invoiceRepository';
 import type { SignedFormResponse } from '../forms/formResponse';
 import { listSignedResponses } from '../forms/responseRepository';
 import type { Measure } from '../measures/measure';
 import { listClientMeasures } from '../measures/measureRepository';
+import { countNotes } from '../notes/noteRecordRepository';
 import type { DateRange, OptionalSection } from './documentRequest';
 import { listVisits, type Visit } from './visitRepository';
 
@@ -21,11 +22,13 @@ export interface RecordContents {
     pdfs: PdfAttachment[];
 }
 
-export async function getRecordContents(
+export type RecordContentCounts = Record<keyof RecordContents, number>;
+
+async function getMeasuresFormsAndAttachments(
     context: DataContext,
     clientId: string,
     range?: DateRange,
-): Promise<RecordContents> {
+): Promise<Omit<RecordContents, 'visits' | 'invoices'>> {
     const isInRange = (date: CalendarDate): boolean =>
         range === undefined || (date >= range.startDate && date <= range.endDate);
     const measures = await listClientMeasures(context, clientId);
@@ -34,12 +37,39 @@ export async function getRecordContents(
         .filter((attachment) => isInRange(toCalendarDate(attachment.createdAt)))
         .reverse();
     return {
-        visits: await listVisits(context, clientId, range),
         measures: measures.filter((measure) => isInRange(measure.takenDate)),
         forms: forms.filter((form) => isInRange(toCalendarDate(form.signature.signedAt))),
-        invoices: await listInvoicesInRange(context, clientId, range),
         photos: attachments.filter((attachment) => attachment.kind !== 'pdf'),
         pdfs: attachments.filter((attachment) => attachment.kind === 'pdf'),
+    };
+}
+
+export async function getRecordContents(
+    context: DataContext,
+    clientId: string,
+    range?: DateRange,
+): Promise<RecordContents> {
+    return {
+        ...(await getMeasuresFormsAndAttachments(context, clientId, range)),
+        visits: await listVisits(context, clientId, range),
+        invoices: await listInvoicesInRange(context, clientId, range),
+    };
+}
+
+/** Reads no note or invoice row: a client can have one of each for every visit. */
+export async function countRecordContents(
+    context: DataContext,
+    clientId: string,
+    range?: DateRange,
+): Promise<RecordContentCounts> {
+    const contents = await getMeasuresFormsAndAttachments(context, clientId, range);
+    return {
+        visits: await countNotes(context, { clientId, ...range }),
+        invoices: await countInvoices(context, clientId, range),
+        measures: contents.measures.length,
+        forms: contents.forms.length,
+        photos: contents.photos.length,
+        pdfs: contents.pdfs.length,
     };
 }
 
@@ -56,6 +86,10 @@ export function filterRecordContents(
     };
 }
 
-export function isRecordEmpty(contents: RecordContents): boolean {
-    return Object.values(contents).every((items: unknown[]) => items.length === 0);
+export function isRecordEmpty(
+    counts: RecordContentCounts,
+    includedSections: readonly OptionalSection[],
+): boolean {
+    const sections = ['visits', 'measures', ...includedSections] as const;
+    return sections.every((section) => counts[section] === 0);
 }

@@ -27,13 +27,13 @@ export async function listDueClients(
                 julianday(${today}) - julianday(${LAST_DONE_VISIT_DATE}) - rebook_days
                     AS overdue_days
             FROM client
-            WHERE archived = 0 AND rebook_days IS NOT NULL AND NOT EXISTS (
-                SELECT 1 FROM appointment
-                WHERE client_id = client.id AND status = 'booked'
-                    AND start >= ${getDayRange(today).start}
+            WHERE archived = 0 AND rebook_days IS NOT NULL AND id NOT IN (
+                SELECT client_id FROM appointment
+                WHERE status = 'booked' AND start >= ${getDayRange(today).start}
             )
         )
-        SELECT id, first_name, last_name, phone, overdue_days, count(*) OVER () AS total_count
+        SELECT id, first_name, last_name, phone, overdue_days,
+            (SELECT count(*) FROM candidate WHERE overdue_days >= 0) AS total_count
         FROM candidate
         WHERE overdue_days >= 0
         ORDER BY overdue_days DESC, normalized_name

@@ -1,9 +1,8 @@
 import type { SelectQueryBuilder } from 'kysely';
 
-import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
-import type { Page } from '../../database/page';
+import type { CountedPage, Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
 import { getToday, type CalendarDate, type Timestamp } from '../../utils/dates';
 import { formatClientName } from '../clients/client';
@@ -84,24 +83,21 @@ export async function findFirstBookedVisit(
     return visit ?? null;
 }
 
-function selectVisitsWithoutNote(context: DataContext, range: TimeRange): VisitQuery {
-    return selectVisitsInRange(context, range)
-        .where('status', 'in', ACTIVE_STATUSES)
-        .where(VISIT_NOTE_ID, 'is', null);
-}
-
 /** Booked and done visits only, latest first. */
-export function listVisitsWithoutNote(
+export async function listVisitsWithoutNote(
     context: DataContext,
     range: TimeRange,
     { offset, limit }: Page,
-): Promise<Visit[]> {
-    const query = selectVisitsWithoutNote(context, range);
-    return readVisits(query.orderBy('start', 'desc').limit(limit).offset(offset));
-}
-
-export function countVisitsWithoutNote(context: DataContext, range: TimeRange): Promise<number> {
-    return countRows(selectVisitsWithoutNote(context, range));
+): Promise<CountedPage<Visit>> {
+    const rows = await selectVisitsInRange(context, range)
+        .select('appointment.id')
+        .where('status', 'in', ACTIVE_STATUSES)
+        .where(VISIT_NOTE_ID, 'is', null)
+        .orderBy('start', 'desc')
+        .execute();
+    const pageIds = rows.slice(offset, offset + limit).map((row) => row.id);
+    const pageQuery = selectVisits(context).where('appointment.id', 'in', pageIds);
+    return { items: await readVisits(pageQuery.orderBy('start', 'desc')), totalCount: rows.length };
 }
 
 /** Counts booked and done visits. */

@@ -9,7 +9,6 @@ import { listDueClients, type DueClient } from '../schedule/dueClientRepository'
 import { getDayRange, type TimeRange } from '../schedule/scheduleDates';
 import { findNextVisit, type Visit } from '../schedule/visit';
 import {
-    countVisitsWithoutNote,
     findFirstBookedVisit,
     listVisits,
     listVisitsWithoutNote,
@@ -85,10 +84,7 @@ export async function getTodayOverview(context: DataContext): Promise<TodayOverv
         lastNote: nextVisit && (await findLastNoteSummary(context, nextVisit)),
         upcomingVisit: await findFirstBookedVisit(context, todayRange.end),
         drafts: await listDrafts(context, SECTION_PAGE, visitNoteIds),
-        visitsWithoutNote: {
-            items: await listVisitsWithoutNote(context, missingNoteRange, SECTION_PAGE),
-            totalCount: await countVisitsWithoutNote(context, missingNoteRange),
-        },
+        visitsWithoutNote: await listVisitsWithoutNote(context, missingNoteRange, SECTION_PAGE),
         dueClients: await listDueClients(context, SECTION_PAGE),
         recentClients: await listRecentClients(context, SECTION_PAGE.limit),
     };

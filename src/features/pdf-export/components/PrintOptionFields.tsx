@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { getDefaultSections, type PrintOptions, type PrintSource } from '../printOptions';
-import type { RecordContents } from '../recordContents';
+import type { RecordContentCounts } from '../recordContents';
 import { DateRangeCard } from './DateRangeCard';
 import { LayoutCard } from './LayoutCard';
 import { PasswordCard } from './PasswordCard';
@@ -13,10 +13,10 @@ interface PrintOptionFieldsProps {
     form: UseFormReturn<PrintOptions>;
     source: PrintSource | null;
     /** What the selected date range, or else the full record, contains. */
-    contents: RecordContents;
+    counts: RecordContentCounts;
 }
 
-export function PrintOptionFields({ form, source, contents }: PrintOptionFieldsProps): ReactNode {
+export function PrintOptionFields({ form, source, counts }: PrintOptionFieldsProps): ReactNode {
     const [scope, range, layout, includedSections] = useWatch({
         control: form.control,
         name: ['scope', 'range', 'layout', 'includedSections'],
@@ -36,7 +36,7 @@ export function PrintOptionFields({ form, source, contents }: PrintOptionFieldsP
             {scope === 'dateRange' && (
                 <DateRangeCard
                     range={range}
-                    noteCount={contents.visits.length}
+                    noteCount={counts.visits}
                     onChange={(value) => form.setValue('range', value)}
                 />
             )}
@@ -46,7 +46,7 @@ export function PrintOptionFields({ form, source, contents }: PrintOptionFieldsP
             <PasswordCard form={form} />
             {isRecord && (
                 <SectionSwitches
-                    contents={contents}
+                    counts={counts}
                     value={includedSections}
                     onChange={(value) => form.setValue('includedSections', value)}
                 />

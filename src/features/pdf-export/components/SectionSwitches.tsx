@@ -6,18 +6,18 @@ import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { toggleItem } from '../../../utils/arrays';
 import { OPTIONAL_SECTIONS, type OptionalSection } from '../documentRequest';
-import type { RecordContents } from '../recordContents';
+import type { RecordContentCounts } from '../recordContents';
 
 interface SectionSwitchesProps {
-    contents: RecordContents;
+    counts: RecordContentCounts;
     value: OptionalSection[];
     onChange: (sections: OptionalSection[]) => void;
 }
 
 /** One switch for each optional section that has content. */
-export function SectionSwitches({ contents, value, onChange }: SectionSwitchesProps): ReactNode {
+export function SectionSwitches({ counts, value, onChange }: SectionSwitchesProps): ReactNode {
     const { t } = useTranslation('print');
-    const sections = OPTIONAL_SECTIONS.filter((section) => contents[section].length > 0);
+    const sections = OPTIONAL_SECTIONS.filter((section) => counts[section] > 0);
     if (sections.length === 0) {
         return null;
     }
@@ -29,7 +29,7 @@ export function SectionSwitches({ contents, value, onChange }: SectionSwitchesPr
                     <SwitchRow
                         key={section}
                         title={t(`sections.${section}`)}
-                        subtitle={t('sections.itemCount', { count: contents[section].length })}
+                        subtitle={t('sections.itemCount', { count: counts[section] })}
                         isOn={value.includes(section)}
                         onChange={() => onChange(toggleItem(value, section))}
                     />
