@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import Pdf from 'react-native-pdf';
 
 import { spacing } from '../../../designs/tokens';
 import type { PdfViewerProps } from '../documentServices';
+
+const Pdf = lazy(() => import('react-native-pdf'));
 
 const FIT_WIDTH_POLICY = 0;
 const MAX_ZOOM_SCALE = 5;
@@ -17,22 +18,24 @@ export function PdfViewer({
     onError,
 }: PdfViewerProps): ReactNode {
     return (
-        <Pdf
-            // The iOS view reads the password only when its path changes.
-            key={password}
-            source={{ uri }}
-            password={password}
-            fitPolicy={FIT_WIDTH_POLICY}
-            maxScale={MAX_ZOOM_SCALE}
-            spacing={spacing.md}
-            renderActivityIndicator={() => <ActivityIndicator />}
-            onLoadComplete={(pageCount) => onLoad(pageCount)}
-            onPageChanged={(pageNumber) => onPageChange?.(pageNumber)}
-            onError={({ message }) =>
-                onError(message === PASSWORD_ERROR_MESSAGE ? 'passwordRequired' : 'unreadable')
-            }
-            style={styles.viewer}
-        />
+        <Suspense fallback={<ActivityIndicator style={styles.viewer} />}>
+            <Pdf
+                // The iOS view reads the password only when its path changes.
+                key={password}
+                source={{ uri }}
+                password={password}
+                fitPolicy={FIT_WIDTH_POLICY}
+                maxScale={MAX_ZOOM_SCALE}
+                spacing={spacing.md}
+                renderActivityIndicator={() => <ActivityIndicator />}
+                onLoadComplete={(pageCount) => onLoad(pageCount)}
+                onPageChanged={(pageNumber) => onPageChange?.(pageNumber)}
+                onError={({ message }) =>
+                    onError(message === PASSWORD_ERROR_MESSAGE ? 'passwordRequired' : 'unreadable')
+                }
+                style={styles.viewer}
+            />
+        </Suspense>
     );
 }
 
