@@ -16,6 +16,14 @@ import { createBackdatedContext, type SamplePractice, type SampleVisit } from '.
 
 const REGISTRATION_LEAD_DAYS = 3;
 
+export const SAMPLE_PROFILE = {
+    name: 'Harbour Massage Studio',
+    practitionerName: 'Dana Whitfield',
+    credentials: 'LMT',
+    profession: 'massage',
+    defaultFormat: 'SOAP',
+} as const;
+
 async function addSampleClient(
     context: DataContext,
     clientKey: SampleClientKey,
@@ -35,13 +43,7 @@ async function addSampleClient(
 
 /** Fills an empty database through the app's own repositories, dated relative to today. */
 export async function createSamplePractice(context: DataContext): Promise<SamplePractice> {
-    await setUpPractice(context, {
-        name: 'Harbour Massage Studio',
-        practitionerName: 'Dana Whitfield',
-        credentials: 'LMT',
-        profession: 'massage',
-        defaultFormat: 'SOAP',
-    });
+    await setUpPractice(context, SAMPLE_PROFILE);
 
     const visits: SampleVisit[] = [];
     for (const clientKey of Object.keys(SAMPLE_CLIENTS) as SampleClientKey[]) {

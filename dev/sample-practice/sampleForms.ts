@@ -52,7 +52,7 @@ const SUBMISSIONS: Partial<Record<SampleClientKey, SampleSubmission>> = {
 };
 
 /** One looped stroke per word. The letters determine the height of the loops. */
-function generateSignature(name: string): SignatureStroke[] {
+export function generateSignature(name: string): SignatureStroke[] {
     const letterWidth = 480 / name.length;
     return name.split(' ').map((word) =>
         [...word].flatMap((letter, index) => {

@@ -5,11 +5,14 @@ import type { SqlConnectionFactory } from '../../src/services/sqlConnection';
 
 const READ_STATEMENT_PATTERN = /^\s*(select|with)\b/i;
 
+/** The time without a commit after which 'onIdle' persists. */
+const IDLE_TIMEOUT_MS = 3000;
+
 interface WasmSqliteOptions {
     sqlite: Sqlite3Static;
     fileStore: FileStore;
     /** When the in-memory database is serialised to its file. */
-    persistence: 'onCommit' | 'onClose';
+    persistence: 'onCommit' | 'onIdle' | 'onClose';
 }
 
 interface SharedDatabase {
@@ -53,6 +56,8 @@ export function createWasmSqlConnectionFactory({
             shared.connectionCount += 1;
             openDatabases.set(uri, shared);
 
+            let idleTimer: ReturnType<typeof setTimeout> | undefined;
+
             async function persistDatabase(): Promise<void> {
                 // As on a device, writing to a deleted database does not recreate its file.
                 if (await fileStore.hasFile(uri)) {
@@ -70,14 +75,18 @@ export function createWasmSqlConnectionFactory({
                             sqlite.capi.SQLITE_TXN_NONE && !READ_STATEMENT_PATTERN.test(sql);
                     if (hasCommitted && persistence === 'onCommit') {
                         await persistDatabase();
+                    } else if (hasCommitted && persistence === 'onIdle') {
+                        clearTimeout(idleTimer);
+                        idleTimer = setTimeout(() => void persistDatabase(), IDLE_TIMEOUT_MS);
                     }
                     return { rows, changedRowCount };
                 },
                 async close() {
+                    clearTimeout(idleTimer);
                     shared.connectionCount -= 1;
                     if (shared.connectionCount === 0) {
                         openDatabases.delete(uri);
-                        if (persistence === 'onClose') {
+                        if (persistence !== 'onCommit') {
                             await persistDatabase();
                         }
                         database.close();
