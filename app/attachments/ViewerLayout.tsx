@@ -17,7 +17,13 @@ export function ViewerLayout({ header, controls, children }: ViewerLayoutProps):
         <View style={width > height ? styles.controlRow : styles.controlColumn}>{controls}</View>
     );
     return (
-        <Screen isScrollable={false} width="full" header={header} footer={footer}>
+        <Screen
+            isScrollable={false}
+            resizesForKeyboard={false}
+            width="full"
+            header={header}
+            footer={footer}
+        >
             <View style={styles.content}>{children}</View>
         </Screen>
     );

@@ -29,6 +29,8 @@ export interface ScreenProps extends PropsWithChildren {
     width?: keyof typeof MAX_WIDTHS;
     /** If false, `children` fill the screen without padding: for a VirtualList or a canvas. */
     isScrollable?: boolean;
+    /** False for a canvas, which would redraw in every frame as a sheet opens the keyboard. */
+    resizesForKeyboard?: boolean;
     scrollRef?: Ref<ScreenScrollRef>;
 }
 
@@ -39,6 +41,7 @@ export function Screen({
     gradient,
     width = 'content',
     isScrollable = true,
+    resizesForKeyboard = true,
     scrollRef,
     children,
 }: ScreenProps): ReactNode {
@@ -95,6 +98,7 @@ export function Screen({
             ) : (
                 <KeyboardAvoidingView
                     behavior="padding"
+                    enabled={resizesForKeyboard}
                     // The keyboard covers the bottom inset, which the content already reserves.
                     keyboardVerticalOffset={-bottom}
                     style={styles.body}

@@ -92,6 +92,7 @@ function LoadedChartEditor({
             ) : (
                 <Screen
                     isScrollable={false}
+                    resizesForKeyboard={false}
                     header={
                         <ScreenHeader title={t('title')} {...header} actions={historyButtons} />
                     }
