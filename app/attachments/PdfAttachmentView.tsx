@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radii } from '../../designs/tokens';
-import { Button } from '../../src/components/ui/Button';
-import { EmptyState } from '../../src/components/ui/EmptyState';
+import { FailureState } from '../../src/components/ui/FailureState';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Typography } from '../../src/components/ui/Typography';
 import { createStyleHook } from '../../src/components/ui/useTheme';
@@ -20,7 +19,7 @@ import { ViewerLayout } from './ViewerLayout';
 type FailureReason = Parameters<PdfViewerProps['onError']>[0];
 
 export function PdfAttachmentView({ attachment }: { attachment: PdfAttachment }): ReactNode {
-    const { t } = useTranslation(['attachments', 'common']);
+    const { t } = useTranslation('attachments');
     const styles = useStyles();
     const { PdfViewer } = useServices();
     const uriQuery = useDecryptedPdfUri(attachment.fileId);
@@ -58,18 +57,11 @@ export function PdfAttachmentView({ attachment }: { attachment: PdfAttachment })
         <ViewerLayout header={header} controls={controls}>
             <View style={styles.frame}>
                 {failureReason === 'unreadable' ? (
-                    <EmptyState
-                        icon="alert-circle-outline"
-                        iconColor="dangerText"
+                    <FailureState
                         title={t('pdf.unreadableTitle')}
                         message={t('pdf.unreadableMessage')}
-                    >
-                        <Button
-                            variant="raised"
-                            label={t('common:retry')}
-                            onPress={() => setFailureReason(null)}
-                        />
-                    </EmptyState>
+                        onRetry={() => setFailureReason(null)}
+                    />
                 ) : (
                     <QueryView query={uriQuery}>
                         {(uri) => (

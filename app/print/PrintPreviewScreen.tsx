@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { layout, spacing } from '../../designs/tokens';
 import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
-import { EmptyState } from '../../src/components/ui/EmptyState';
+import { FailureState } from '../../src/components/ui/FailureState';
 import { Column, Row } from '../../src/components/ui/Flex';
 import { Screen } from '../../src/components/ui/Screen';
 import { printDocument, shareDocument } from '../../src/features/pdf-export/documentOutput';
@@ -82,17 +82,11 @@ export function PrintPreviewScreen({
                     <Banner message={t('preview.omissions', { count: omissionCount })} />
                 )}
                 {hasViewerFailed ? (
-                    <EmptyState
-                        icon="alert-circle-outline"
+                    <FailureState
                         title={t('preview.failedTitle')}
                         message={t('preview.failedMessage')}
-                    >
-                        <Button
-                            variant="raised"
-                            label={t('common:retry')}
-                            onPress={() => setHasViewerFailed(false)}
-                        />
-                    </EmptyState>
+                        onRetry={() => setHasViewerFailed(false)}
+                    />
                 ) : (
                     <services.PdfViewer
                         uri={previewUri}

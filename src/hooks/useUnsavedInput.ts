@@ -1,7 +1,7 @@
 import { createContext, use, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmation } from '../components/ui/overlayContexts';
+import { useDestructiveConfirmation } from './useDestructiveConfirmation';
 
 /** Provided by containers that can be dismissed without navigation: sheets and detail panes. */
 export const UnsavedInputContext = createContext<((hasUnsavedInput: boolean) => void) | null>(null);
@@ -32,18 +32,18 @@ export function useUnsavedInput(hasUnsavedInput: boolean): void {
 /** The returned function runs `action` at once, or after confirmation if there is unsaved input. */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): (action: () => void) => void {
     const { t } = useTranslation();
-    const requestConfirmation = useConfirmation();
+    const confirmAction = useDestructiveConfirmation();
     return (action) => {
         if (!hasUnsavedInput) {
             action();
             return;
         }
-        void requestConfirmation({
+        confirmAction({
             title: t('discard.title'),
             message: t('discard.message'),
             confirmLabel: t('discard.confirm'),
             cancelLabel: t('discard.cancel'),
-            isDestructive: true,
-        }).then((isConfirmed) => isConfirmed && action());
+            onConfirm: action,
+        });
     };
 }

@@ -17,11 +17,12 @@ import { reconcileReminders } from '../../src/features/schedule/reminders';
 import { searchRecords } from '../../src/features/search/searchRepository';
 import { createTestContext, type TestContext } from '../createTestContext';
 import { writePickedFile } from '../factories/attachments';
-import { createBackupContext, ignoreProgress, reopenContext } from '../factories/backups';
+import { createBackupContext, reopenContext } from '../factories/backups';
 import { createTestClient } from '../factories/clients';
 import { createCompleteRecord } from '../factories/completeRecord';
 import { createTestTemplate } from '../factories/forms';
 import { createDraftNote } from '../factories/notes';
+import { ignoreProgress } from '../ignoreProgress';
 
 const CANARY_TEXT = 'Quillfeather has spondylolisthesis';
 /** Matches word endings, because the search index omits a prefix that two words share. */

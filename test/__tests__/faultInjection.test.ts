@@ -8,11 +8,11 @@ import {
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
 import { deleteClient } from '../../src/features/client-deletion/deleteClient';
 import { importClients } from '../../src/features/client-import/importClients';
-import { getDefaultOptions } from '../../src/features/client-import/importPlan';
 import { readCsvFile } from '../../src/features/client-import/readImportFile';
 import { signResponses } from '../../src/features/forms/signResponses';
 import { createNoteEditor } from '../../src/features/notes/editor/noteEditor';
 import { loadNote, type LoadedDraft } from '../../src/features/notes/loadNote';
+import { getDefaultOptions } from '../../src/features/pdf-export/printOptions';
 import { openDataContext } from '../../src/features/startup/openDataContext';
 import type { Services } from '../../src/services/services';
 import { createTestServices } from '../createTestServices';
@@ -21,7 +21,6 @@ import { TEST_PDF_BYTES, writePickedFile } from '../factories/attachments';
 import {
     createBackupBytes,
     createBackupContext,
-    ignoreProgress,
     openBackupBytes,
     readAllRecords,
 } from '../factories/backups';
@@ -30,6 +29,7 @@ import { createCompleteRecord } from '../factories/completeRecord';
 import { createDraftResponse, TEST_ANSWERS, TEST_SIGNATURE } from '../factories/forms';
 import { createTestInvoice } from '../factories/invoices';
 import { createDraftNote } from '../factories/notes';
+import { ignoreProgress } from '../ignoreProgress';
 import { interceptIo } from '../interceptIo';
 
 const RECORD_TEXT = 'quillfeather';

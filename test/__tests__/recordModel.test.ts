@@ -7,12 +7,12 @@ import { searchRecords } from '../../src/features/search/searchRepository';
 import { createTestContext } from '../createTestContext';
 import {
     createBackupBytes,
-    ignoreProgress,
     readAllRecords,
     readRestoredRecords,
     restoreOnNewDevice,
     TEST_BACKUP_PASSWORD,
 } from '../factories/backups';
+import { ignoreProgress } from '../ignoreProgress';
 import { COMMANDS, type Model } from '../recordModel';
 
 const SEED = Number(process.env.MODEL_SEED ?? 1);

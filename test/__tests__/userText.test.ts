@@ -14,7 +14,6 @@ import { sanitizeText } from '../../src/utils/sanitizeText';
 import { createTestContext, type TestContext } from '../createTestContext';
 import {
     createBackupBytes,
-    ignoreProgress,
     readAllRecords,
     readRestoredRecords,
     restoreOnNewDevice,
@@ -23,6 +22,7 @@ import {
 import { createCompleteRecord } from '../factories/completeRecord';
 import { buildRecordRequest, extractHtmlText } from '../factories/documents';
 import { createSignedResponse } from '../factories/forms';
+import { ignoreProgress } from '../ignoreProgress';
 
 const PLAIN_TEXT = 'START plain END';
 

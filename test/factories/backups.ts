@@ -11,16 +11,14 @@ import { setBackupPassword } from '../../src/features/backup-key/backupKeyStore'
 import { getStoredFileUri, storeFiles } from '../../src/features/file-storage/storedFiles';
 import { openDataContext } from '../../src/features/startup/openDataContext';
 import type { Services } from '../../src/services/services';
-import type { ReportProgress } from '../../src/utils/task';
 import { createEmptyContext, type TestContext } from '../createTestContext';
 import type { TestServices } from '../createTestServices';
+import { ignoreProgress } from '../ignoreProgress';
 import { createClientContext } from './clients';
 import { createSignedNote } from './notes';
 
 /** It also opens the committed fixtures, so it must not change. */
 export const TEST_BACKUP_PASSWORD = 'crème brûlée 42';
-
-export const ignoreProgress: ReportProgress = () => Promise.resolve();
 
 export async function storeTestFile(context: DataContext, id: string, text = `Content of ${id}`) {
     const bytes = new TextEncoder().encode(text);

@@ -7,10 +7,9 @@ import {
 } from '../../src/features/pdf-export/documentRequest';
 import { generateDocument } from '../../src/features/pdf-export/generateDocument';
 import type { TestContext } from '../createTestContext';
+import { ignoreProgress } from '../ignoreProgress';
 
 const HTML_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
-
-export async function ignoreProgress() {}
 
 /** By default the full clinical record. */
 export function buildRecordRequest(

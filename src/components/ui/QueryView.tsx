@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../utils/errorMessage';
-import { Button } from './Button';
 import { Delayed } from './Delayed';
-import { EmptyState } from './EmptyState';
+import { FailureState } from './FailureState';
 import { Skeleton } from './Skeleton';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'error'> & {
@@ -28,14 +27,11 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
     }
     if (query.error !== null) {
         return (
-            <EmptyState
-                icon="alert-circle-outline"
-                iconColor="dangerText"
+            <FailureState
                 title={t('loadFailedTitle')}
                 message={getErrorMessage(query.error, t('loadFailedMessage'))}
-            >
-                <Button variant="raised" label={t('retry')} onPress={() => void query.refetch()} />
-            </EmptyState>
+                onRetry={() => void query.refetch()}
+            />
         );
     }
     return (

@@ -5,7 +5,8 @@ import { useDataContext } from '../../hooks/useDataContext';
 import { useErrorHandler } from '../../hooks/useErrorHandler';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { MAX_PASSCODE_LENGTH } from './passcode';
-import { useLock, useLockoutCountdown } from './useLock';
+import { useLock } from './useLock';
+import { useLockoutCountdown } from './useLockoutCountdown';
 
 interface PasscodeEntry {
     digits: string;

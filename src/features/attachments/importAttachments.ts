@@ -1,9 +1,9 @@
 import type { DataContext } from '../../database/dataContext';
 import { i18n } from '../../i18n/i18n';
 import type { EncodedImage, PickedDocument } from '../../services/media';
-import type { Services } from '../../services/services';
 import { TaskCancelledError, type ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { cleanUpFiles } from '../file-storage/cleanUpFiles';
 import {
     encodePickedImage,
     MAX_PICKED_FILE_MEGABYTES,
@@ -29,16 +29,6 @@ export interface ImportResult {
     addedCount: number;
     /** One for each rejected file. A file that was skipped by cancellation has none. */
     errors: unknown[];
-}
-
-/** A failure is reported and not thrown: it must not make a completed import look failed. */
-async function deletePickedFiles(
-    { crashReporter, fileStore }: Services,
-    uris: readonly string[],
-): Promise<void> {
-    for (const uri of uris) {
-        await fileStore.deleteFile(uri).catch((error: unknown) => crashReporter.capture(error));
-    }
 }
 
 /** Stores the image at `uri` without its metadata, and a thumbnail of it. */
@@ -74,7 +64,7 @@ export async function importPickedImages(
             result.errors.push(error);
         }
     }
-    await deletePickedFiles(context.services, uris);
+    await cleanUpFiles(context.services, uris);
     return result;
 }
 
@@ -105,6 +95,6 @@ export async function importPickedPdf(
     } catch (error) {
         return { fileCount: 1, addedCount: 0, errors: [error] };
     } finally {
-        await deletePickedFiles(context.services, [uri]);
+        await cleanUpFiles(context.services, [uri]);
     }
 }

@@ -5,6 +5,7 @@ import type { PickedDocument } from '../../services/media';
 import type { Services } from '../../services/services';
 import { useServices } from '../../services/ServicesContext';
 import { getErrorMessage } from '../../utils/errorMessage';
+import { cleanUpFiles } from '../file-storage/cleanUpFiles';
 import { readKeyParameters } from './format/frameReader';
 
 export interface BackupFileSelection {
@@ -43,11 +44,7 @@ export function useBackupFile(): BackupFileSelection {
         if (file === null) {
             return;
         }
-        return () => {
-            services.fileStore
-                .deleteFile(file.uri)
-                .catch((error: unknown) => services.crashReporter.capture(error));
-        };
+        return () => void cleanUpFiles(services, [file.uri]);
     }, [file, services]);
 
     async function updateSelection(): Promise<void> {

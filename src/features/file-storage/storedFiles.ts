@@ -6,6 +6,7 @@ import { getDataDirectoryUri } from '../../database/dataDirectory';
 import type { StoredFileTable } from '../../database/tables/core';
 import { i18n } from '../../i18n/i18n';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { cleanUpFiles } from './cleanUpFiles';
 
 const FILE_KEY_BYTE_COUNT = 32;
 
@@ -45,12 +46,8 @@ async function writeEncryptedFile(
  * thrown: the file is unreadable, and `deleteUnreferencedFiles` retries at the next launch.
  */
 async function deleteCiphertext(context: DataContext, fileIds: readonly string[]): Promise<void> {
-    const { crashReporter, fileStore } = context.services;
-    for (const fileId of fileIds) {
-        await fileStore
-            .deleteFile(getStoredFileUri(context, fileId))
-            .catch((error: unknown) => crashReporter.capture(error));
-    }
+    const uris = fileIds.map((fileId) => getStoredFileUri(context, fileId));
+    await cleanUpFiles(context.services, uris);
 }
 
 /**

@@ -3,6 +3,7 @@ import { i18n } from '../../i18n/i18n';
 import type { Services } from '../../services/services';
 import { scaleProgress, type ReportProgress } from '../../utils/task';
 import { UserFacingError } from '../../utils/UserFacingError';
+import { cleanUpFiles } from '../file-storage/cleanUpFiles';
 import { buildSafeFileName, createTemporaryFileUri } from '../file-storage/temporaryFiles';
 import type { DocumentRequest } from './documentRequest';
 
@@ -36,12 +37,11 @@ async function protectDocument(
 
 /** A failure is reported and not thrown: the next launch clears the cache. */
 export async function deletePreparedDocument(
-    { crashReporter, fileStore }: Services,
+    services: Services,
     { previewUri, protectedUri }: PreparedDocument,
 ): Promise<void> {
-    for (const uri of [previewUri, protectedUri].filter((value) => value !== null)) {
-        await fileStore.deleteFile(uri).catch((error: unknown) => crashReporter.capture(error));
-    }
+    const uris = [previewUri, protectedUri].filter((uri) => uri !== null);
+    await cleanUpFiles(services, uris);
 }
 
 /** A failure or a cancellation leaves no file. */

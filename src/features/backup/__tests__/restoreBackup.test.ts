@@ -2,7 +2,6 @@ import type { TestContext } from '../../../../test/createTestContext';
 import {
     createBackupBytes,
     createBackupContext,
-    ignoreProgress,
     readAllRecords,
     readRestoredRecords,
     reopenContext,
@@ -13,6 +12,7 @@ import {
 import { createTestClient } from '../../../../test/factories/clients';
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { TEST_START_DATE } from '../../../../test/fakes/systemServices';
+import { ignoreProgress } from '../../../../test/ignoreProgress';
 import { getDataRootUri } from '../../../database/dataDirectory';
 import { readBackupKey, setBackupPassword } from '../../backup-key/backupKeyStore';
 import { getStoredFileUri, readStoredFile } from '../../file-storage/storedFiles';

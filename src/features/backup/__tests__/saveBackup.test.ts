@@ -1,12 +1,12 @@
 import type { TestContext } from '../../../../test/createTestContext';
 import {
     createBackupContext,
-    ignoreProgress,
     readAllRecords,
     readRestoredRecords,
     restoreOnNewDevice,
 } from '../../../../test/factories/backups';
 import { TEST_START_DATE } from '../../../../test/fakes/systemServices';
+import { ignoreProgress } from '../../../../test/ignoreProgress';
 import { TaskCancelledError } from '../../../utils/task';
 import { getStoredFileUri } from '../../file-storage/storedFiles';
 import { getBackupStatus } from '../backupStatusRepository';

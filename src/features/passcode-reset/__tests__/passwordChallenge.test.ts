@@ -1,5 +1,6 @@
 import { createEmptyContext } from '../../../../test/createTestContext';
-import { ignoreProgress, TEST_BACKUP_PASSWORD } from '../../../../test/factories/backups';
+import { TEST_BACKUP_PASSWORD } from '../../../../test/factories/backups';
+import { ignoreProgress } from '../../../../test/ignoreProgress';
 import { listAuditLog } from '../../audit-log/auditLogRepository';
 import { setBackupPassword } from '../../backup-key/backupKeyStore';
 import { loadPasswordChallenge } from '../passwordChallenge';

@@ -9,7 +9,7 @@ import { Card } from '../../../components/ui/Card';
 import { PasswordInput } from '../../../components/ui/PasswordInput';
 import { ProgressCard } from '../../../components/ui/ProgressCard';
 import { useWakeLockTask } from '../../../hooks/useWakeLockTask';
-import { useLockoutCountdown } from '../../app-lock/useLock';
+import { useLockoutCountdown } from '../../app-lock/useLockoutCountdown';
 import { backupPasswordSchema } from '../../backup-key/backupPasswordSchema';
 import type { PasswordChallenge } from '../passwordChallenge';
 

@@ -1,7 +1,7 @@
 import { createTestContext, type TestContext } from '../../../../test/createTestContext';
 import { createTestClient } from '../../../../test/factories/clients';
-import { ignoreProgress } from '../../../../test/factories/documents';
 import { createSignedNote } from '../../../../test/factories/notes';
+import { ignoreProgress } from '../../../../test/ignoreProgress';
 import { TaskCancelledError, type ReportProgress } from '../../../utils/task';
 import { deleteExpiredOutgoingFiles } from '../../file-storage/temporaryFiles';
 import { printDocument, shareDocument } from '../documentOutput';

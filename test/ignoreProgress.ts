@@ -1,0 +1,3 @@
+import type { ReportProgress } from '../src/utils/task';
+
+export const ignoreProgress: ReportProgress = () => Promise.resolve();
