@@ -3,6 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { layout, radii, spacing } from '../../../designs/tokens';
 import { textStyles } from '../../../designs/typography';
+import { useLiveRegionAnnouncement } from '../../hooks/useLiveRegionAnnouncement';
 import { Column, Row } from './Flex';
 import { useFontScale } from './fontScale';
 import { Icon } from './Icon';
@@ -20,6 +21,7 @@ export interface FieldFrameProps {
 
 export function FieldError({ message }: { message: string }): ReactNode {
     const lineHeight = textStyles.caption.lineHeight * useFontScale();
+    useLiveRegionAnnouncement(message);
     return (
         <Row gap="xs" align="flex-start">
             <Row style={{ height: lineHeight }}>

@@ -6,6 +6,7 @@ import { radii, spacing } from '../../../../designs/tokens';
 import { Column, Row } from '../../../components/ui/Flex';
 import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
+import { useLiveRegionAnnouncement } from '../../../hooks/useLiveRegionAnnouncement';
 
 interface PasscodeIndicatorProps {
     enteredCount: number;
@@ -20,6 +21,7 @@ export function PasscodeIndicator({
 }: PasscodeIndicatorProps): ReactNode {
     const { t } = useTranslation('lock');
     const styles = useStyles();
+    useLiveRegionAnnouncement(error);
     return (
         <Column align="center">
             <Row
