@@ -8,11 +8,11 @@ import {
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
 import { deleteClient } from '../../src/features/client-deletion/deleteClient';
 import { importClients } from '../../src/features/client-import/importClients';
+import { getDefaultImportOptions } from '../../src/features/client-import/importPlan';
 import { readCsvFile } from '../../src/features/client-import/readImportFile';
 import { signResponses } from '../../src/features/forms/signResponses';
 import { createNoteEditor } from '../../src/features/notes/editor/noteEditor';
 import { loadNote, type LoadedDraft } from '../../src/features/notes/loadNote';
-import { getDefaultOptions } from '../../src/features/pdf-export/printOptions';
 import { openDataContext } from '../../src/features/startup/openDataContext';
 import type { Services } from '../../src/services/services';
 import { createTestServices } from '../createTestServices';
@@ -165,7 +165,7 @@ const OPERATIONS: Record<string, Operation> = {
     async 'client import'(context, setupContext) {
         const uri = await writePickedFile(setupContext, CSV_BYTES);
         const table = await readCsvFile(context.services.fileStore, uri);
-        await importClients(context, table, getDefaultOptions(table), ignoreProgress);
+        await importClients(context, table, getDefaultImportOptions(table), ignoreProgress);
     },
     async restore(context, setupContext) {
         const backup = await openBackupBytes(setupContext.services, installation.backupBytes);
