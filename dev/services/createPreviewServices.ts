@@ -36,6 +36,8 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     const sqlite = await loadSqlite();
     const fileStore = createKeyValueFileStore(createBrowserStorage(options.data));
     const environment = { options, fileStore };
+    // Persisting copies the whole database, which takes too long for each commit of the large one.
+    const persistence = options.data === 'large' ? 'onIdle' : 'onCommit';
 
     const services: Services = {
         appInfo: { version, buildNumber: 'preview' },
@@ -61,9 +63,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
         secretStore: createKeyValueSecretStore(createBrowserStorage(options.data)),
         sqlConnectionFactory: options.unavailableServices.includes('database')
             ? { openConnection: () => Promise.reject(new Error('Simulated database failure.')) }
-            : addFaultInjection(
-                  createWasmSqlConnectionFactory({ sqlite, fileStore, persistence: 'onCommit' }),
-              ),
+            : addFaultInjection(createWasmSqlConnectionFactory({ sqlite, fileStore, persistence })),
         systemSettings: {
             openAppSettings: async () => window.alert('A device opens its settings here.'),
         },

@@ -42,7 +42,7 @@ it('remounts the native view when the password changes', async () => {
     const props = await renderViewer();
     const firstView = screen.root;
 
-    screen.rerender(<PdfViewer {...props} password="referral" />);
+    await screen.rerenderAsync(<PdfViewer {...props} password="referral" />);
 
     expect(screen.root).not.toBe(firstView);
 });
