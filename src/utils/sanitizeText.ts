@@ -1,7 +1,7 @@
-/** With the `u` flag, the surrogate range matches no half of a valid pair. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+/** The group captures a valid surrogate pair, which is kept. */
+const SURROGATE_OR_NUL_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** Removes NUL, at which SQLite's text functions stop, and lone surrogates, which UTF-8 lacks. */
 export function sanitizeText(text: string): string {
-    return text.replace(UNSTORABLE_CHARACTER_PATTERN, '');
+    return text.replace(SURROGATE_OR_NUL_PATTERN, '$1');
 }
