@@ -39,7 +39,7 @@ export interface Model {
     backup?: { bytes: Uint8Array; records: readonly ModelRecord[] };
 }
 
-export interface CommandInput {
+interface CommandInput {
     word: string;
     /** Selects the command's record or date. */
     selector: number;

@@ -13,6 +13,7 @@ import { printArea } from '../print/area';
 import { scheduleArea } from '../schedule/area';
 import { searchArea } from '../search/area';
 import { settingsArea } from '../settings/area';
+import { todayArea } from '../today/area';
 import type { AppArea } from './appArea';
 
 export const APP_AREAS: readonly AppArea[] = [
@@ -31,4 +32,5 @@ export const APP_AREAS: readonly AppArea[] = [
     scheduleArea,
     searchArea,
     settingsArea,
+    todayArea,
 ];

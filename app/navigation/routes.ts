@@ -11,6 +11,7 @@ import type { NoteRoutes } from '../notes/routes';
 import type { PrintRoutes } from '../print/routes';
 import type { ScheduleRoutes } from '../schedule/routes';
 import type { SettingsRoutes } from '../settings/routes';
+import type { TodayRoutes } from '../today/routes';
 
 export const MAIN_TAB_NAMES = ['Today', 'Clients', 'Schedule', 'Search', 'Settings'] as const;
 
@@ -29,7 +30,8 @@ export type StackRoutes = {
     NoteRoutes &
     PrintRoutes &
     ScheduleRoutes &
-    SettingsRoutes;
+    SettingsRoutes &
+    TodayRoutes;
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
     StackRoutes,

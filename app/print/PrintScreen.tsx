@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Column } from '../../src/components/ui/Flex';
 import { Illustration } from '../../src/components/ui/Illustration';
 import { ProgressCard } from '../../src/components/ui/ProgressCard';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
+import { TaskFailureBanner } from '../../src/components/ui/TaskFailureBanner';
 import { formatClientName } from '../../src/features/clients/client';
 import { getClient } from '../../src/features/clients/clientRepository';
 import { PrintOptionFields } from '../../src/features/pdf-export/components/PrintOptionFields';
@@ -19,18 +19,16 @@ import {
 } from '../../src/features/pdf-export/preparedDocument';
 import {
     buildDocumentRequest,
-    findPrintSource,
-    getDefaultOptions,
+    getDefaultPrintOptions,
     printOptionsSchema,
     type PrintOptions,
-    type PrintSource,
 } from '../../src/features/pdf-export/printOptions';
+import { findPrintSource, type PrintSource } from '../../src/features/pdf-export/printSource';
 import { countRecordContents, isRecordEmpty } from '../../src/features/pdf-export/recordContents';
-import { useCancellableTask } from '../../src/hooks/useCancellableTask';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataContext } from '../../src/hooks/useDataContext';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
-import { getErrorMessage } from '../../src/utils/errorMessage';
+import { useWakeLockTask } from '../../src/hooks/useWakeLockTask';
 import type { ClientProps } from '../navigation/appArea';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
@@ -42,10 +40,10 @@ function PrintForm({ client, source }: ClientProps & { source: PrintSource | nul
     const navigation = useStackNavigation();
     const dataContext = useDataContext();
     const today = useToday();
-    const { state, startTask, cancelTask } = useCancellableTask();
+    const { state, startTask, cancelTask } = useWakeLockTask();
     const form = useForm<PrintOptions>({
         resolver: zodResolver(printOptionsSchema),
-        defaultValues: getDefaultOptions(source, today),
+        defaultValues: getDefaultPrintOptions(source, today),
     });
     const [scope, selectedRange, includedSections, isProtected] = useWatch({
         control: form.control,
@@ -67,8 +65,10 @@ function PrintForm({ client, source }: ClientProps & { source: PrintSource | nul
         startTask(async (reportProgress) => {
             const request = buildDocumentRequest(client.id, source, options);
             const password = options.isProtected ? options.password : null;
-            const document = await dataContext.services.wakeLock.runWithWakeLock(() =>
-                prepareDocument(dataContext, { request, password }, reportProgress),
+            const document = await prepareDocument(
+                dataContext,
+                { request, password },
+                reportProgress,
             );
             navigation.navigate('PrintPreview', { document });
         }),
@@ -105,9 +105,7 @@ function PrintForm({ client, source }: ClientProps & { source: PrintSource | nul
                 />
             }
         >
-            {state.status === 'failed' && (
-                <Banner tone="danger" message={getErrorMessage(state.error, t('failed'))} />
-            )}
+            <TaskFailureBanner state={state} errorMessage={t('failed')} />
             <QueryView query={countsQuery}>
                 {(counts) => <PrintOptionFields form={form} source={source} counts={counts} />}
             </QueryView>

@@ -3,8 +3,6 @@ import { ReminderSync } from '../../src/features/schedule/components/ReminderSyn
 import { i18n } from '../../src/i18n/i18n';
 import type { AppArea } from '../navigation/appArea';
 import { Stack } from '../navigation/stack';
-import { TodayListScreen } from '../today/TodayListScreen';
-import { TodayScreen } from '../today/TodayScreen';
 import { EditAppointmentScreen, NewAppointmentScreen } from './AppointmentFormScreens';
 import { AppointmentsTab } from './AppointmentsTab';
 import { ScheduleScreen } from './ScheduleScreen';
@@ -15,13 +13,9 @@ export const scheduleArea: AppArea = {
         <>
             <Stack.Screen name="NewAppointment" component={NewAppointmentScreen} />
             <Stack.Screen name="EditAppointment" component={EditAppointmentScreen} />
-            <Stack.Screen name="TodayList" component={TodayListScreen} />
         </>
     ),
-    mainTabs: [
-        { name: 'Today', Component: TodayScreen },
-        { name: 'Schedule', Component: ScheduleScreen },
-    ],
+    mainTabs: [{ name: 'Schedule', Component: ScheduleScreen }],
     clientTabs: [
         {
             id: 'appointments',

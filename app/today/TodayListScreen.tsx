@@ -1,11 +1,10 @@
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '../../src/components/ui/CardSegment';
+import { CardList } from '../../src/components/ui/CardList';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { QueryView } from '../../src/components/ui/QueryView';
 import { Screen } from '../../src/components/ui/Screen';
-import { VirtualList } from '../../src/components/ui/VirtualList';
 import type { DataContext } from '../../src/database/dataContext';
 import type { Page } from '../../src/database/page';
 import { listDueClients } from '../../src/features/schedule/dueClientRepository';
@@ -16,9 +15,9 @@ import { useToday } from '../../src/hooks/useCurrentTime';
 import { usePagedDataQuery } from '../../src/hooks/usePagedDataQuery';
 import type { StackScreenProps } from '../navigation/routes';
 import { StackHeader } from '../navigation/StackHeader';
-import type { TodayListName } from '../schedule/routes';
 import { DueClientRow } from './ClientRows';
 import { DraftRow } from './DraftRow';
+import type { TodayListName } from './routes';
 import { VisitRow } from './VisitRow';
 
 interface PagedListProps<Item> {
@@ -38,16 +37,12 @@ function PagedList<Item extends { id: string }>({
         <Screen isScrollable={false} header={<StackHeader title={t(`lists.${listName}`)} />}>
             <QueryView query={query}>
                 {(items) => (
-                    <VirtualList
+                    <CardList
                         data={items}
                         keyExtractor={(item) => item.id}
                         onEndReached={query.loadNextPage}
                         ListEmptyComponent={<EmptyState icon="checkmark" title={t('emptyList')} />}
-                        renderItem={({ item, index }) => (
-                            <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-                                <ItemRow item={item} />
-                            </CardSegment>
-                        )}
+                        renderRow={(item) => <ItemRow item={item} />}
                     />
                 )}
             </QueryView>

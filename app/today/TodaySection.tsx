@@ -7,7 +7,7 @@ import { RowGroup } from '../../src/components/ui/RowGroup';
 import { SectionLabel } from '../../src/components/ui/SectionLabel';
 import type { CountedPage } from '../../src/database/page';
 import { useStackNavigation } from '../navigation/stack';
-import type { TodayListName } from '../schedule/routes';
+import type { TodayListName } from './routes';
 
 export function TodaySection({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
     return (

@@ -2,7 +2,7 @@ export type Vertex = readonly [x: number, y: number];
 export type RgbColor = readonly [red: number, green: number, blue: number];
 
 /** One palette index for each pixel, top row first. `width` must be a multiple of 4. */
-export interface IndexedBitmap {
+interface IndexedBitmap {
     width: number;
     height: number;
     pixels: Uint8Array;

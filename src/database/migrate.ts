@@ -13,7 +13,7 @@ export class NewerSchemaError extends Error {
     override name = 'NewerSchemaError';
 }
 
-export async function getSchemaVersion(database: Database): Promise<number> {
+async function getSchemaVersion(database: Database): Promise<number> {
     const result = await sql<{ userVersion: number }>`PRAGMA user_version`.execute(database);
     return result.rows[0]?.userVersion ?? 0;
 }

@@ -27,7 +27,7 @@ export const ALLERGY_QUESTION = buildQuestion({
     contraFlagValues: ['yes'],
 });
 
-export const BLOOD_THINNER_QUESTION = {
+const BLOOD_THINNER_QUESTION = {
     ...ALLERGY_QUESTION,
     id: 'bloodThinners',
     text: 'Do you take blood thinners?',

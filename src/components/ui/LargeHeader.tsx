@@ -6,7 +6,7 @@ import { Column, Row } from './Flex';
 import { Headline } from './Headline';
 import { Typography } from './Typography';
 
-export interface LargeHeaderProps {
+interface LargeHeaderProps {
     /** An uppercase line above the headline. */
     label?: string;
     title: string;

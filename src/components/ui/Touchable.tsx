@@ -10,7 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { opacities } from '../../../designs/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
     onPress: () => void;
     style?: StyleProp<ViewStyle>;
     children?: ReactNode;

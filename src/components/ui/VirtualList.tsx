@@ -14,7 +14,7 @@ export function CardGap(): ReactNode {
 }
 
 /**
- * A layout event can arrive after its item was removed, and FlashList 2.0 throws on the stale index.
+ * A layout event can arrive after its item was removed, and FlashList 2.0 throws on its index.
  * This cell delivers the event to its current handler, and drops it once unmounted.
  */
 function ListCell({

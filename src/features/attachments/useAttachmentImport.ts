@@ -15,7 +15,7 @@ import { PDF_MIME_TYPE, type ImageKind } from './attachment';
 import { importPickedImages, importPickedPdf, type ImportResult } from './importAttachments';
 import { runRecoverablePick } from './pendingImagePick';
 
-export interface AttachmentImport {
+interface AttachmentImport {
     /** Null while idle. A single file cannot be cancelled. */
     progress: { fraction: number; onCancel?: () => void } | null;
     failureMessage: string | null;

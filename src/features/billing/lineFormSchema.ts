@@ -31,7 +31,7 @@ export const serviceFormSchema = z.object({
     feeCents: amountSchema,
 });
 
-export type ServiceFormValues = z.input<typeof serviceFormSchema>;
+type ServiceFormValues = z.input<typeof serviceFormSchema>;
 
 export interface LineFormValues extends ServiceFormValues {
     modifiers: string;

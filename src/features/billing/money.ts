@@ -1,7 +1,7 @@
 const CENTS_PER_UNIT = 100;
 const MAX_AMOUNT_CENTS = 999_999_999;
 
-export type AmountError = 'invalid' | 'ambiguous' | 'tooLarge';
+type AmountError = 'invalid' | 'ambiguous' | 'tooLarge';
 
 /** A symbol with an optional country prefix ("CA$"), or an ISO 4217 code. */
 const CURRENCY = String.raw`(?:[A-Z]{0,2}\p{Sc}|[A-Z]{3})`;

@@ -13,7 +13,7 @@ export interface Region extends RegionName {
     isDeep?: boolean;
 }
 
-export interface Artwork extends Size {
+interface Artwork extends Size {
     outline: string;
     detailPaths: string[];
     labels?: { text: string; x: number; y: number }[];

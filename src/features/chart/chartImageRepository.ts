@@ -7,7 +7,7 @@ import { deleteStoredFiles, storeFiles } from '../file-storage/storedFiles';
 
 export type ChartImage = ChartImageTable;
 
-export interface NewChartImage extends Pick<ChartImage, 'clientId' | 'name'> {
+interface NewChartImage extends Pick<ChartImage, 'clientId' | 'name'> {
     content: EncodedImage;
 }
 

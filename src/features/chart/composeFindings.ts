@@ -5,14 +5,14 @@ import type { ChartSnapshot } from './chartSnapshot';
 import { capitalizeText, toMidSentenceCase } from './letterCase';
 import { summarizeRegions } from './regions/regionNames';
 
-export interface ComposeInput {
+interface ComposeInput {
     chart: ChartSnapshot;
     areas: readonly string[];
     techniques: readonly string[];
 }
 
 /** One sentence a line. A field is empty if there is nothing to write. */
-export interface ComposedText {
+interface ComposedText {
     findings: string;
     techniques: string;
 }

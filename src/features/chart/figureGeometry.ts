@@ -5,7 +5,7 @@ import { getArtwork } from './artwork';
 
 export const FIGURE_LABEL_FONT_SIZE = 13;
 
-export interface FigureLayer {
+interface FigureLayer {
     colorName: ColorName;
     d: string;
     strokeWidth: number;

@@ -24,7 +24,7 @@ const LABEL_LINE_PATTERN = /\S.{0,15}(?=\s|$)|\S{16}/gu;
 export type ChartDisplay = keyof typeof MIN_SYMBOL_SIZES;
 
 /** SVG attributes in surface units, shared by the screen and the PDF. */
-export interface MarkGeometry {
+interface MarkGeometry {
     path: { d: string; strokeWidth: number; transform?: string };
     /** Each is centred on `x`, with its baseline at `y`. */
     textLines: (Point & { text: string; fontSize: number; outlineWidth: number })[];

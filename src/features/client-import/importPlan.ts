@@ -27,7 +27,7 @@ export interface AcceptedRow extends RowReport {
     client: ImportedClient;
 }
 
-export interface ClassifiedRows {
+interface ClassifiedRows {
     accepted: AcceptedRow[];
     duplicates: RowReport[];
     rejected: RowReport[];

@@ -4,7 +4,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** The date under each order, or null where it does not exist. */
-export type DateCandidates = Record<DateOrder, CalendarDate | null>;
+type DateCandidates = Record<DateOrder, CalendarDate | null>;
 
 const MONTH_NAMES =
     'january february march april may june july august september october november december'.split(

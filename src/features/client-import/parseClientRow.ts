@@ -36,7 +36,7 @@ export interface RowFormat {
     today: CalendarDate;
 }
 
-export interface ParsedRow {
+interface ParsedRow {
     name: string;
     /** Null if the row is unusable. Otherwise, each invalid field is null. */
     client: ImportedClient | null;

@@ -10,7 +10,7 @@ import { getAnswer, isAnswerBlank } from './answers';
 import type { Answer, Answers } from './formResponse';
 import type { Question } from './formTemplate';
 
-export interface ValidationOptions {
+interface ValidationOptions {
     dateFormat: NumericDateFormat;
     today: CalendarDate;
 }

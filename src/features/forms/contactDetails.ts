@@ -7,7 +7,7 @@ import type { ContactField, Question } from './formTemplate';
 
 type ContactDetails = Pick<Client, ContactField>;
 
-export interface ContactDifference {
+interface ContactDifference {
     field: ContactField;
     recordValue: string | null;
     formValue: string;

@@ -3,7 +3,7 @@ import { getTimestamp, type CalendarDate } from '../../utils/dates';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { getClient, updateClient } from '../clients/clientRepository';
 
-export interface WithdrawalInput {
+interface WithdrawalInput {
     withdrawalDate: CalendarDate;
     comment: string;
 }

@@ -1,13 +1,13 @@
 import type { DataContext } from '../../database/dataContext';
 import type { ClientName } from '../clients/client';
 
-export interface UnreviewedFlagSummary {
+interface UnreviewedFlagSummary {
     flagCount: number;
     /** One of the responses that has an unreviewed flag. */
     responseId: string;
 }
 
-export interface ResponseToReview extends UnreviewedFlagSummary, ClientName {
+interface ResponseToReview extends UnreviewedFlagSummary, ClientName {
     title: string;
 }
 

@@ -71,7 +71,7 @@ export function listMovementOptions(jointKey: JointKey): MovementOption[] {
     });
 }
 
-export interface MuscleOption {
+interface MuscleOption {
     muscle: string;
     label: string;
     description: string;

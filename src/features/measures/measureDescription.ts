@@ -16,7 +16,7 @@ import {
     PSFS_MAX_RATING,
 } from './scoring';
 
-export interface MeasureDisplayRow {
+interface MeasureDisplayRow {
     label: string;
     value: string;
     /** A second line. It may be empty. */
@@ -34,7 +34,7 @@ export interface ScoreDescription {
     fraction: number | null;
 }
 
-export interface MeasureDescription {
+interface MeasureDescription {
     title: string;
     /** Null for the types that have no total. */
     score: ScoreDescription | null;

@@ -12,7 +12,7 @@ import type { NoteContent, NoteRecord, SignedContent } from './note';
 import { parseNoteFields, type NoteRow } from './noteRow';
 
 /** Both dates are inclusive. An omitted date leaves that end of the range open. */
-export interface NoteRange {
+interface NoteRange {
     clientId: string;
     startDate?: CalendarDate;
     endDate?: CalendarDate;

@@ -17,7 +17,7 @@ import { renderLetterhead } from './templates/letterhead';
 /** The share of the progress that the pages take. The footers take the rest. */
 const PAGE_PROGRESS_SHARE = 0.8;
 
-export interface GeneratedDocument {
+interface GeneratedDocument {
     /** "Treatment note 2027-01-12" or "Superbill 0042". It does not identify the client. */
     title: string;
     clientName: string;

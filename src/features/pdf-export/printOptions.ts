@@ -1,13 +1,7 @@
 import { z } from 'zod';
 
-import type { DataContext } from '../../database/dataContext';
 import { i18n } from '../../i18n/i18n';
-import { getDateFormatter } from '../../utils/dateFormatter';
 import { addDays, type CalendarDate } from '../../utils/dates';
-import { formatInvoiceTitle } from '../billing/invoice';
-import { getInvoice } from '../billing/invoiceRepository';
-import { formatMoney } from '../billing/money';
-import { getNoteRecord } from '../notes/noteRecordRepository';
 import {
     DOCUMENT_LAYOUTS,
     OPTIONAL_SECTIONS,
@@ -15,19 +9,12 @@ import {
     type DocumentRequest,
     type OptionalSection,
 } from './documentRequest';
+import type { PrintSource } from './printSource';
 
 export const MIN_PASSWORD_LENGTH = 8;
 /** The PDF standard ignores the bytes of a password beyond this count. */
 const MAX_PASSWORD_BYTE_COUNT = 127;
 const DEFAULT_RANGE_DAY_COUNT = 90;
-
-/** The note or invoice from which printing was started. */
-export interface PrintSource {
-    type: 'note' | 'invoice';
-    id: string;
-    label: string;
-    description: string;
-}
 
 function findPasswordError(password: string): string | null {
     if (password !== password.trim()) {
@@ -67,7 +54,10 @@ export function getDefaultSections(scope: PrintOptions['scope']): OptionalSectio
     return scope === 'fullRecord' ? [...OPTIONAL_SECTIONS] : [];
 }
 
-export function getDefaultOptions(source: PrintSource | null, today: CalendarDate): PrintOptions {
+export function getDefaultPrintOptions(
+    source: PrintSource | null,
+    today: CalendarDate,
+): PrintOptions {
     const scope = source === null ? 'fullRecord' : 'source';
     return {
         scope,
@@ -77,26 +67,6 @@ export function getDefaultOptions(source: PrintSource | null, today: CalendarDat
         isProtected: false,
         password: '',
     };
-}
-
-export async function findPrintSource(
-    context: DataContext,
-    { noteId, invoiceId }: { noteId?: string; invoiceId?: string },
-): Promise<PrintSource | null> {
-    const { formatDate } = getDateFormatter(context.services.locale);
-    if (invoiceId !== undefined) {
-        const invoice = await getInvoice(context, invoiceId);
-        const total = formatMoney(invoice.totalCents, invoice.currencyCode);
-        const description = `${formatDate(invoice.serviceDate)} · ${total}`;
-        return { type: 'invoice', id: invoiceId, label: formatInvoiceTitle(invoice), description };
-    }
-    if (noteId !== undefined) {
-        const { content, signature } = await getNoteRecord(context, noteId);
-        const status = i18n.t(`documents:summary.statuses.${signature ? 'signed' : 'draft'}`);
-        const description = `${formatDate(content.visitDate)} · ${status}`;
-        return { type: 'note', id: noteId, label: i18n.t('print:scope.note'), description };
-    }
-    return null;
 }
 
 export function buildDocumentRequest(

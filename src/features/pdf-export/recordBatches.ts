@@ -17,13 +17,13 @@ const BATCH_SIZES = { notes: 25, measures: 100, forms: 25, invoices: 10, photos:
 /** In pixels. A scan fills a page and its text must stay legible; a photo fills at most half. */
 const IMAGE_MAX_DIMENSIONS = { photo: 1000, scan: 1600 };
 
-export interface BatchHtml {
+interface BatchHtml {
     /** Empty if no item of the batch could be read. */
     html: string;
     unreadableAttachments?: Attachment[];
 }
 
-export interface RecordBatch {
+interface RecordBatch {
     sectionTitle: string;
     buildHtml: () => Promise<BatchHtml>;
 }

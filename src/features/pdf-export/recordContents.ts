@@ -10,11 +10,11 @@ import type { Measure } from '../measures/measure';
 import { listClientMeasures } from '../measures/measureRepository';
 import { countNotes } from '../notes/noteRecordRepository';
 import type { DateRange, OptionalSection } from './documentRequest';
-import { listVisits, type Visit } from './visitRepository';
+import { listPrintedVisits, type PrintedVisit } from './visitRepository';
 
 /** Each array is oldest first. Note text and file contents are read later, in batches. */
 export interface RecordContents {
-    visits: Visit[];
+    visits: PrintedVisit[];
     measures: Measure[];
     forms: SignedFormResponse[];
     invoices: Invoice[];
@@ -51,7 +51,7 @@ export async function getRecordContents(
 ): Promise<RecordContents> {
     return {
         ...(await getMeasuresFormsAndAttachments(context, clientId, range)),
-        visits: await listVisits(context, clientId, range),
+        visits: await listPrintedVisits(context, clientId, range),
         invoices: await listInvoicesInRange(context, clientId, range),
     };
 }

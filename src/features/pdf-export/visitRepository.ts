@@ -3,7 +3,7 @@ import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { NoteFields } from '../notes/note';
 import type { DateRange } from './documentRequest';
 
-export interface Visit extends Pick<
+export interface PrintedVisit extends Pick<
     NoteFields,
     'visitDate' | 'treatmentMinutes' | 'painBefore' | 'painAfter' | 'areas'
 > {
@@ -11,11 +11,11 @@ export interface Visit extends Pick<
 }
 
 /** One element for each note, oldest first. */
-export async function listVisits(
+export async function listPrintedVisits(
     { database }: DataContext,
     clientId: string,
     range?: DateRange,
-): Promise<Visit[]> {
+): Promise<PrintedVisit[]> {
     let query = database
         .selectFrom('note')
         .select(['visitDate', 'treatmentMinutes', 'painBefore', 'painAfter', 'areas', 'status'])

@@ -12,7 +12,7 @@ interface RebookRequest {
     intervalDays: number;
 }
 
-export interface Rebooking {
+interface Rebooking {
     appointment: Appointment;
     hasOverlap: boolean;
     isIntervalNew: boolean;

@@ -53,7 +53,7 @@ export function getSlotEnd({ start, durationMin }: TimeSlot): Timestamp {
 }
 
 /** Keeps the local time of day, also across a daylight-saving change. */
-export function addLocalDays(start: Timestamp, dayCount: number): Timestamp {
+function addLocalDays(start: Timestamp, dayCount: number): Timestamp {
     return buildTimestamp(addDays(toCalendarDate(start), dayCount), toTimeOfDay(start));
 }
 

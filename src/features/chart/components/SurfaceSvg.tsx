@@ -5,7 +5,7 @@ import { Svg } from 'react-native-svg';
 import type { Rect, Size } from '../../../utils/geometry';
 import { formatViewBox } from '../chartViewport';
 
-export interface SurfaceSvgProps extends PropsWithChildren {
+interface SurfaceSvgProps extends PropsWithChildren {
     size: Size;
     surface: Size;
     /** Where the surface appears, in points. */

@@ -13,7 +13,7 @@ import { GLYPH_SIZE } from '../chartSymbol';
 import { getMarkBounds } from '../markGeometry';
 
 /** A symbol or label, in surface units. Small enough to copy to the UI runtime. */
-export interface MarkTarget {
+interface MarkTarget {
     markId: string;
     center: Point;
     bounds: Rect;

@@ -5,7 +5,7 @@ import { getDistance, type Point } from '../../../utils/geometry';
 const TAP_SLOP = 8;
 const MIN_SAMPLE_DISTANCE = 2;
 
-export interface Touch extends Point {
+interface Touch extends Point {
     id: number;
 }
 

@@ -37,7 +37,7 @@ export function loadRegionPolygons(view: BodyView): RegionPolygon[] {
     return polygons;
 }
 
-export interface RegionDistance {
+interface RegionDistance {
     region: Region;
     /** In artwork units; 0 inside the region. */
     distance: number;

@@ -1,6 +1,6 @@
-import { buildDocumentRequest, getDefaultOptions, printOptionsSchema } from '../printOptions';
+import { buildDocumentRequest, getDefaultPrintOptions, printOptionsSchema } from '../printOptions';
 
-const DEFAULT_OPTIONS = getDefaultOptions(null, '2027-01-12');
+const DEFAULT_OPTIONS = getDefaultPrintOptions(null, '2027-01-12');
 
 it('requests the full clinical record with every section by default', () => {
     expect(buildDocumentRequest('client-1', null, DEFAULT_OPTIONS)).toEqual({

@@ -10,7 +10,7 @@ import { FOOTER_HEIGHT } from './pageSetup';
 
 const FOOTER_BATCH_SIZE = 100;
 
-export type AttachResult = 'attached' | 'protected' | 'unreadable';
+type AttachResult = 'attached' | 'protected' | 'unreadable';
 
 interface LabelledPage {
     page: PDFPage;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { getDefaultSections, type PrintOptions, type PrintSource } from '../printOptions';
+import { getDefaultSections, type PrintOptions } from '../printOptions';
+import type { PrintSource } from '../printSource';
 import type { RecordContentCounts } from '../recordContents';
 import { DateRangeCard } from './DateRangeCard';
 import { LayoutCard } from './LayoutCard';

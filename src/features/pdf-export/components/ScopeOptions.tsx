@@ -5,7 +5,8 @@ import type { IconName } from '../../../components/ui/Icon';
 import type { Option } from '../../../components/ui/option';
 import { OptionList } from '../../../components/ui/OptionList';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import type { PrintOptions, PrintSource } from '../printOptions';
+import type { PrintOptions } from '../printOptions';
+import type { PrintSource } from '../printSource';
 
 type Scope = PrintOptions['scope'];
 

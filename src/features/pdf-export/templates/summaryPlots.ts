@@ -11,7 +11,7 @@ import {
     type MeasureTrend,
 } from '../../measures/measureTrends';
 import { hasPainScore, MAX_PAIN_SCORE } from '../../notes/note';
-import type { Visit } from '../visitRepository';
+import type { PrintedVisit } from '../visitRepository';
 import { renderTemplate } from './renderTemplate';
 import { renderTrendPlot } from './trendPlot';
 
@@ -41,7 +41,7 @@ const MEASURE_ROW_TEMPLATE = `
 
 type FormatDate = (date: CalendarDate) => string;
 
-export function renderPainPlot(visits: readonly Visit[], formatDate: FormatDate): string {
+export function renderPainPlot(visits: readonly PrintedVisit[], formatDate: FormatDate): string {
     const scoredVisits = visits.filter(hasPainScore);
     if (scoredVisits.length === 0) {
         return '';

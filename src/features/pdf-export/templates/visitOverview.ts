@@ -1,6 +1,6 @@
 import type { DateFormatter } from '../../../utils/dateFormatter';
 import { BLANK_VALUE } from '../../../utils/text';
-import type { Visit } from '../visitRepository';
+import type { PrintedVisit } from '../visitRepository';
 import { formatMinutes } from './factList';
 import { getLabels, renderTemplate } from './renderTemplate';
 
@@ -36,7 +36,10 @@ const TABLE_TEMPLATE = `
     </table>
 </section>`;
 
-export function renderVisitStatistics(visits: readonly Visit[], formatter: DateFormatter): string {
+export function renderVisitStatistics(
+    visits: readonly PrintedVisit[],
+    formatter: DateFormatter,
+): string {
     const [firstDate, latestDate] = [visits.at(0), visits.at(-1)].map(
         (visit) => visit && formatter.formatDate(visit.visitDate),
     );
@@ -44,7 +47,10 @@ export function renderVisitStatistics(visits: readonly Visit[], formatter: DateF
     return renderTemplate(STATISTICS_TEMPLATE, { visitCount, firstDate, latestDate });
 }
 
-export function renderVisitTable(visits: readonly Visit[], formatter: DateFormatter): string {
+export function renderVisitTable(
+    visits: readonly PrintedVisit[],
+    formatter: DateFormatter,
+): string {
     const rows = visits.map((visit) => ({
         date: formatter.formatDate(visit.visitDate),
         areas: visit.areas.join(', ') || BLANK_VALUE,
