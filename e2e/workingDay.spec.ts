@@ -24,6 +24,19 @@ async function scorePainAndSign(app: AppPage, painBefore: number, painAfter: num
     await expect(app.getText('Signed and locked')).toBeVisible();
 }
 
+async function setUpPractice(app: AppPage, scenario: WorkingDayScenario) {
+    await completeFirstRun(app, scenario);
+    if (scenario.currencyLabel !== undefined) {
+        await app.openSettingsPage('Billing details');
+        await app.pressButton(/^Currency,/);
+        await app.pressControl('radio', scenario.currencyLabel);
+        await app.pressButton('Save');
+        await expect(app.getText('Billing details saved')).toBeVisible();
+        await app.returnToMainTabs();
+        await app.pressControl('tab', 'Today');
+    }
+}
+
 async function bookNewClient(app: AppPage) {
     await app.pressButton(/^Book a visit/);
     await app.pressButton('Client, Choose');
@@ -191,9 +204,10 @@ async function backUpFromReminder(app: AppPage) {
 for (const scenario of WORKING_DAY_SCENARIOS) {
     test.describe(`${scenario.profession} with ${scenario.format} notes`, () => {
         test.use(scenario.browserOptions);
+        test.slow();
 
         test('takes a new client from first run to a backed-up return visit', async ({ app }) => {
-            await test.step('first run', () => completeFirstRun(app, scenario));
+            await test.step('first run', () => setUpPractice(app, scenario));
             await test.step('new client', () => bookNewClient(app));
             await test.step('intake', () => collectIntake(app, scenario));
             await test.step('flag review', () => reviewFlagFromNewNote(app, scenario));

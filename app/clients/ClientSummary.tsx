@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/ui/Banner';
 import { Column } from '../../src/components/ui/Flex';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
+import { capitalizeText } from '../../src/features/chart/letterCase';
 import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
 import { findNextAppointment } from '../../src/features/schedule/appointmentRepository';
 import { useToday } from '../../src/hooks/useCurrentTime';
@@ -38,7 +39,7 @@ export function ClientSummary({ client }: ClientProps): ReactNode {
             <LargeHeader
                 title={client.firstName}
                 emphasis={client.lastName}
-                description={joinDetails(descriptionParts)}
+                description={capitalizeText(joinDetails(descriptionParts))}
             />
             {client.isArchived && (
                 <Banner

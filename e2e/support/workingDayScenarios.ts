@@ -6,6 +6,8 @@ export interface WorkingDayScenario {
     profession: string;
     format: string;
     browserOptions: Partial<PlaywrightTestOptions>;
+    /** Selected in Settings, because a browser's locale has no currency. */
+    currencyLabel?: string;
     /** 3 April 1985, as the client types it. */
     birthDateInput: string;
     flaggedAnswer: { question: string; details: string };
@@ -54,6 +56,7 @@ export const WORKING_DAY_SCENARIOS: WorkingDayScenario[] = [
         profession: 'Physiotherapist',
         format: 'SOAP with goals',
         browserOptions: { locale: 'en-GB', timezoneId: 'Europe/London' },
+        currencyLabel: 'Pound sterling (GBP)',
         birthDateInput: '03041985',
         flaggedAnswer: { question: 'Surgery in the last six months?', details: 'Left knee' },
         mark: { symbolName: 'Tightness', regionName: 'Left rectus femoris' },
