@@ -1,5 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
-import { analyse } from 'chardet';
+import isUtf8 from 'isutf8';
 import Papa from 'papaparse';
 
 import { i18n } from '../../i18n/i18n';
@@ -11,25 +11,14 @@ const MAX_ROW_COUNT = 50_000;
 const HEADER_SEARCH_ROW_COUNT = 25;
 const SAMPLE_LENGTH = 1_024;
 const DELIMITERS = [',', ';', '\t', '|'];
-const UNICODE_ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const MIN_ENCODING_CONFIDENCE = 25;
 
 /** A zip (xlsx, ods, numbers), an OLE file (xls), or HTML or XML saved as xls. */
 const WORKBOOK_PATTERN = /^(PK\x03\x04|ÐÏ\x11|\s*<(\?xml|!doctype|html|table))/i;
 const OTHER_FORMAT_PATTERN = /^(%PDF|BEGIN:VCARD|\s*[[{]\s*["{\\])|[\x01-\x08]/;
 
-/**
- * Given a whole client list, chardet takes seconds without a JIT and often reports Windows-1252 as
- * ISO-8859-2. So it analyses a sample from the first non-ASCII byte, for Unicode encodings only.
- */
+/** A byte order mark overrides the encoding argument; that is how UTF-16 is read. */
 function decodeText(bytes: Uint8Array): string {
-    const nonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
-    const sampleStart = Math.max(0, nonAsciiIndex - (nonAsciiIndex % 2));
-    const match = analyse(bytes.subarray(sampleStart, sampleStart + SAMPLE_LENGTH)).find(
-        ({ name, confidence }) =>
-            UNICODE_ENCODINGS.includes(name) && confidence >= MIN_ENCODING_CONFIDENCE,
-    );
-    return legacyHookDecode(bytes, match?.name ?? 'windows-1252');
+    return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
 }
 
 /** The number of fields that `cells` name, or 0 if the row could as well be data. */
@@ -89,6 +78,9 @@ export function parseCsvTable(bytes: Uint8Array): CsvTable {
     }
     if (OTHER_FORMAT_PATTERN.test(textStart)) {
         throw new UserFacingError(i18n.t('clientImport:errors.notCsv'));
+    }
+    if (textStart.includes('\0')) {
+        throw new UserFacingError(i18n.t('clientImport:errors.encoding'));
     }
 
     const header = findHeader(text);

@@ -99,6 +99,7 @@ export const clientImport = {
         workbook:
             'That’s a spreadsheet workbook. Open it in Excel, Numbers or Google Sheets, save it as CSV, then choose that file.',
         notCsv: 'That isn’t a CSV file. Export your clients as CSV, then choose that file.',
+        encoding: 'That file’s text encoding can’t be read. Save it as CSV (UTF-8) and try again.',
         noRows: 'That file has no clients in it.',
         tooManyRows: 'That file has more than {{max, number}} rows. Split it into smaller files.',
         quotes: 'Row {{rowNumber}} has a stray or missing quotation mark. Correct it, then choose the file again.',

@@ -18,7 +18,6 @@ describe('parseCsvTable', () => {
         ['a UTF-8 BOM', `\ufeff${CLEAN_CSV}`],
         ['UTF-16LE', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le')],
         ['UTF-16BE', Buffer.from(`\ufeff${CLEAN_CSV}`, 'utf16le').swap16()],
-        ['UTF-16 without a BOM', Buffer.from(CLEAN_CSV, 'utf16le')],
         ['Windows-1252', Buffer.from(CLEAN_CSV, 'latin1')],
         ['decomposed accents', CLEAN_CSV.normalize('NFD')],
         ['mixed line endings', CLEAN_CSV.replace('\n', '\r').replace('\n', '\r\n')],
@@ -71,5 +70,9 @@ describe('parseCsvTable', () => {
         ['50,001 rows', `Name\n${'A\n'.repeat(50_001)}`, 'more than 50,000 rows'],
     ])('rejects %s', (_description, content, expectedMessage) => {
         expect(() => buildCsvTable(content)).toThrow(expectedMessage);
+    });
+
+    it('names the encoding as the cause for UTF-16 without a byte order mark', () => {
+        expect(() => buildCsvTable(Buffer.from(CLEAN_CSV, 'utf16le'))).toThrow('text encoding');
     });
 });
