@@ -50,10 +50,22 @@ export function listRecentClients(
         imported_last_visit_date,
         date(created_at, 'localtime') || created_at
     )`;
+    // At least `limit` clients have a note from this date on, so no earlier key can be listed.
+    const minDate = sql`coalesce((
+        SELECT (SELECT max(visit_date) FROM note WHERE client_id = latest.id) FROM (
+            SELECT DISTINCT client.id FROM note CROSS JOIN client ON client.id = note.client_id
+            WHERE archived = 0 ORDER BY visit_date DESC LIMIT 1 OFFSET ${limit - 1}
+        ) AS latest
+    ), '0001-01-01')`;
+    const isCandidate = sql<boolean>`(
+        id IN (SELECT client_id FROM note WHERE visit_date >= ${minDate})
+        OR coalesce(imported_last_visit_date, created_at) >= (SELECT date(${minDate}, '-1 day'))
+    )`;
     const recentClients = database
         .selectFrom('client')
         .select(['id', 'firstName', 'lastName', 'importedLastVisitDate', sortKey.as('sortKey')])
         .where('archived', '=', 0)
+        .where(isCandidate)
         .orderBy('sortKey', 'desc')
         .limit(limit);
     return database

@@ -25,9 +25,9 @@ export const NOTE_STATEMENTS: readonly string[] = [
             (signed_at IS NOT NULL AND signed_content IS NOT NULL AND content_hash IS NOT NULL)
         )
     ) STRICT`,
-    'CREATE INDEX note_by_client ON note (client_id, visit_date, created_at, status)',
-    'CREATE INDEX note_by_appointment ON note (appointment_id)',
-    'CREATE INDEX note_by_update_time ON note (updated_at)',
+    'CREATE INDEX note_by_client ON note (client_id, visit_date, created_at, status, id)',
+    'CREATE INDEX note_by_visit_date ON note (visit_date, client_id)',
+    'CREATE INDEX note_by_appointment ON note (appointment_id, id)',
     "CREATE INDEX draft_by_update_time ON note (updated_at) WHERE status = 'draft'",
 
     `CREATE TABLE addendum (
