@@ -3,11 +3,13 @@ import { createElement } from 'react';
 
 import { App } from '../app/App';
 import { emulateNativeTextInput } from './emulateNativeTextInput';
+import { emulateNativeTouch } from './emulateNativeTouch';
 import { Launcher } from './launcher/Launcher';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './services/createPreviewServices';
 
 emulateNativeTextInput();
+emulateNativeTouch();
 
 const options = parsePreviewOptions(window.location.search);
 

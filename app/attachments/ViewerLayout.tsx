@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout, spacing } from '../../designs/tokens';
+import { maxFontScales } from '../../designs/typography';
+import { MaxFontScaleContext } from '../../src/components/ui/fontScale';
 import { Screen } from '../../src/components/ui/Screen';
 
 interface ViewerLayoutProps extends PropsWithChildren {
@@ -24,7 +26,9 @@ export function ViewerLayout({ header, controls, children }: ViewerLayoutProps):
             header={header}
             footer={footer}
         >
-            <View style={styles.content}>{children}</View>
+            <View style={styles.content}>
+                <MaxFontScaleContext value={maxFontScales.pinned}>{children}</MaxFontScaleContext>
+            </View>
         </Screen>
     );
 }

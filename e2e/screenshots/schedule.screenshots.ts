@@ -5,7 +5,7 @@ test('today', async ({ app }) => {
     await app.openSamplePractice('unavailableServices=sms');
     await expect(app.getText('Next · in')).toBeVisible();
     await app.captureScreenshots('today-populated');
-    await app.getControl('button', 'Finish note').scrollIntoViewIfNeeded();
+    await app.getText('Finish note').first().scrollIntoViewIfNeeded();
     await app.captureScreenshots('today-visits');
     await app.pressButton('Text Jonas Beck');
     await app.getControl('group', 'Recent clients').scrollIntoViewIfNeeded();

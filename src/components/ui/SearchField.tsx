@@ -53,5 +53,5 @@ const useStyles = createStyleHook(({ colors }) => ({
         borderColor: colors.cardBorder,
         backgroundColor: colors.card,
     },
-    input: { flex: 1, minWidth: 0, minHeight: layout.touchTarget },
+    input: { flex: 1, minWidth: 0, minHeight: layout.touchTarget, marginRight: spacing.md },
 }));
