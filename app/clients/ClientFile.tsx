@@ -6,8 +6,11 @@ import type { ClientProps } from '../navigation/appArea';
 import { useAppAreas } from '../navigation/AppAreasContext';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
-import { ClientFileHeader } from './ClientFileHeader';
-import { ClientSummary } from './ClientSummary';
+import { StackHeader } from '../navigation/StackHeader';
+import { useBackAction } from '../navigation/useBackAction';
+import { ClientBanners } from './ClientBanners';
+import { ClientFileActions } from './ClientFileActions';
+import { ClientHeadline } from './ClientHeadline';
 import { ClientTabBar } from './ClientTabBar';
 import { ClientFileLayoutContext } from './ClientTabLayout';
 import { CLIENT_TAB_IDS, type ClientTabId } from './routes';
@@ -26,11 +29,19 @@ export function ClientFile({ client, initialTabId }: ClientFileProps): ReactNode
         Promise.all(tabs.map(async (tab) => (await tab.countRecords?.(context, client.id)) ?? 0)),
     );
 
+    // Without a back button, the name fits in the row of the actions.
+    const hasBackButton = useBackAction() !== undefined;
+    const actions = <ClientFileActions client={client} />;
     const sharedElements = {
-        screenHeader: <ClientFileHeader client={client} />,
+        screenHeader: hasBackButton ? (
+            <StackHeader actions={actions} />
+        ) : (
+            <ClientHeadline client={client} actions={actions} />
+        ),
         listHeader: (
             <>
-                <ClientSummary client={client} />
+                {hasBackButton && <ClientHeadline client={client} />}
+                <ClientBanners client={client} />
                 <ClientTabBar
                     tabs={tabs}
                     recordCounts={recordCounts}

@@ -8,9 +8,8 @@ import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
 import type { ClientProps } from '../navigation/appArea';
 import { useAppAreas } from '../navigation/AppAreasContext';
 import { useStackNavigation } from '../navigation/stack';
-import { StackHeader } from '../navigation/StackHeader';
 
-export function ClientFileHeader({ client }: ClientProps): ReactNode {
+export function ClientFileActions({ client }: ClientProps): ReactNode {
     const { t } = useTranslation('clients');
     const navigation = useStackNavigation();
     const toggleArchived = useArchiveToggle(client);
@@ -36,15 +35,11 @@ export function ClientFileHeader({ client }: ClientProps): ReactNode {
     ];
 
     return (
-        <StackHeader
-            actions={
-                <>
-                    {areaActions.map((AreaAction, index) => (
-                        <AreaAction key={index} client={client} />
-                    ))}
-                    <OverflowMenu title={formatClientName(client)} actions={menuActions} />
-                </>
-            }
-        />
+        <>
+            {areaActions.map((AreaAction, index) => (
+                <AreaAction key={index} client={client} />
+            ))}
+            <OverflowMenu title={formatClientName(client)} actions={menuActions} />
+        </>
     );
 }
