@@ -30,9 +30,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // The preset's TextInput mock lacks setSelection.
 TextInput.prototype.setSelection = () => {};
 
-// React captures a stack trace for each element, at a cost that grows with this limit.
-Error.stackTraceLimit = 5;
-
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -42,6 +39,11 @@ timeoutManager.setTimeoutProvider({
     setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
     clearTimeout,
     clearInterval,
+});
+
+// React captures a stack trace for each element. jest-expo needs long traces only during imports.
+beforeAll(() => {
+    Error.stackTraceLimit = 5;
 });
 
 beforeEach(() => {

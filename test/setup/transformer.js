@@ -15,6 +15,7 @@ function requiresBabel(sourceText, sourcePath) {
 
 function createSwcTransformer(parser) {
     return swcJest.createTransformer({
+        sourceMaps: true,
         jsc: {
             parser,
             target: 'es2022',
