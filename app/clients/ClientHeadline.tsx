@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
-import { capitalizeText } from '../../src/features/chart/letterCase';
 import { findNextAppointment } from '../../src/features/schedule/appointmentRepository';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import { calculateAge } from '../../src/utils/dates';
-import { joinDetails } from '../../src/utils/text';
+import { capitalizeText, joinDetails } from '../../src/utils/text';
 import type { ClientProps } from '../navigation/appArea';
 
 export function ClientHeadline({

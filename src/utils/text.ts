@@ -11,3 +11,7 @@ export function truncateText(text: string, maxLength: number): string {
     const codePoints = [...text];
     return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength).join('')}…` : text;
 }
+
+export function capitalizeText(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,8 +1,9 @@
 import { BODY_VIEWS } from '../../database/tables/chart';
 import { i18n } from '../../i18n/i18n';
+import { capitalizeText } from '../../utils/text';
 import type { ChartMark } from './chartMark';
 import type { ChartSnapshot } from './chartSnapshot';
-import { capitalizeText, toMidSentenceCase } from './letterCase';
+import { toMidSentenceCase } from './letterCase';
 import { summarizeRegions } from './regions/regionNames';
 
 interface ComposeInput {

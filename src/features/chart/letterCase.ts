@@ -13,7 +13,3 @@ export function toMidSentenceCase(text: string): string {
     const firstWord = SENTENCE_CASE_PATTERN.exec(text)?.[1];
     return firstWord === undefined || PROPER_NOUNS.has(firstWord) ? text : text.toLowerCase();
 }
-
-export function capitalizeText(text: string): string {
-    return text.charAt(0).toUpperCase() + text.slice(1);
-}

@@ -45,12 +45,10 @@ export function buildSnippet(text: string, query: SearchQuery): TextSegment[] {
 
     return mergeSegments([
         { text: startIndex > 1 ? '…' : (parts[0] ?? ''), isMatch: false },
-        ...parts
-            .slice(startIndex, endIndex)
-            .map((part, offset) => ({
-                text: part,
-                isMatch: isMatchingPart(part, startIndex + offset),
-            })),
+        ...parts.slice(startIndex, endIndex).map((part, offset) => ({
+            text: part,
+            isMatch: isMatchingPart(part, startIndex + offset),
+        })),
         { text: endIndex < parts.length ? '…' : '', isMatch: false },
     ]);
 }

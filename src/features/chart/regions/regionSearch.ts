@@ -1,8 +1,8 @@
 import { BODY_VIEWS, type BodyView } from '../../../database/tables/chart';
 import type { Point } from '../../../utils/geometry';
 import { normalizeSearchText } from '../../../utils/searchText';
+import { capitalizeText } from '../../../utils/text';
 import { getArtwork, type Region } from '../artwork';
-import { capitalizeText } from '../letterCase';
 import { listRegionsByDistance } from './findRegion';
 import { compareRegions, formatRegionName } from './regionNames';
 

@@ -8,9 +8,8 @@ import { ListRow } from '../../../../components/ui/ListRow';
 import { Sheet } from '../../../../components/ui/Sheet';
 import { SheetSearchField } from '../../../../components/ui/SheetSearchField';
 import type { BodyView } from '../../../../database/tables/chart';
-import { joinDetails } from '../../../../utils/text';
+import { capitalizeText, joinDetails } from '../../../../utils/text';
 import type { ChartMark } from '../../chartMark';
-import { capitalizeText } from '../../letterCase';
 import { formatRegionName, isSameRegion } from '../../regions/regionNames';
 import {
     filterRegionOptions,
