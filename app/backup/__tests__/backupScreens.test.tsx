@@ -1,12 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { openBackupFile } from '../../../test/backupActions';
-import type { TestServices } from '../../../test/createTestServices';
+import { createTestServices, type TestServices } from '../../../test/createTestServices';
+import { createTestAppointment } from '../../../test/factories/appointments';
 import {
     createBackupBytes,
     createBackupContext,
     TEST_BACKUP_PASSWORD,
 } from '../../../test/factories/backups';
+import { createTestClient } from '../../../test/factories/clients';
 import {
     launchApp,
     renderUnlockedApp,
@@ -78,6 +80,24 @@ it('stays locked if a restore finishes behind the lock', async () => {
 
     await waitFor(() =>
         expect(screen.getByText('Enter your passcode') !== initialPrompt).toBe(true),
+    );
+});
+
+it('schedules the reminders of a backup that is restored on a new device', async () => {
+    const source = await createBackupContext();
+    const client = await createTestClient(source);
+    await createTestAppointment(source, client.id, { start: '2027-01-13T09:00', reminderMin: 15 });
+    const services = await createTestServices();
+    await services.reminderScheduler.requestPermission();
+    await launchApp(services);
+
+    await pressButton('Restore from a backup');
+    await openBackupFile(services, await createBackupBytes(source));
+    await pressButton('Restore this backup');
+    await chooseNewPasscode();
+
+    await waitFor(async () =>
+        expect(await services.reminderScheduler.listPendingReminderIds()).toHaveLength(1),
     );
 });
 
