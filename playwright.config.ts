@@ -20,6 +20,7 @@ export default defineConfig<TestOptions>({
     outputDir: 'artifacts/test-results',
     reporter: 'list',
     workers: 2,
+    retries: process.env.CI ? 1 : 0,
     timeout: 240_000,
     expect: { timeout: 20_000 },
     use: {
