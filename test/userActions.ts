@@ -33,6 +33,13 @@ export async function enterPasscode(passcode: string) {
     await flushUpdates();
 }
 
+export async function submitNewPasscode(passcode: string, repeatedPasscode = passcode) {
+    for (const entry of [passcode, repeatedPasscode]) {
+        await enterPasscode(entry);
+        await pressButton('Continue');
+    }
+}
+
 export async function openClientFile(clientName: string, tabLabel?: string) {
     await pressControl('tab', 'Clients');
     await pressButton(new RegExp(`^${clientName},`));

@@ -21,6 +21,7 @@ import {
     flushUpdates,
     openSettingsPage,
     pressButton,
+    submitNewPasscode,
     suspendApp,
 } from '../../../test/userActions';
 
@@ -35,13 +36,6 @@ function pauseNextTask({ fileStore }: TestServices) {
         resolveByteCount(Infinity);
         return flushUpdates();
     };
-}
-
-async function chooseNewPasscode() {
-    for (let entryIndex = 0; entryIndex < 2; entryIndex += 1) {
-        await enterPasscode('7391');
-        await pressButton('Continue');
-    }
 }
 
 it('saves one backup if the app locks while it runs', async () => {
@@ -94,7 +88,7 @@ it('schedules the reminders of a backup that is restored on a new device', async
     await pressButton('Restore from a backup');
     await openBackupFile(services, await createBackupBytes(source));
     await pressButton('Restore this backup');
-    await chooseNewPasscode();
+    await submitNewPasscode('7391');
 
     await waitFor(async () =>
         expect(await services.reminderScheduler.listPendingReminderIds()).toHaveLength(1),
@@ -111,7 +105,7 @@ it('restores from the recovery screen and then asks for a new passcode', async (
     await pressButton('Restore from a backup');
     await openBackupFile(context.services, bytes);
     await pressButton('Restore this backup');
-    await chooseNewPasscode();
+    await submitNewPasscode('7391');
 
     expect(await screen.findByLabelText('Next invoice number')).toBeOnTheScreen();
 });
@@ -124,7 +118,7 @@ it('resets a forgotten passcode with the backup password', async () => {
     await pressButton('Forgot passcode?');
     await fillField('Backup password', TEST_BACKUP_PASSWORD);
     await pressButton('Use backup password');
-    await chooseNewPasscode();
+    await submitNewPasscode('7391');
 
     expect(await screen.findByRole('tab', { name: 'Clients' })).toBeOnTheScreen();
 });

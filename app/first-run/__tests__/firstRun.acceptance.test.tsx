@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { launchApp } from '../../../test/renderApp';
-import { enterPasscode, fillField, pressButton, pressControl } from '../../../test/userActions';
+import { fillField, pressButton, pressControl, submitNewPasscode } from '../../../test/userActions';
 
 async function completeProfileSteps() {
     await pressButton('Set up my practice');
@@ -15,17 +15,11 @@ async function completeProfileSteps() {
     await pressButton('Continue');
 }
 
-async function submitPasscode(passcode: string) {
-    await enterPasscode(passcode);
-    await pressButton('Continue');
-}
-
 it('acceptance 1: shows the empty client list after first run', async () => {
     await launchApp(await createTestServices());
 
     await completeProfileSteps();
-    await submitPasscode('0012');
-    await submitPasscode('0012');
+    await submitNewPasscode('0012');
     await pressButton('Agree and start');
     await pressControl('tab', 'Clients');
 
@@ -44,9 +38,8 @@ it('requires a practice name', async () => {
 it('rejects a repeated passcode that differs by a leading zero', async () => {
     await launchApp(await createTestServices());
     await completeProfileSteps();
-    await submitPasscode('01234');
 
-    await submitPasscode('1234');
+    await submitNewPasscode('01234', '1234');
 
     expect(screen.getByText('Those didn’t match. Start again.')).toBeOnTheScreen();
 });
@@ -56,8 +49,7 @@ it('stores the choice to use biometrics', async () => {
     services.biometrics.isEnrolled = true;
     await launchApp(services);
     await completeProfileSteps();
-    await submitPasscode('0012');
-    await submitPasscode('0012');
+    await submitNewPasscode('0012');
 
     await pressButton('Use face or fingerprint');
     await pressButton('Agree and start');

@@ -14,6 +14,7 @@ import {
     openSettingsPage,
     pressButton,
     pressControl,
+    submitNewPasscode,
     suspendApp,
 } from '../../../test/userActions';
 
@@ -32,13 +33,6 @@ async function openFormWithText(text: string) {
     await pressButton('Add client');
     await fillField('First name', text);
     return context.services;
-}
-
-async function submitNewPasscode(passcode: string) {
-    await enterPasscode(passcode);
-    await pressButton('Continue');
-    await enterPasscode(passcode);
-    await pressButton('Continue');
 }
 
 it('shows a countdown after five wrong passcodes', async () => {
