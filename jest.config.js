@@ -25,11 +25,23 @@ const commonConfig = {
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
     ],
+    sandboxInjectedGlobals: [
+        'Object',
+        'Array',
+        'Math',
+        'String',
+        'Number',
+        'JSON',
+        'Error',
+        'Set',
+        'WeakMap',
+        'Uint8Array',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
 };
 
-function createTransform(babelOptions) {
-    const transformer = ['<rootDir>/test/setup/transformer.js', babelOptions];
+function createTransform(platform) {
+    const transformer = ['<rootDir>/test/setup/transformer.js', { platform }];
     // The first key replaces the same key in the native presets.
     return { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer };
 }
@@ -40,11 +52,11 @@ function createNativeProject(platform, testMatch) {
         displayName: platform,
         preset: `jest-expo/${platform}`,
         testMatch,
-        transform: createTransform({ caller: { name: 'metro', bundler: 'jest', platform } }),
+        transform: createTransform(platform),
         resolver: 'react-native-worklets/jest/resolver',
         setupFilesAfterEnv: [
             '<rootDir>/test/setup/hermesBuiltIns.ts',
-            '<rootDir>/test/setup/nativeModules.tsx',
+            '<rootDir>/test/setup/nativeModules.ts',
         ],
     };
 }
@@ -58,7 +70,7 @@ module.exports = {
         {
             ...commonConfig,
             displayName: 'logic',
-            transform: createTransform({}),
+            transform: createTransform('node'),
             testMatch: ['<rootDir>/**/__tests__/*.test.ts'],
             testPathIgnorePatterns: ['/node_modules/', '/src/services/device/'],
             setupFilesAfterEnv: ['<rootDir>/test/setup/hermesBuiltIns.ts'],

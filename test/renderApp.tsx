@@ -1,3 +1,5 @@
+import './setup/screenTests';
+
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../app/App';

@@ -1,40 +1,46 @@
 const swcJest = require('@swc/jest');
 const babelJest = require('babel-jest');
 
-/** These packages are written in Flow, or rely on constants that Expo's Babel preset inlines. */
-const BABEL_PACKAGE_PATTERN =
-    /node_modules[\\/](react-native[\\/]|@react-native(-community)?[\\/]|@?expo|jest-expo)/;
 /** The project's gesture and animation code needs the worklets Babel plugin. */
 const WORKLET_SOURCE_PATTERN = /'worklet'|Gesture\.|useAnimated|useDerivedValue/;
 
-function requiresBabel(sourceText, sourcePath) {
-    return sourcePath.includes('node_modules')
-        ? BABEL_PACKAGE_PATTERN.test(sourcePath)
-        : WORKLET_SOURCE_PATTERN.test(sourceText);
-}
-
-function createSwcTransformer(parser) {
+function createSwcTransformer(parser, platform) {
+    // Expo's modules read this constant, which its Babel preset inlines.
+    const constants = { 'process.env.EXPO_OS': JSON.stringify(platform) };
     return swcJest.createTransformer({
         sourceMaps: true,
         jsc: {
             parser,
             target: 'es2022',
-            transform: { useDefineForClassFields: false, react: { runtime: 'automatic' } },
+            transform: {
+                useDefineForClassFields: false,
+                react: { runtime: 'automatic' },
+                optimizer: { simplify: false, globals: { vars: constants, envs: [] } },
+            },
         },
     });
 }
 
 /** Uses Babel only where it is required: with a cold cache it takes longer than the tests. */
-function createTransformer(babelOptions) {
-    const babel = babelJest.createTransformer(babelOptions);
-    const typeScript = createSwcTransformer({ syntax: 'typescript' });
-    const javaScript = createSwcTransformer({ syntax: 'ecmascript', jsx: true });
+function createTransformer({ platform }) {
+    const babel = babelJest.createTransformer({
+        caller: { name: 'metro', bundler: 'jest', platform },
+    });
+    const typeScript = createSwcTransformer({ syntax: 'typescript' }, platform);
+    const javaScript = createSwcTransformer({ syntax: 'ecmascript', jsx: true }, platform);
+    const flow = createSwcTransformer(
+        { syntax: 'flow', jsx: true, components: true, enums: true },
+        platform,
+    );
 
     function selectTransformer(sourceText, sourcePath) {
-        if (requiresBabel(sourceText, sourcePath)) {
+        if (!sourcePath.includes('node_modules') && WORKLET_SOURCE_PATTERN.test(sourceText)) {
             return babel;
         }
-        return /\.tsx?$/.test(sourcePath) ? typeScript : javaScript;
+        if (/\.tsx?$/.test(sourcePath)) {
+            return typeScript;
+        }
+        return sourceText.includes('@flow') ? flow : javaScript;
     }
 
     return {

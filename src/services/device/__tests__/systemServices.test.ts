@@ -1,6 +1,6 @@
 import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars, Weekday, type Calendar } from 'expo-localization';
-import { Appearance, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { appWindow } from '../appWindow';
 import { haptics } from '../haptics';
@@ -51,7 +51,9 @@ describe('appWindow', () => {
         ['dark', 'dark'],
         ['system', 'unspecified'],
     ] as const)('applies the %s preference as scheme %s', (preference, expectedScheme) => {
-        const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+        const setColorScheme = jest.fn();
+        const reactNative = jest.requireActual('react-native');
+        jest.spyOn(reactNative, 'Appearance', 'get').mockReturnValue({ setColorScheme });
 
         appWindow.setColorScheme(preference);
 

@@ -1,30 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
+import { completeProfileSteps } from '../../../test/firstRunActions';
 import { launchApp } from '../../../test/renderApp';
-import { fillField, pressButton, pressControl, submitNewPasscode } from '../../../test/userActions';
-
-async function completeProfileSteps() {
-    await pressButton('Set up my practice');
-    await fillField('Practice name', 'Harbour Massage Studio');
-    await fillField('Your name', 'Dana Whitfield');
-    await pressButton('Continue');
-    await pressControl('radio', 'Chiropractor');
-    await pressButton('Continue');
-    await pressControl('radio', 'DAP');
-    await pressButton('Continue');
-}
-
-it('acceptance 1: shows the empty client list after first run', async () => {
-    await launchApp(await createTestServices());
-
-    await completeProfileSteps();
-    await submitNewPasscode('0012');
-    await pressButton('Agree and start');
-    await pressControl('tab', 'Clients');
-
-    expect(await screen.findByText('No clients yet — add your first client.')).toBeOnTheScreen();
-});
+import { pressButton, submitNewPasscode } from '../../../test/userActions';
 
 it('requires a practice name', async () => {
     await launchApp(await createTestServices());

@@ -1,31 +1,9 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 import { setWindowSize, WINDOW_SIZES } from '../windowSize';
-
-jest.mock('@gorhom/bottom-sheet', () => ({
-    __esModule: true,
-    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
-jest.mock('react-native-keyboard-controller', () =>
-    jest.requireActual('react-native-keyboard-controller/jest'),
-);
-jest.mock(
-    'react-native-safe-area-context',
-    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
-// FlashList renders items only after a layout pass, which Jest does not perform.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
-}));
 
 // The preset's TextInput mock lacks setSelection.
 TextInput.prototype.setSelection = () => {};
