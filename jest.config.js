@@ -25,18 +25,6 @@ const commonConfig = {
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
     ],
-    sandboxInjectedGlobals: [
-        'Object',
-        'Array',
-        'Math',
-        'String',
-        'Number',
-        'JSON',
-        'Error',
-        'Set',
-        'WeakMap',
-        'Uint8Array',
-    ],
     modulePathIgnorePatterns: ['<rootDir>/artifacts/'],
 };
 
