@@ -20,6 +20,17 @@ export interface BackupKey extends KeyParameters {
     keyBytes: Uint8Array;
 }
 
+/** Resolves to null if `promise` is still pending after `timeoutMs`. */
+function waitForResult<Result>(
+    promise: Promise<Result>,
+    timeoutMs: number,
+): Promise<Result | null> {
+    return new Promise((resolve, reject) => {
+        const timeoutId = setTimeout(() => resolve(null), timeoutMs);
+        promise.finally(() => clearTimeout(timeoutId)).then(resolve, reject);
+    });
+}
+
 /**
  * `pbkdf2Async` has no progress callback and no abort signal. Progress is therefore estimated from
  * elapsed time, and a cancellation discards the result.
@@ -36,10 +47,7 @@ export async function deriveBackupKey(
     const timeConstantMs = iterationCount * TIME_CONSTANT_MS_PER_ITERATION;
 
     for (let elapsedMs = PROGRESS_INTERVAL_MS; ; elapsedMs += PROGRESS_INTERVAL_MS) {
-        const keyBytes = await Promise.race([
-            pendingKeyBytes,
-            new Promise<null>((resolve) => setTimeout(() => resolve(null), PROGRESS_INTERVAL_MS)),
-        ]);
+        const keyBytes = await waitForResult(pendingKeyBytes, PROGRESS_INTERVAL_MS);
         if (keyBytes !== null) {
             return { salt, iterationCount, keyBytes };
         }

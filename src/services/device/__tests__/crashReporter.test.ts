@@ -3,6 +3,14 @@ import { Platform } from 'react-native';
 
 import { createCrashReporter } from '../crashReporter';
 
+// Importing the SDK starts a cleanup interval, which on real timers would outlive this file.
+jest.mock('@sentry/react-native', () => {
+    jest.useFakeTimers();
+    const sdk = jest.requireActual('@sentry/react-native');
+    jest.useRealTimers();
+    return sdk;
+});
+
 const TEST_DSN = 'https://key@localhost/1';
 const BUNDLE_FILE_NAME = Platform.OS === 'ios' ? 'main.jsbundle' : 'index.android.bundle';
 
