@@ -6,7 +6,7 @@ import { createGeneratedPractice } from '../../test/factories/generatedPractice'
 import { renderUnlockedApp } from '../../test/renderApp';
 import { flushUpdates, pressButton, pressControl } from '../../test/userActions';
 
-const DEFERRED_MODULE_PATTERN = /pdf-lib|jszip|fflate|papaparse|chardet|mustache|body-chart/;
+const DEFERRED_MODULE_PATTERN = /pdf-lib|jszip|fflate|papaparse|mustache|body-chart/;
 const CLIENT_TAB_LABELS = ['Appointments', 'Forms', 'Measures', 'Attachments', 'Billing'];
 
 /** Opens each list screen with its rows rendered, and counts the statements that it executes. */

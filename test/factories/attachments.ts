@@ -39,9 +39,13 @@ export function createTestPdf(
 }
 
 /** Writes `bytes` to the picker's cache directory and returns the URI. */
-export async function writePickedFile({ services }: DataContext, bytes = buildTestImage().bytes) {
+export async function writePickedFile(
+    { services }: Pick<DataContext, 'services'>,
+    bytes: Uint8Array = buildTestImage().bytes,
+    directoryName = 'ImagePicker',
+) {
     const { cryptography, fileStore } = services;
-    const uri = `${fileStore.cacheDirectoryUri}/ImagePicker/${cryptography.createUuid()}`;
+    const uri = `${fileStore.cacheDirectoryUri}/${directoryName}/${cryptography.createUuid()}`;
     await fileStore.writeFile(uri, bytes);
     return uri;
 }

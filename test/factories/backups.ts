@@ -14,6 +14,7 @@ import type { Services } from '../../src/services/services';
 import { createEmptyContext, type TestContext } from '../createTestContext';
 import type { TestServices } from '../createTestServices';
 import { ignoreProgress } from '../ignoreProgress';
+import { writePickedFile } from './attachments';
 import { createClientContext } from './clients';
 import { createSignedNote } from './notes';
 
@@ -55,14 +56,8 @@ export async function createBackupBytes(context: DataContext) {
     return context.services.fileStore.readFile(uri);
 }
 
-async function writePickedFile({ cryptography, fileStore }: Services, bytes: Uint8Array) {
-    const uri = `${fileStore.cacheDirectoryUri}/DocumentPicker/${cryptography.createUuid()}`;
-    await fileStore.writeFile(uri, bytes);
-    return uri;
-}
-
 export async function setPickedBackup(services: TestServices, bytes: Uint8Array) {
-    const uri = await writePickedFile(services, bytes);
+    const uri = await writePickedFile({ services }, bytes, 'DocumentPicker');
     services.documentPicker.nextDocument = { uri, fileName: 'backup.thenar' };
 }
 
@@ -71,7 +66,7 @@ export async function openBackupBytes(
     bytes: Uint8Array,
     password = TEST_BACKUP_PASSWORD,
 ) {
-    const uri = await writePickedFile(services, bytes);
+    const uri = await writePickedFile({ services }, bytes, 'DocumentPicker');
     return openBackup(services, { uri, password }, ignoreProgress);
 }
 
