@@ -1,10 +1,12 @@
-import type { SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder, Updateable } from 'kysely';
 
 import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
+import type { InvoiceTable } from '../../database/tables/billing';
+import type { AuditEventType } from '../../database/tables/core';
 import { getTimestamp, type CalendarDate } from '../../utils/dates';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { Invoice, Payment } from './invoice';
@@ -118,33 +120,39 @@ export function listUnpaidBalances(
         .execute();
 }
 
-/** A null `payment` marks the invoice as unpaid. */
-export async function setInvoicePayment(
-    { database }: DataContext,
+function updateInvoice(
+    context: DataContext,
     invoiceId: string,
-    payment: Payment | null,
+    columns: Updateable<InvoiceTable>,
+    eventType: AuditEventType,
 ): Promise<void> {
-    await database
-        .updateTable('invoice')
-        .set(toPaymentColumns(payment))
-        .where('id', '=', invoiceId)
-        .execute();
-}
-
-export function voidInvoice(context: DataContext, invoiceId: string): Promise<void> {
     return runInTransaction(context, async (transactionContext) => {
         const { clientId } = await transactionContext.database
             .updateTable('invoice')
-            .set({ voidedAt: getTimestamp(context.services.clock) })
+            .set(columns)
             .where('id', '=', invoiceId)
             .returning('clientId')
             .executeTakeFirstOrThrow();
         await recordAuditEvent(transactionContext, {
-            type: 'invoiceVoided',
+            type: eventType,
             clientId,
             recordId: invoiceId,
         });
     });
+}
+
+/** A null `payment` marks the invoice as unpaid. */
+export function setInvoicePayment(
+    context: DataContext,
+    invoiceId: string,
+    payment: Payment | null,
+): Promise<void> {
+    return updateInvoice(context, invoiceId, toPaymentColumns(payment), 'paymentChanged');
+}
+
+export function voidInvoice(context: DataContext, invoiceId: string): Promise<void> {
+    const voidedAt = getTimestamp(context.services.clock);
+    return updateInvoice(context, invoiceId, { voidedAt }, 'invoiceVoided');
 }
 
 /** The codes on the practice's recent invoices, most recently used first. */

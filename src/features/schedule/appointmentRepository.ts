@@ -1,31 +1,49 @@
 import { countRows } from '../../database/countRows';
-import type { DataContext } from '../../database/dataContext';
+import { runInTransaction, type DataContext } from '../../database/dataContext';
+import type { Database } from '../../database/schema';
+import type { AuditEventType } from '../../database/tables/core';
 import { getTimestamp } from '../../utils/dates';
+import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { Appointment, AppointmentStatus, Booking, NewAppointment } from './appointment';
 import { listWeeklyStarts } from './scheduleDates';
 
-export function createAppointment(
-    { database, services }: DataContext,
-    details: NewAppointment & { status?: AppointmentStatus },
+/** Appointments have no change timestamp, so the backup status relies on their audit events. */
+function writeWithAuditEvent(
+    context: DataContext,
+    type: AuditEventType,
+    writeAppointment: (database: Database) => Promise<Appointment>,
 ): Promise<Appointment> {
-    return database
-        .insertInto('appointment')
-        .values({ status: 'booked', ...details, id: services.cryptography.createUuid() })
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    return runInTransaction(context, async (transactionContext) => {
+        const appointment = await writeAppointment(transactionContext.database);
+        const { id: recordId, clientId } = appointment;
+        await recordAuditEvent(transactionContext, { type, clientId, recordId });
+        return appointment;
+    });
 }
 
-export async function createWeeklyAppointments(
-    { database, services }: DataContext,
+export function createAppointment(
+    context: DataContext,
+    details: NewAppointment & { status?: AppointmentStatus },
+): Promise<Appointment> {
+    const id = context.services.cryptography.createUuid();
+    return writeWithAuditEvent(context, 'appointmentBooked', (database) =>
+        database
+            .insertInto('appointment')
+            .values({ status: 'booked', ...details, id })
+            .returningAll()
+            .executeTakeFirstOrThrow(),
+    );
+}
+
+export function createWeeklyAppointments(
+    context: DataContext,
     { visitCount, ...details }: Booking,
 ): Promise<void> {
-    const rows = listWeeklyStarts(details.start, visitCount).map((start) => ({
-        ...details,
-        id: services.cryptography.createUuid(),
-        start,
-        status: 'booked' as const,
-    }));
-    await database.insertInto('appointment').values(rows).execute();
+    return runInTransaction(context, async (transactionContext) => {
+        for (const start of listWeeklyStarts(details.start, visitCount)) {
+            await createAppointment(transactionContext, { ...details, start });
+        }
+    });
 }
 
 export function getAppointment(
@@ -87,16 +105,30 @@ export function countAppointments({ database }: DataContext, clientId: string): 
 }
 
 export function updateAppointment(
+    context: DataContext,
+    appointmentId: string,
+    changes: Partial<Omit<Appointment, 'id' | 'clientId' | 'calendarEventId'>>,
+): Promise<Appointment> {
+    return writeWithAuditEvent(context, 'appointmentChanged', (database) =>
+        database
+            .updateTable('appointment')
+            .set(changes)
+            .where('id', '=', appointmentId)
+            .returningAll()
+            .executeTakeFirstOrThrow(),
+    );
+}
+
+export async function setCalendarEventId(
     { database }: DataContext,
     appointmentId: string,
-    changes: Partial<Omit<Appointment, 'id' | 'clientId'>>,
-): Promise<Appointment> {
-    return database
+    calendarEventId: string | null,
+): Promise<void> {
+    await database
         .updateTable('appointment')
-        .set(changes)
+        .set({ calendarEventId })
         .where('id', '=', appointmentId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+        .execute();
 }
 
 export async function markAppointmentDone(
@@ -108,12 +140,14 @@ export async function markAppointmentDone(
 
 /** A foreign key rejects the call if a note refers to the appointment. */
 export function deleteAppointment(
-    { database }: DataContext,
+    context: DataContext,
     appointmentId: string,
 ): Promise<Appointment> {
-    return database
-        .deleteFrom('appointment')
-        .where('id', '=', appointmentId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+    return writeWithAuditEvent(context, 'appointmentDeleted', (database) =>
+        database
+            .deleteFrom('appointment')
+            .where('id', '=', appointmentId)
+            .returningAll()
+            .executeTakeFirstOrThrow(),
+    );
 }

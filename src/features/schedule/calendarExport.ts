@@ -6,7 +6,7 @@ import { formatClientName } from '../clients/client';
 import { getClient } from '../clients/clientRepository';
 import { readPreferences } from '../preferences/preferences';
 import type { Appointment } from './appointment';
-import { getAppointment, updateAppointment } from './appointmentRepository';
+import { getAppointment, setCalendarEventId } from './appointmentRepository';
 import { getSlotEnd } from './scheduleDates';
 
 /**
@@ -46,7 +46,7 @@ async function saveEvent(context: DataContext, appointment: Appointment): Promis
         throw new UserFacingError(i18n.t('schedule:calendar.noCalendar'));
     }
     try {
-        await updateAppointment(context, appointment.id, { calendarEventId });
+        await setCalendarEventId(context, appointment.id, calendarEventId);
     } catch (error) {
         // Without its id stored, the event could never be updated or removed.
         await calendarExporter.deleteEvent(calendarEventId);
@@ -107,7 +107,7 @@ export function syncCalendarEvent(
             return saveEvent(context, appointment);
         }
         await context.services.calendarExporter.deleteEvent(eventId);
-        await updateAppointment(context, appointment.id, { calendarEventId: null });
+        await setCalendarEventId(context, appointment.id, null);
     });
 }
 

@@ -18,7 +18,7 @@ export const backup = {
         label: 'Last backup',
         never: 'No backup yet',
         neverDescription: 'This device holds the only copy of your records.',
-        unchanged: 'No notes or clients have changed since.',
+        unchanged: 'No records have changed since.',
         changed: 'You’ve made changes since then.',
         due: 'Backup due',
         deviceCounts: 'On this device',

@@ -4,16 +4,22 @@ import {
     createBackupContext,
     openBackupBytes,
 } from '../../../../test/factories/backups';
+import { createTestTemplate } from '../../../../test/factories/forms';
+import { createTestInvoice } from '../../../../test/factories/invoices';
+import { setInvoicePayment } from '../../billing/invoiceRepository';
 import { deleteClient } from '../../client-deletion/deleteClient';
+import { deleteAppointment, updateAppointment } from '../../schedule/appointmentRepository';
 import { recordBackup } from '../backupStatusRepository';
 import { hasNewerRecords } from '../newerRecords';
 
 async function createBackedUpContext() {
     const context = await createBackupContext();
+    const appointment = await createTestAppointment(context, context.client.id);
+    const invoice = await createTestInvoice(context, context.client.id);
     const { manifest } = await openBackupBytes(context.services, await createBackupBytes(context));
     await recordBackup(context, manifest.createdAt);
     context.services.clock.advanceTime(1000);
-    return { context, manifest };
+    return { context, manifest, appointment, invoice };
 }
 
 it('is false if nothing has changed', async () => {
@@ -30,10 +36,38 @@ it('is true after a deletion', async () => {
     expect(await hasNewerRecords(context, manifest)).toBe(true);
 });
 
-it('is true after a booking, which has no timestamp', async () => {
+it('is true after a payment', async () => {
+    const { context, manifest, invoice } = await createBackedUpContext();
+
+    await setInvoicePayment(context, invoice.id, {
+        amountCents: 100,
+        date: '2027-01-12',
+        method: 'cash',
+    });
+
+    expect(await hasNewerRecords(context, manifest)).toBe(true);
+});
+
+it('is true after an appointment is cancelled', async () => {
+    const { context, manifest, appointment } = await createBackedUpContext();
+
+    await updateAppointment(context, appointment.id, { status: 'cancelled' });
+
+    expect(await hasNewerRecords(context, manifest)).toBe(true);
+});
+
+it('is true after an appointment is deleted', async () => {
+    const { context, manifest, appointment } = await createBackedUpContext();
+
+    await deleteAppointment(context, appointment.id);
+
+    expect(await hasNewerRecords(context, manifest)).toBe(true);
+});
+
+it('is true after a new template, which has no audit event', async () => {
     const { context, manifest } = await createBackedUpContext();
 
-    await createTestAppointment(context, context.client.id);
+    await createTestTemplate(context);
 
     expect(await hasNewerRecords(context, manifest)).toBe(true);
 });
