@@ -73,9 +73,13 @@ export function ServicesPage(): ReactNode {
             <QueryView query={query}>
                 {(data) => <ServiceList {...data} onSelect={(service) => setSheet({ service })} />}
             </QueryView>
-            {sheet && (
+            {sheet && query.data && (
                 <Sheet title={t(sheet.service ? 'edit' : 'add')} onClose={() => setSheet(null)}>
-                    <ServiceForm service={sheet.service} onDone={() => setSheet(null)} />
+                    <ServiceForm
+                        service={sheet.service}
+                        currencyCode={query.data.currencyCode}
+                        onDone={() => setSheet(null)}
+                    />
                 </Sheet>
             )}
         </Screen>

@@ -8,14 +8,17 @@ import { MAX_MODIFIER_COUNT, MAX_POINTER_COUNT, type VisitLine } from './invoice
 import { getMinPointerCount } from './invoiceValidation';
 import { formatAmountInput, parseAmount } from './money';
 
-export const amountSchema = z.string().transform((text, context) => {
-    const result = parseAmount(text);
-    if ('error' in result) {
-        context.addIssue(i18n.t(`billing:errors.amount.${result.error}`, { text: text.trim() }));
-        return z.NEVER;
-    }
-    return result.cents;
-});
+export function createAmountSchema(currencyCode: string): z.ZodType<number, string> {
+    return z.string().transform((text, context) => {
+        const result = parseAmount(text, currencyCode);
+        if ('error' in result) {
+            const values = { text: text.trim(), currencyCode };
+            context.addIssue(i18n.t(`billing:errors.amount.${result.error}`, values));
+            return z.NEVER;
+        }
+        return result.cents;
+    });
+}
 
 const cptSchema = z
     .string()
@@ -25,13 +28,17 @@ const cptSchema = z
         i18n.t('billing:errors.cpt'),
     );
 
-export const serviceFormSchema = z.object({
-    description: z.string().trim().min(1, i18n.t('billing:errors.descriptionRequired')),
-    cpt: cptSchema.transform(parseProcedureCode),
-    feeCents: amountSchema,
-});
+type ServiceFormValues = Record<keyof BillingServiceDetails, string>;
 
-type ServiceFormValues = z.input<typeof serviceFormSchema>;
+export function createServiceFormSchema(
+    currencyCode: string,
+): z.ZodType<BillingServiceDetails, ServiceFormValues> {
+    return z.object({
+        description: z.string().trim().min(1, i18n.t('billing:errors.descriptionRequired')),
+        cpt: cptSchema.transform(parseProcedureCode),
+        feeCents: createAmountSchema(currencyCode),
+    });
+}
 
 export interface LineFormValues extends ServiceFormValues {
     modifiers: string;
@@ -39,10 +46,13 @@ export interface LineFormValues extends ServiceFormValues {
     diagnosisCodes: string[];
 }
 
-export function createLineFormSchema(invoice: {
-    kind: InvoiceKind;
-    icd10: readonly string[];
-}): z.ZodType<VisitLine, LineFormValues> {
+export function createLineFormSchema(
+    invoice: {
+        kind: InvoiceKind;
+        icd10: readonly string[];
+    },
+    currencyCode: string,
+): z.ZodType<VisitLine, LineFormValues> {
     const pointerMessage = i18n.t('billing:errors.pointers', { max: MAX_POINTER_COUNT });
     return z
         .object({
@@ -64,7 +74,7 @@ export function createLineFormSchema(invoice: {
                 .trim()
                 .regex(/^0*[1-9]\d?$/, i18n.t('billing:errors.units'))
                 .transform(Number),
-            feeCents: amountSchema,
+            feeCents: createAmountSchema(currencyCode),
             diagnosisCodes: z
                 .array(z.string())
                 .min(getMinPointerCount(invoice), pointerMessage)

@@ -2,7 +2,7 @@ import type { PaymentMethod } from '../../database/tables/billing';
 import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
 import { getInvoiceStatus, type Invoice, type Payment } from './invoice';
-import { amountSchema } from './lineFormSchema';
+import { createAmountSchema } from './lineFormSchema';
 import { formatAmountInput } from './money';
 
 export const PAYMENT_STATUSES = ['paid', 'partlyPaid', 'unpaid'] as const;
@@ -36,7 +36,8 @@ export function toPaymentInput(invoice: Invoice): PaymentInput {
 
 export function parsePaymentInput(
     { status, amountText, date, method }: PaymentInput,
-    { totalCents, defaultDate }: { totalCents: number; defaultDate: CalendarDate },
+    { totalCents, currencyCode }: Pick<Invoice, 'totalCents' | 'currencyCode'>,
+    defaultDate: CalendarDate,
 ): { payment: Payment | null; error?: string } {
     if (status === 'unpaid') {
         return { payment: null };
@@ -45,7 +46,7 @@ export function parsePaymentInput(
     if (status === 'paid') {
         return { payment: { ...details, amountCents: totalCents } };
     }
-    const amount = amountSchema
+    const amount = createAmountSchema(currencyCode)
         .refine((cents) => cents <= totalCents, i18n.t('billing:errors.overpayment'))
         .safeParse(amountText);
     return amount.success

@@ -204,6 +204,8 @@ export const billing = {
         amount: {
             invalid: 'Enter an amount, like 60 or 60.50.',
             ambiguous: '“{{text}}” could be read two ways. Write it like 1200 or 1.20.',
+            otherCurrency:
+                '“{{text}}” isn’t in {{currencyCode}}. Enter the amount in {{currencyCode}}.',
             tooLarge: 'That amount is too large.',
         },
         overpayment: 'The amount paid is more than the total.',

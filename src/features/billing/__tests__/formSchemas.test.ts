@@ -20,7 +20,7 @@ describe('the line form', () => {
         feeCents: '60,5',
         diagnosisCodes: ['M54.2'],
     };
-    const superbillSchema = createLineFormSchema({ kind: 'superbill', icd10: ['M54.2'] });
+    const superbillSchema = createLineFormSchema({ kind: 'superbill', icd10: ['M54.2'] }, 'USD');
 
     it('normalises valid input', () => {
         expect(superbillSchema.parse(values)).toEqual({
@@ -48,7 +48,7 @@ describe('the line form', () => {
     });
 
     it('requires a description on a receipt line without a code', () => {
-        const schema = createLineFormSchema({ kind: 'receipt', icd10: [] });
+        const schema = createLineFormSchema({ kind: 'receipt', icd10: [] }, 'USD');
 
         const result = schema.safeParse({ ...values, description: '', cpt: '' });
 
@@ -98,8 +98,8 @@ describe('the billing details form', () => {
 
 describe('parsePaymentInput', () => {
     function parsePayment(input: Partial<PaymentInput>) {
-        const invoice = { totalCents: 12000, defaultDate: '2027-01-05' };
-        return parsePaymentInput({ ...DEFAULT_PAYMENT_INPUT, ...input }, invoice);
+        const invoice = { totalCents: 12000, currencyCode: 'USD' };
+        return parsePaymentInput({ ...DEFAULT_PAYMENT_INPUT, ...input }, invoice, '2027-01-05');
     }
 
     it('uses the total and the default date for a full payment', () => {

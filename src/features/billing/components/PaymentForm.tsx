@@ -24,10 +24,7 @@ export function PaymentForm({ invoice, onSaved }: PaymentFormProps): ReactNode {
     const initialInput = toPaymentInput(invoice);
     const [input, setInput] = useState(initialInput);
     const [isSubmitted, setIsSubmitted] = useState(false);
-    const { payment, error } = parsePaymentInput(input, {
-        totalCents: invoice.totalCents,
-        defaultDate,
-    });
+    const { payment, error } = parsePaymentInput(input, invoice, defaultDate);
     useUnsavedInput(input.amountText !== initialInput.amountText);
 
     const saveMutation = useDataMutation(

@@ -55,10 +55,11 @@ export function useInvoiceEditor(
     const { totalCents } = calculateTotals(content.lines, data.settings.tax);
     const latestVisitDate = form.visits.at(-1)?.date ?? today;
     const defaultPaymentDate = latestVisitDate < today ? latestVisitDate : today;
-    const { payment, error: paymentError } = parsePaymentInput(form.payment, {
-        totalCents,
-        defaultDate: defaultPaymentDate,
-    });
+    const { payment, error: paymentError } = parsePaymentInput(
+        form.payment,
+        { totalCents, currencyCode: data.settings.currencyCode },
+        defaultPaymentDate,
+    );
     const hasEmptyVisit = form.visits.some(({ lines }) => lines.length === 0);
     const formError =
         findDraftError(content) ?? (hasEmptyVisit ? t('errors.emptyVisit') : paymentError);

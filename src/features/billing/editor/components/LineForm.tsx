@@ -18,6 +18,7 @@ import { SavedServiceChips } from './SavedServiceChips';
 
 interface LineFormProps {
     invoice: Pick<InvoiceForm, 'kind' | 'icd10'>;
+    currencyCode: string;
     /** Undefined for a new line. */
     line?: VisitLine;
     savedServices: readonly BillingService[];
@@ -28,6 +29,7 @@ interface LineFormProps {
 /** The content of a Sheet. */
 export function LineForm({
     invoice,
+    currencyCode,
     line,
     savedServices,
     onSubmit,
@@ -36,7 +38,7 @@ export function LineForm({
     const { t } = useTranslation('billing', { keyPrefix: 'line' });
     const [savesService, setSavesService] = useState(false);
     const form = useForm({
-        resolver: zodResolver(createLineFormSchema(invoice)),
+        resolver: zodResolver(createLineFormSchema(invoice, currencyCode)),
         defaultValues: {
             ...toServiceFormValues(line),
             modifiers: line?.modifiers.join(' ') ?? '',

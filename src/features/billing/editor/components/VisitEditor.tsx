@@ -113,6 +113,7 @@ export function VisitEditor({ data, form, visit, onChange }: VisitEditorProps): 
                 <Sheet title={dateText} onClose={() => setEditedIndex(null)}>
                     <LineForm
                         invoice={form}
+                        currencyCode={data.settings.currencyCode}
                         line={lines[editedIndex]}
                         savedServices={data.savedServices}
                         onRemove={() => applyLine(editedIndex, null)}

@@ -15,20 +15,21 @@ import {
     type BillingService,
 } from '../../billingServiceRepository';
 import { CPT_INPUT, FEE_INPUT } from '../../components/inputPresets';
-import { serviceFormSchema, toServiceFormValues } from '../../lineFormSchema';
+import { createServiceFormSchema, toServiceFormValues } from '../../lineFormSchema';
 
 interface ServiceFormProps {
     /** Undefined for a new service. */
     service?: BillingService;
+    currencyCode: string;
     onDone: () => void;
 }
 
 /** The content of a Sheet. */
-export function ServiceForm({ service, onDone }: ServiceFormProps): ReactNode {
+export function ServiceForm({ service, currencyCode, onDone }: ServiceFormProps): ReactNode {
     const { t } = useTranslation(['billing', 'common']);
     const confirmAction = useDestructiveConfirmation();
     const form = useForm({
-        resolver: zodResolver(serviceFormSchema),
+        resolver: zodResolver(createServiceFormSchema(currencyCode)),
         defaultValues: toServiceFormValues(service),
     });
     useUnsavedInput(form.formState.isDirty);
