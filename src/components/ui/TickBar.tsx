@@ -1,11 +1,11 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { interpolateColor } from 'react-native-reanimated';
+import { memo, useId, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { radii } from '../../../designs/tokens';
+import type { Size } from '../../utils/geometry';
+import { MeasuredView } from './MeasuredView';
+import { layoutTickBar, TICK_WIDTH } from './tickBarLayout';
 import { useTheme } from './useTheme';
-
-const TICK_COUNT = 31;
 
 interface TickBarProps {
     /** From 0 to 1. Null fills no tick; 0 fills the first. */
@@ -13,27 +13,38 @@ interface TickBarProps {
     height?: number;
 }
 
+function Ticks({ fraction, size }: { fraction: number | null; size: Size }): ReactNode {
+    const { colors, gradients } = useTheme();
+    const gradientId = useId();
+    const { filledPath, emptyPath } = layoutTickBar(fraction, size);
+    return (
+        <Svg {...size} strokeWidth={TICK_WIDTH} strokeLinecap="round">
+            <Defs>
+                <LinearGradient
+                    id={gradientId}
+                    gradientUnits="userSpaceOnUse"
+                    x1={0}
+                    x2={size.width / 2}
+                >
+                    <Stop offset={0} stopColor={gradients.meter[0]} />
+                    <Stop offset={1} stopColor={gradients.meter[1]} />
+                </LinearGradient>
+            </Defs>
+            <Path d={filledPath} stroke={`url(#${gradientId})`} />
+            <Path d={emptyPath} stroke={colors.track} />
+        </Svg>
+    );
+}
+
 /** A decorative tick meter that fills the width of its parent. */
 export const TickBar = memo(function TickBar({ fraction, height = 14 }: TickBarProps): ReactNode {
-    const { colors, gradients } = useTheme();
-    const lastFilledIndex = fraction === null ? -1 : Math.round(fraction * (TICK_COUNT - 1));
-
-    function getTickColor(index: number): string {
-        return index > lastFilledIndex
-            ? colors.track
-            : interpolateColor(index, [0, TICK_COUNT / 2], [...gradients.meter]);
-    }
-
     return (
-        <View aria-hidden style={[styles.bar, { height }]}>
-            {Array.from({ length: TICK_COUNT }, (_, index) => (
-                <View key={index} style={[styles.tick, { backgroundColor: getTickColor(index) }]} />
-            ))}
-        </View>
+        <MeasuredView aria-hidden style={[styles.bar, { height }]}>
+            {(size) => <Ticks fraction={fraction} size={size} />}
+        </MeasuredView>
     );
 });
 
 const styles = StyleSheet.create({
-    bar: { width: '100%', flexShrink: 1, flexDirection: 'row', justifyContent: 'space-between' },
-    tick: { width: 3, borderRadius: radii.full },
+    bar: { width: '100%', flexShrink: 1, pointerEvents: 'none' },
 });
