@@ -9,6 +9,7 @@ export const layout = {
     touchTarget: 48,
     buttonHeight: 54,
     compactControlHeight: 40,
+    compactBreakpoint: 360,
     tabletBreakpoint: 768,
     formMaxWidth: 640,
     contentMaxWidth: 820,

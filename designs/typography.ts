@@ -11,6 +11,8 @@ const { regular, medium, semibold, bold, serifItalic } = fontFamilies;
 export const textStyles = {
     headline: { fontFamily: bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
     headlineEmphasis: { fontFamily: serifItalic, fontSize: 34, letterSpacing: -0.2 },
+    compactHeadline: { fontFamily: bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
+    compactHeadlineEmphasis: { fontFamily: serifItalic, fontSize: 26, letterSpacing: -0.2 },
     number: { fontFamily: medium, fontSize: 30, lineHeight: 34, letterSpacing: -0.6 },
     heading: { fontFamily: semibold, fontSize: 20, lineHeight: 26 },
     title: {
@@ -38,6 +40,6 @@ export const textStyles = {
 } as const;
 
 /** Headers, footers and toolbars do not scroll, so larger text there would displace the content. */
-export const maxFontScales = { content: 2, pinned: 1.3 } as const;
+export const maxFontScales = { content: 2, plot: 1.5, pinned: 1.3 } as const;
 
 export type TextVariant = keyof typeof textStyles;

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
 import { LargeHeader } from '../../src/components/ui/LargeHeader';
 import { findNextAppointment } from '../../src/features/schedule/appointmentRepository';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
 import { useDateFormatter } from '../../src/hooks/useDateFormatter';
 import { calculateAge } from '../../src/utils/dates';
-import { capitalizeText, joinDetails } from '../../src/utils/text';
+import { capitalizeText, joinDetails, preventLineBreaks } from '../../src/utils/text';
 import type { ClientProps } from '../navigation/appArea';
 
 export function ClientHeadline({
@@ -28,7 +29,7 @@ export function ClientHeadline({
             t('file.nextVisit', {
                 date: formatter.formatCompactDate(nextAppointment.start, today),
             }),
-    ];
+    ].map((part) => part && preventLineBreaks(part));
 
     return (
         <LargeHeader

@@ -41,7 +41,11 @@ export function AuthenticationScreen({
     }
     return (
         <Screen gradient="corner" width="full" header={onBack && <ScreenHeader onBack={onBack} />}>
-            <Column justify="center" gap="xxl" style={styles.content}>
+            <Column
+                justify="center"
+                gap="xxl"
+                style={[styles.content, !onBack && styles.withoutHeader]}
+            >
                 <Column gap="xs">
                     <Wordmark />
                     <Typography color="textSecondary" align="center">
@@ -71,4 +75,7 @@ export function AuthenticationScreen({
     );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: spacing.lg } });
+const styles = StyleSheet.create({
+    content: { flexGrow: 1 },
+    withoutHeader: { paddingTop: spacing.lg },
+});

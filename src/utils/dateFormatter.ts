@@ -63,7 +63,8 @@ function createDateFormatter(locale: DeviceLocale): DateFormatter {
             // utcOffset() shifts through local time and is off by an hour near a DST change.
             const localTime = dayjs.utc(value).add(utcOffsetMinutes, 'minute');
             const offset = dayjs.utc(value).utcOffset(utcOffsetMinutes).format('Z');
-            return `${localTime.format(dateTimeFormat)} (UTC${offset})`;
+            // A line can break after a hyphen, but not after a minus sign.
+            return `${localTime.format(dateTimeFormat)} (UTC${offset.replace('-', '−')})`;
         },
     };
 }

@@ -6,6 +6,10 @@ export function joinDetails(details: readonly (string | false | 0 | null | undef
     return details.filter(Boolean).join(' · ');
 }
 
+export function preventLineBreaks(text: string): string {
+    return text.replaceAll(' ', '\u00a0');
+}
+
 /** `maxLength` is in code points and excludes the ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
     const codePoints = [...text];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { spacing } from '../../../designs/tokens';
+import { layout, spacing } from '../../../designs/tokens';
 import { Typography, type TypographyProps } from './Typography';
 
 const MAX_HEADLINE_FONT_SCALE = 1.2;
@@ -13,16 +13,21 @@ interface HeadlineProps extends Pick<TypographyProps, 'align' | 'numberOfLines'>
 }
 
 export function Headline({ text, emphasis, ...textProps }: HeadlineProps): ReactNode {
+    const isCompact = useWindowDimensions().width < layout.compactBreakpoint;
+    const variant = isCompact ? 'compactHeadline' : 'headline';
     return (
         <Typography
             role="heading"
-            variant="headline"
+            variant={variant}
             maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
             {...textProps}
             style={styles.headline}
         >
             {text && emphasis ? `${text} ` : text}
-            <Typography variant="headlineEmphasis" maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}>
+            <Typography
+                variant={`${variant}Emphasis`}
+                maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            >
                 {emphasis}
             </Typography>
         </Typography>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { ColorName } from '../../../designs/theme';
 import { iconSizes } from '../../../designs/tokens';
+import { maxFontScales } from '../../../designs/typography';
 import { useTheme } from './useTheme';
 
 export type IconName = IoniconsIconName;
@@ -16,5 +17,14 @@ interface IconProps {
 /** Decorative: the enclosing control carries the accessibility label. */
 export function Icon({ name, size = 'md', color = 'text' }: IconProps): ReactNode {
     const { colors } = useTheme();
-    return <Ionicons aria-hidden name={name} size={iconSizes[size]} color={colors[color]} />;
+    return (
+        <Ionicons
+            aria-hidden
+            name={name}
+            size={iconSizes[size]}
+            color={colors[color]}
+            allowFontScaling
+            maxFontSizeMultiplier={maxFontScales.pinned}
+        />
+    );
 }

@@ -2,6 +2,7 @@ import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../../designs/tokens';
+import { maxFontScales } from '../../../designs/typography';
 import { Column } from './Flex';
 import { SearchField } from './SearchField';
 
@@ -12,7 +13,7 @@ export function SheetSearchField({
 }: PropsWithChildren<ComponentProps<typeof SearchField>>): ReactNode {
     return (
         <Column gap="sm" style={styles.container}>
-            <SearchField {...fieldProps} />
+            <SearchField maxFontSizeMultiplier={maxFontScales.pinned} {...fieldProps} />
             {children}
         </Column>
     );

@@ -87,7 +87,7 @@ export function SignaturePad({
                     accessible
                     role="img"
                     aria-label={accessibilityLabel}
-                    accessibilityHint={t('signatureHint')}
+                    accessibilityHint={t('signatureScreenReaderHint')}
                     onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
                     style={[boxStyles.box, styles.pad, error !== undefined && boxStyles.invalid]}
                 >

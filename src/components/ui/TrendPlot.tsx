@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
-import { fontFamilies } from '../../../designs/typography';
+import { fontFamilies, maxFontScales } from '../../../designs/typography';
 import type { Point, Size } from '../../utils/geometry';
 import { Column, Row } from './Flex';
+import { useFontScale } from './fontScale';
 import { MeasuredView } from './MeasuredView';
 import {
     getSeriesStyle,
@@ -73,11 +74,26 @@ function LegendItem({
     );
 }
 
-function PlotArea({ data, size }: { data: TrendPlotData; size: Size }): ReactNode {
+interface PlotAreaProps {
+    data: TrendPlotData;
+    size: Size;
+    /** Magnifies the labels, lines and markers. */
+    scale: number;
+}
+
+function PlotArea({ data, size, scale }: PlotAreaProps): ReactNode {
     const { colors } = useTheme();
-    const { series, gridPath, stemPath, tickLabels } = layoutTrendPlot(data, size);
+    const width = size.width / scale;
+    const height = size.height / scale;
+    const { series, gridPath, stemPath, tickLabels } = layoutTrendPlot(data, { width, height });
     return (
-        <Svg {...size} fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Svg
+            {...size}
+            viewBox={`0 0 ${width} ${height}`}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+        >
             <Path d={gridPath} stroke={colors.track} strokeWidth={1.5} strokeDasharray="0.1 5" />
             <Path d={stemPath} stroke={colors.fieldBorder} strokeWidth={1.25} />
             {tickLabels.map(({ x, y, text, anchor }, index) => (
@@ -112,6 +128,8 @@ function PlotArea({ data, size }: { data: TrendPlotData; size: Size }): ReactNod
 
 /** A plot under a row with `yAxisLabel` and the legend. It fills the width of a Card. */
 export function TrendPlot({ data, height = 110, formatValue = String }: TrendPlotProps): ReactNode {
+    // SVG text ignores the system's text size.
+    const scale = Math.min(useFontScale(), maxFontScales.plot);
     return (
         <Column accessible role="img" aria-label={describePlot(data, formatValue)} gap="xs">
             <Row justify="space-between" gap="sm" wraps>
@@ -131,8 +149,8 @@ export function TrendPlot({ data, height = 110, formatValue = String }: TrendPlo
                     )}
                 </Row>
             </Row>
-            <MeasuredView style={{ height }}>
-                {(size) => <PlotArea data={data} size={size} />}
+            <MeasuredView style={{ height: height * scale }}>
+                {(size) => <PlotArea data={data} size={size} scale={scale} />}
             </MeasuredView>
         </Column>
     );

@@ -26,6 +26,7 @@ export const common = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     signatureHint: 'Sign with a finger or stylus.',
+    signatureScreenReaderHint: 'Double-tap and hold, then draw your signature.',
     undo: 'Undo',
     progress: 'Progress',
     stepCount: '{{stepNumber}} of {{stepCount}}',

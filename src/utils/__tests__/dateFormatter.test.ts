@@ -27,7 +27,7 @@ it.each([
 });
 
 it.each([
-    [-480, 'Jan 11, 2027, 6:30 PM (UTC-08:00)'],
+    [-480, 'Jan 11, 2027, 6:30 PM (UTC−08:00)'],
     [0, 'Jan 12, 2027, 2:30 AM (UTC+00:00)'],
     [345, 'Jan 12, 2027, 8:15 AM (UTC+05:45)'],
 ])('formats an instant at an offset of %d minutes', (offsetMinutes, expectedText) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -18,6 +18,17 @@ interface PasscodeKeypadProps {
     onBiometricsPress?: () => void;
     areDigitsDisabled?: boolean;
 }
+
+const DigitKeyContent = memo(function DigitKeyContent({ digit }: { digit: string }): ReactNode {
+    return (
+        <>
+            <RaisedSurface />
+            <Typography variant="number" maxFontSizeMultiplier={1.2}>
+                {digit}
+            </Typography>
+        </>
+    );
+});
 
 export function PasscodeKeypad({
     digits,
@@ -42,10 +53,7 @@ export function PasscodeKeypad({
                 }}
                 style={keyStyle}
             >
-                <RaisedSurface />
-                <Typography variant="number" maxFontSizeMultiplier={1.2}>
-                    {digit}
-                </Typography>
+                <DigitKeyContent digit={digit} />
             </Touchable>
         );
     }

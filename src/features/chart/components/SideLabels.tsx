@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { radii, spacing } from '../../../../designs/tokens';
+import { maxFontScales } from '../../../../designs/typography';
 import { Row } from '../../../components/ui/Flex';
 import { Typography } from '../../../components/ui/Typography';
 import { createStyleHook } from '../../../components/ui/useTheme';
@@ -12,7 +13,13 @@ export function SideLabels({ surface }: { surface: ChartSurface }): ReactNode {
     return (
         <Row justify="space-between" style={styles.row}>
             {surface.sideLabels?.map((label) => (
-                <Typography key={label} variant="label" color="textSecondary" style={styles.label}>
+                <Typography
+                    key={label}
+                    variant="label"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={maxFontScales.pinned}
+                    style={styles.label}
+                >
                     {label}
                 </Typography>
             ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { FieldError, useFieldBoxStyles } from '../../../components/ui/FieldFrame';
 import { Column, Row } from '../../../components/ui/Flex';
+import { useIsLargeText } from '../../../components/ui/fontScale';
 import { Typography } from '../../../components/ui/Typography';
 import type { Answer } from '../formResponse';
 import type { Question } from '../formTemplate';
@@ -25,6 +26,12 @@ export const QuestionCard = memo(function QuestionCard({
     const { t } = useTranslation('kiosk', { keyPrefix: 'questions' });
     const boxStyles = useFieldBoxStyles();
     const AnswerInput = ANSWER_INPUTS[question.type];
+    const isLargeText = useIsLargeText();
+    const optionalLabel = !question.isRequired && (
+        <Typography variant="footnote" color="textSecondary">
+            {t('optional')}
+        </Typography>
+    );
     return (
         <Card gap="md" style={error !== undefined && boxStyles.invalid}>
             <Row align="baseline" gap="sm">
@@ -37,12 +44,9 @@ export const QuestionCard = memo(function QuestionCard({
                             {t('multipleChoiceHint')}
                         </Typography>
                     )}
+                    {isLargeText && optionalLabel}
                 </Column>
-                {!question.isRequired && (
-                    <Typography variant="footnote" color="textSecondary">
-                        {t('optional')}
-                    </Typography>
-                )}
+                {!isLargeText && optionalLabel}
             </Row>
             <AnswerInput
                 question={question}

@@ -53,7 +53,7 @@ describe('the clinical layout', () => {
         const { text } = await printNote(await createSignedNote(context, clientId));
 
         expect(text).toMatch(
-            /Electronically signed by Dana Whitfield, LMT Jan 12, 2027, 10:18 \(UTC[+-]\d\d:\d\d\)/,
+            /Electronically signed by Dana Whitfield, LMT Jan 12, 2027, 10:18 \(UTC[+−]\d\d:\d\d\)/,
         );
     });
 

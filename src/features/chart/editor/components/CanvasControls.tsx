@@ -3,11 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { layout, spacing } from '../../../../../designs/tokens';
 import { Column, Row } from '../../../../components/ui/Flex';
+import { MeasuredView } from '../../../../components/ui/MeasuredView';
 import { Typography } from '../../../../components/ui/Typography';
 import type { ChartSurface } from '../../chartSurface';
 import { SideLabels } from '../../components/SideLabels';
 
 export const IMAGE_HEADER_HEIGHT = layout.touchTarget + 2 * spacing.sm;
+const MIN_TITLE_WIDTH = 64;
 const COLUMN_TOP = spacing.xxl + spacing.sm;
 
 interface CanvasControlsProps {
@@ -26,9 +28,15 @@ export function CanvasControls({
         return (
             <Row gap="sm" style={styles.imageHeader}>
                 {leadingButtons}
-                <Typography variant="captionStrong" numberOfLines={1} style={styles.title}>
-                    {surface.title}
-                </Typography>
+                <MeasuredView style={styles.title}>
+                    {({ width }) =>
+                        width >= MIN_TITLE_WIDTH && (
+                            <Typography variant="captionStrong" numberOfLines={1}>
+                                {surface.title}
+                            </Typography>
+                        )
+                    }
+                </MeasuredView>
                 {trailingButtons}
             </Row>
         );
@@ -48,7 +56,7 @@ export function CanvasControls({
 
 const styles = StyleSheet.create({
     imageHeader: { height: IMAGE_HEADER_HEIGHT, paddingHorizontal: spacing.sm },
-    title: { flex: 1 },
+    title: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
     leadingColumn: { position: 'absolute', top: COLUMN_TOP, left: spacing.sm },
     trailingColumn: { position: 'absolute', top: COLUMN_TOP, right: spacing.sm },
 });
