@@ -1,29 +1,37 @@
-import type { TextItem } from 'pdfjs-dist/types/src/display/api';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { MessageChannel, Worker } from 'node:worker_threads';
 
-type Pdfjs = typeof import('pdfjs-dist');
-
-/** PDF.js is an ES module, which only Node's own loader can evaluate. */
-function loadPdfjs(): Pdfjs {
-    const requireModule = process.getBuiltinModule('module').createRequire(__filename);
-    requireModule('pdfjs-dist/legacy/build/pdf.worker.mjs');
-    return requireModule('pdfjs-dist/legacy/build/pdf.mjs');
+interface PdfPage {
+    text: string;
+    width: number;
+    height: number;
+    /** The affine matrix from PDF coordinates to the displayed page. */
+    transform: [number, number, number, number, number, number];
+    annotations: object[];
 }
 
-/** Opens `bytes` in PDF.js, which shares no code with the library that writes the app's PDFs. */
-export function openPdf(bytes: Uint8Array, password?: string) {
-    const { getDocument, VerbosityLevel } = loadPdfjs();
-    const data = new Uint8Array(bytes);
-    return getDocument({ data, password, verbosity: VerbosityLevel.ERRORS }).promise;
+/** PDF.js replaces built-ins such as JSON.stringify with slow polyfills, so it has its own thread. */
+let worker: Worker | undefined;
+
+/** Reads `bytes` with PDF.js, which shares no code with the library that writes the app's PDFs. */
+export async function readPdfPages(bytes: Uint8Array, password?: string): Promise<PdfPage[]> {
+    worker ??= new Worker(join(__dirname, 'pdfReaderWorker.mjs'));
+    worker.unref();
+    const { port1: localPort, port2: responsePort } = new MessageChannel();
+    worker.postMessage({ data: new Uint8Array(bytes), password, responsePort }, [responsePort]);
+    const [{ pages, errorMessage }] = await once(localPort, 'message');
+    localPort.close();
+    if (errorMessage !== undefined) {
+        throw new Error(errorMessage);
+    }
+    return pages;
+}
+
+export function toDisplayedPoint({ transform: [a, b, c, d, e, f] }: PdfPage, x: number, y: number) {
+    return [a * x + c * y + e, b * x + d * y + f];
 }
 
 export async function readPageTexts(bytes: Uint8Array, password?: string) {
-    const document = await openPdf(bytes, password);
-    const pageTexts: string[] = [];
-    for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-        const { items } = await (await document.getPage(pageNumber)).getTextContent();
-        const fragments = (items as TextItem[]).map(({ str, hasEOL }) => str + (hasEOL ? ' ' : ''));
-        pageTexts.push(fragments.join('').replace(/\s+/g, ' '));
-    }
-    await document.destroy();
-    return pageTexts;
+    return (await readPdfPages(bytes, password)).map(({ text }) => text);
 }

@@ -15,7 +15,7 @@ import {
 import { createClientContext } from '../../test/factories/clients';
 import { createSignedNote } from '../../test/factories/notes';
 import { completeProfileSteps } from '../../test/firstRunActions';
-import { openPdf } from '../../test/pdfReader';
+import { readPdfPages } from '../../test/pdfReader';
 import { launchApp, renderUnlockedApp, TEST_PASSCODE } from '../../test/renderApp';
 import {
     enterPasscode,
@@ -98,8 +98,8 @@ it('acceptance 9: a full record with a password opens only with that password', 
     const { sharedFiles } = context.services.shareSheet;
     await waitFor(() => expect(sharedFiles).toHaveLength(1));
     const { bytes } = sharedFiles[0]!;
-    await expect(openPdf(bytes)).rejects.toMatchObject({ name: 'PasswordException' });
-    expect((await openPdf(bytes, 'harbour-2027')).numPages).toBe(2);
+    await expect(readPdfPages(bytes)).rejects.toThrow('PasswordException');
+    expect(await readPdfPages(bytes, 'harbour-2027')).toHaveLength(2);
 });
 
 it('acceptance 10: restores a deleted client with the right password', async () => {

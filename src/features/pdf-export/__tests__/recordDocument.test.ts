@@ -10,7 +10,7 @@ import { createSignedResponse, TEST_ANSWERS } from '../../../../test/factories/f
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { buildPsfsContent, createTestMeasure } from '../../../../test/factories/measures';
 import { createSignedNote, createTestAddendum } from '../../../../test/factories/notes';
-import { openPdf, readPageTexts } from '../../../../test/pdfReader';
+import { readPageTexts, readPdfPages, toDisplayedPoint } from '../../../../test/pdfReader';
 import { addDays } from '../../../utils/dates';
 import { getStoredFileUri } from '../../file-storage/storedFiles';
 import { markFlagReviewed } from '../../forms/reviewRepository';
@@ -164,11 +164,10 @@ describe('attachments', () => {
         const bytes = await buildReferralPdf({ rotations: [angle] });
         await createTestPdf(context, { clientId, bytes });
 
-        const page = await (await openPdf((await printRecord()).bytes)).getPage(2);
+        const pages = await readPdfPages((await printRecord()).bytes);
 
-        const viewport = page.getViewport({ scale: 1 });
-        expect(viewport).toMatchObject({ width: 612, height: 660 });
-        expect(viewport.convertToViewportPoint(306, 306)).toEqual([306, 306]);
+        expect(pages[1]).toMatchObject({ width: 612, height: 660 });
+        expect(toDisplayedPoint(pages[1]!, 306, 306)).toEqual([306, 306]);
     });
 });
 
