@@ -60,9 +60,12 @@ export function TodaySections(overview: TodayOverview): ReactNode {
     const { t } = useTranslation('today');
     const isTablet = useIsTablet();
     const columnFlex = isTablet ? 1 : undefined;
+    // A full day's visits would push the reminder off the screen.
+    const isBackupReminderFirst = overview.nextVisit === null;
     return (
         <Column gap="md" style={isTablet && styles.twoColumns}>
             <Column gap="md" flex={columnFlex}>
+                {isBackupReminderFirst && <BackupReminder />}
                 <ReminderBanner />
                 <VisitSections {...overview} />
                 <TruncatedSection listName="drafts" page={overview.drafts} ItemRow={DraftRow} />
@@ -73,7 +76,7 @@ export function TodaySections(overview: TodayOverview): ReactNode {
                 />
             </Column>
             <Column gap="md" flex={columnFlex}>
-                <BackupReminder />
+                {!isBackupReminderFirst && <BackupReminder />}
                 <FormsToReview />
                 <TruncatedSection
                     listName="visitsWithoutNote"
