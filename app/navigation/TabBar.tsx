@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,29 @@ const TAB_ICONS = {
     Search: 'search',
     Settings: 'settings',
 } as const;
+
+interface TabContentProps {
+    name: MainTabName;
+    isSelected: boolean;
+}
+
+const TabContent = memo(function TabContent({ name, isSelected }: TabContentProps): ReactNode {
+    const { t } = useTranslation();
+    const color = isSelected ? 'accentText' : 'textSecondary';
+    const icon = TAB_ICONS[name];
+    return (
+        <>
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="lg" />
+            <Typography
+                variant={isSelected ? 'footnoteStrong' : 'footnote'}
+                color={color}
+                maxFontSizeMultiplier={1.2}
+            >
+                {t(`tabs.${name}`)}
+            </Typography>
+        </>
+    );
+});
 
 interface TabBarProps {
     orientation: 'horizontal' | 'vertical';
@@ -41,34 +64,18 @@ export function TabBar({ orientation, selectedIndex, onSelect }: TabBarProps): R
 
     return (
         <View role="tablist" style={[styles[orientation], insetStyle]}>
-            {tabs.map(({ name }, index) => {
-                const isSelected = index === selectedIndex;
-                const color = isSelected ? 'accentText' : 'textSecondary';
-                const icon = TAB_ICONS[name];
-                return (
-                    <Touchable
-                        key={name}
-                        role="tab"
-                        aria-label={t(`tabs.${name}`)}
-                        aria-selected={isSelected}
-                        onPress={() => onSelect(name)}
-                        style={[styles.tab, isHorizontal && styles.horizontalTab]}
-                    >
-                        <Icon
-                            name={isSelected ? icon : `${icon}-outline`}
-                            color={color}
-                            size="lg"
-                        />
-                        <Typography
-                            variant={isSelected ? 'footnoteStrong' : 'footnote'}
-                            color={color}
-                            maxFontSizeMultiplier={1.2}
-                        >
-                            {t(`tabs.${name}`)}
-                        </Typography>
-                    </Touchable>
-                );
-            })}
+            {tabs.map(({ name }, index) => (
+                <Touchable
+                    key={name}
+                    role="tab"
+                    aria-label={t(`tabs.${name}`)}
+                    aria-selected={index === selectedIndex}
+                    onPress={() => onSelect(name)}
+                    style={[styles.tab, isHorizontal && styles.horizontalTab]}
+                >
+                    <TabContent name={name} isSelected={index === selectedIndex} />
+                </Touchable>
+            ))}
         </View>
     );
 }

@@ -11,10 +11,18 @@ const MIN_TEXT_CONTRAST = 4.5;
 const MIN_GRAPHIC_CONTRAST = 3;
 
 const TEXT_SURFACES = {
-    text: ['background', 'card', 'chip', 'chartFill', 'accentSurface'],
+    text: [
+        'background',
+        'card',
+        'chip',
+        'chartFill',
+        'accentSurface',
+        'successSurface',
+        'dangerSurface',
+    ],
     textSecondary: ['background', 'card', 'chip', 'accentSurface'],
     placeholderText: ['card'],
-    accentText: ['background', 'card', 'accentSurface'],
+    accentText: ['background', 'card', 'accentSurface', 'successSurface', 'dangerSurface'],
     dangerText: ['background', 'card', 'dangerSurface'],
     successText: ['background', 'card', 'successSurface'],
     warningText: ['card', 'warningSurface'],

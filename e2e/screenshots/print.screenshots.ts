@@ -9,7 +9,7 @@ test('printing a record', async ({ app, page }) => {
 
     await app.pressControl('radio', 'Date range');
     await app.captureScreenshots('print-date-range');
-    await app.pressButton('2027');
+    await app.pressControl('radio', '2027');
     await expect(app.getText('There are no notes in these dates.')).toBeVisible();
     await app.captureScreenshots('print-empty-range');
 

@@ -52,6 +52,7 @@ export function Button({
     const color = LABEL_COLORS[variant];
     const textSize = isCompact ? 'caption' : 'body';
     const textWeight = variant === 'link' || variant === 'dangerLink' ? 'Strong' : 'Medium';
+    const iconElement = icon && <Icon name={icon} color={color} size={isCompact ? 'sm' : 'md'} />;
 
     return (
         <Touchable
@@ -67,12 +68,13 @@ export function Button({
                 style={[styles.pill, isCompact && styles.compactPill, styles[variant]]}
             >
                 {variant === 'raised' && <RaisedSurface />}
-                {isLoading && (
-                    <Delayed>
+                {isLoading ? (
+                    <Delayed fallback={iconElement}>
                         <ActivityIndicator aria-hidden color={colors[color]} />
                     </Delayed>
+                ) : (
+                    iconElement
                 )}
-                {icon && <Icon name={icon} color={color} size={isCompact ? 'sm' : 'md'} />}
                 <Typography variant={`${textSize}${textWeight}`} color={color} align="center">
                     {label}
                 </Typography>

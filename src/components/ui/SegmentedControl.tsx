@@ -28,7 +28,7 @@ export function SegmentedControl<Value>({
                 const isSelected = option.value === value;
                 return (
                     <Touchable
-                        key={String(option.value)}
+                        key={option.label}
                         role="radio"
                         aria-label={option.label}
                         aria-checked={isSelected}

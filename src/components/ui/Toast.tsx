@@ -42,7 +42,14 @@ export function Toast({ options, onDismiss }: ToastProps): ReactNode {
 
     return (
         <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-            <View testID="toast" style={[styles.toast, !action && styles.inert]}>
+            <View
+                testID="toast"
+                style={[
+                    styles.toast,
+                    isError ? styles.error : styles.success,
+                    !action && styles.inert,
+                ]}
+            >
                 <Icon
                     name={isError ? 'alert-circle' : 'checkmark-circle'}
                     color={isError ? 'dangerText' : 'successText'}
@@ -85,10 +92,10 @@ const useStyles = createStyleHook(({ colors, shadows }) => ({
         paddingHorizontal: spacing.lg,
         borderRadius: radii.lg,
         borderWidth: 1,
-        borderColor: colors.track,
-        backgroundColor: colors.chartFill,
         boxShadow: shadows.button,
     },
+    success: { borderColor: colors.successText, backgroundColor: colors.successSurface },
+    error: { borderColor: colors.dangerText, backgroundColor: colors.dangerSurface },
     inert: { pointerEvents: 'none' },
     message: { paddingVertical: spacing.md },
 }));

@@ -20,6 +20,6 @@ export const legal = {
     },
     licences: {
         title: 'Licences',
-        subtitle: 'Open-source software and typefaces in Thenar',
+        subtitle: 'Open-source code and typefaces',
     },
 } as const;

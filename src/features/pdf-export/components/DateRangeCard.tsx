@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { layout } from '../../../../designs/tokens';
 import { Banner } from '../../../components/ui/Banner';
 import { Card } from '../../../components/ui/Card';
-import { Chip } from '../../../components/ui/Chip';
-import { ChipGroup } from '../../../components/ui/ChipGroup';
 import { DateField } from '../../../components/ui/DateField';
 import { FieldRow } from '../../../components/ui/FieldRow';
+import type { Option } from '../../../components/ui/option';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { i18n } from '../../../i18n/i18n';
 import type { CalendarDate } from '../../../utils/dates';
@@ -23,17 +23,19 @@ interface DateRangeCardProps {
     onChange: (range: DateRange) => void;
 }
 
-function listPresets(today: CalendarDate): (DateRange & { label: string })[] {
+function listPresets(today: CalendarDate): Option<DateRange>[] {
     const currentYear = dayjs(today).year();
     return [
         ...PRESET_DAY_COUNTS.map((dayCount) => ({
             label: i18n.t('print:range.lastDays', { dayCount }),
-            ...getRecentRange(today, dayCount),
+            value: getRecentRange(today, dayCount),
         })),
         ...[currentYear, currentYear - 1].map((year) => ({
             label: String(year),
-            startDate: `${year}-01-01`,
-            endDate: year === currentYear ? today : `${year}-12-31`,
+            value: {
+                startDate: `${year}-01-01`,
+                endDate: year === currentYear ? today : `${year}-12-31`,
+            },
         })),
     ];
 }
@@ -43,6 +45,10 @@ export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps
     const { t } = useTranslation('print');
     const today = useToday();
     const { startDate, endDate } = range;
+    const presets = listPresets(today);
+    const selectedPreset = presets.find(
+        ({ value }) => value.startDate === startDate && value.endDate === endDate,
+    );
     return (
         <Card gap="md">
             <FieldRow minFieldWidth={layout.dateFieldMinWidth}>
@@ -61,16 +67,12 @@ export function DateRangeCard({ range, noteCount, onChange }: DateRangeCardProps
                     }
                 />
             </FieldRow>
-            <ChipGroup accessibilityLabel={t('range.presets')}>
-                {listPresets(today).map(({ label, ...preset }) => (
-                    <Chip
-                        key={label}
-                        label={label}
-                        isSelected={preset.startDate === startDate && preset.endDate === endDate}
-                        onPress={() => onChange(preset)}
-                    />
-                ))}
-            </ChipGroup>
+            <SegmentedControl
+                accessibilityLabel={t('range.presets')}
+                options={presets}
+                value={selectedPreset?.value ?? range}
+                onChange={onChange}
+            />
             {noteCount === 0 ? (
                 <Banner message={t('range.empty')} />
             ) : (
