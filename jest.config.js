@@ -22,6 +22,7 @@ const ESM_PACKAGES = [
 const commonConfig = {
     transformIgnorePatterns: [
         `/node_modules/(?!${ESM_PACKAGES.join('|')})`,
+        '/node_modules/.+/lib/commonjs/.+\\.js$',
         '/node_modules/react-native-reanimated/plugin/',
         '/node_modules/@react-native/babel-preset/',
     ],

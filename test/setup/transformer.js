@@ -4,11 +4,19 @@ const babelJest = require('babel-jest');
 /** The project's gesture and animation code needs the worklets Babel plugin. */
 const WORKLET_SOURCE_PATTERN = /'worklet'|Gesture\.|useAnimated|useDerivedValue/;
 
-function createSwcTransformer(parser, platform) {
-    // Expo's modules read this constant, which its Babel preset inlines.
+const TYPESCRIPT_PARSER = { syntax: 'typescript' };
+const JAVASCRIPT_PARSER = { syntax: 'ecmascript', jsx: true };
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };
+
+/** Evaluates an import on its first use, so that a test loads only part of each library. */
+const LAZY_IMPORTS = { lazy: { patterns: ['.'] } };
+
+function createSwcTransformer(platform, parser, module = {}) {
+    // Expo's modules read this constant, which its Babel preset would inline.
     const constants = { 'process.env.EXPO_OS': JSON.stringify(platform) };
     return swcJest.createTransformer({
         sourceMaps: true,
+        module,
         jsc: {
             parser,
             target: 'es2022',
@@ -26,21 +34,19 @@ function createTransformer({ platform }) {
     const babel = babelJest.createTransformer({
         caller: { name: 'metro', bundler: 'jest', platform },
     });
-    const typeScript = createSwcTransformer({ syntax: 'typescript' }, platform);
-    const javaScript = createSwcTransformer({ syntax: 'ecmascript', jsx: true }, platform);
-    const flow = createSwcTransformer(
-        { syntax: 'flow', jsx: true, components: true, enums: true },
-        platform,
-    );
+    const projectTypeScript = createSwcTransformer(platform, TYPESCRIPT_PARSER);
+    const libraryTypeScript = createSwcTransformer(platform, TYPESCRIPT_PARSER, LAZY_IMPORTS);
+    const libraryJavaScript = createSwcTransformer(platform, JAVASCRIPT_PARSER, LAZY_IMPORTS);
+    const libraryFlow = createSwcTransformer(platform, FLOW_PARSER, LAZY_IMPORTS);
 
     function selectTransformer(sourceText, sourcePath) {
-        if (!sourcePath.includes('node_modules') && WORKLET_SOURCE_PATTERN.test(sourceText)) {
-            return babel;
+        if (!sourcePath.includes('node_modules')) {
+            return WORKLET_SOURCE_PATTERN.test(sourceText) ? babel : projectTypeScript;
         }
         if (/\.tsx?$/.test(sourcePath)) {
-            return typeScript;
+            return libraryTypeScript;
         }
-        return sourceText.includes('@flow') ? flow : javaScript;
+        return sourceText.includes('@flow') ? libraryFlow : libraryJavaScript;
     }
 
     return {
