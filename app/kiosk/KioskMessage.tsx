@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { layout } from '../../designs/tokens';
 import { Column } from '../../src/components/ui/Flex';
 import { Headline } from '../../src/components/ui/Headline';
 import type { IconName } from '../../src/components/ui/Icon';
@@ -26,10 +28,14 @@ export function KioskMessage({ icon, title, emphasis, message }: KioskMessagePro
                     {practice.name}
                 </Typography>
                 <Headline text={title} emphasis={emphasis} align="center" />
-                <Typography color="textSecondary" align="center">
+                <Typography color="textSecondary" align="center" style={styles.message}>
                     {message}
                 </Typography>
             </Column>
         </Column>
     );
 }
+
+const styles = StyleSheet.create({
+    message: { maxWidth: layout.dialogMaxWidth, alignSelf: 'center' },
+});

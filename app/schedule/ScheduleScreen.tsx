@@ -93,6 +93,7 @@ export function ScheduleScreen(): ReactNode {
                     <Card style={styles.calendarPane}>
                         <VisitCalendar
                             key={getMonthRange(selectedDate).start}
+                            hasFixedHeight={false}
                             selectedDate={selectedDate}
                             onSelectDate={selectDate}
                         />

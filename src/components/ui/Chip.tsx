@@ -43,7 +43,14 @@ export function Chip({
             onLayout={onLayout}
             style={[styles.target, grows && styles.growingTarget]}
         >
-            <View style={[styles.pill, grows && styles.growingPill, isSelected && styles.selected]}>
+            <View
+                style={[
+                    styles.pill,
+                    grows && styles.growingPill,
+                    role === 'tab' && styles.tabPill,
+                    isSelected && styles.selected,
+                ]}
+            >
                 {visibleIcon && <Icon name={visibleIcon} color={color} size="sm" />}
                 <Typography variant={grows ? 'bodyMedium' : 'captionMedium'} color={color}>
                     {label}
@@ -76,5 +83,6 @@ const useStyles = createStyleHook(({ colors }) => ({
         backgroundColor: colors.chip,
     },
     growingPill: { minHeight: layout.touchTarget, paddingHorizontal: spacing.sm },
+    tabPill: { paddingHorizontal: spacing.md },
     selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 }));

@@ -28,6 +28,8 @@ interface MonthCalendarProps {
     minDate?: CalendarDate;
     maxDate?: CalendarDate;
     dotCounts?: Readonly<Record<CalendarDate, number>>;
+    /** Reserves six weeks, so that the month buttons of a Sheet stay in position. */
+    hasFixedHeight?: boolean;
 }
 
 function WeekdayRow(): ReactNode {
@@ -60,6 +62,7 @@ export function MonthCalendar({
     minDate,
     maxDate,
     dotCounts,
+    hasFixedHeight = true,
 }: MonthCalendarProps): ReactNode {
     const { t } = useTranslation();
     const { firstWeekdayIndex } = useServices().locale;
@@ -110,15 +113,15 @@ export function MonthCalendar({
                 customHeader={WeekdayRow}
                 dayComponent={({ date }) => date && renderDay(date.dateString)}
                 theme={CALENDAR_THEME}
-                style={styles.calendar}
+                style={[styles.calendar, hasFixedHeight && styles.sixWeeks]}
             />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    // The height of six weeks, so that the month buttons stay in position.
-    calendar: { minHeight: 324, paddingLeft: 0, paddingRight: 0 },
+    sixWeeks: { minHeight: 324 },
+    calendar: { paddingLeft: 0, paddingRight: 0 },
     weekdays: { paddingVertical: spacing.sm },
     weekday: { flex: 1 },
 });

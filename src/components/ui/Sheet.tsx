@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, radii, spacing } from '../../../designs/tokens';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { UnsavedInputContext, useDiscardConfirmation } from '../../hooks/useUnsavedInput';
 import { Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -66,7 +67,9 @@ export function Sheet({
     const { t } = useTranslation();
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { width } = useWindowDimensions();
+    const margin = Math.max(0, (useWindowDimensions().width - layout.formMaxWidth) / 2);
+    // Centres the sheet on the screen beside the navigation rail.
+    const railOffset = useIsTablet() ? layout.railWidth / 2 : 0;
     const [hasUnsavedInput, setHasUnsavedInput] = useState(false);
     const runAfterConfirmation = useDiscardConfirmation(hasUnsavedInput);
 
@@ -108,7 +111,7 @@ export function Sheet({
                 snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
                 topInset={insets.top + spacing.xl}
                 onClose={onClose}
-                style={{ marginHorizontal: Math.max(0, (width - layout.formMaxWidth) / 2) }}
+                style={{ marginLeft: margin + railOffset, marginRight: margin - railOffset }}
             >
                 {isFullHeight ? content : <SheetScrollView>{content}</SheetScrollView>}
             </BottomSheet>

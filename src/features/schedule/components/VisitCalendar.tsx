@@ -9,10 +9,15 @@ import { countVisitsByDate } from '../visitRepository';
 interface VisitCalendarProps {
     selectedDate: CalendarDate;
     onSelectDate: (date: CalendarDate) => void;
+    hasFixedHeight?: boolean;
 }
 
 /** A month calendar with a dot for each visit. It opens on the month of `selectedDate`. */
-export function VisitCalendar({ selectedDate, onSelectDate }: VisitCalendarProps): ReactNode {
+export function VisitCalendar({
+    selectedDate,
+    onSelectDate,
+    hasFixedHeight,
+}: VisitCalendarProps): ReactNode {
     const [month, setMonth] = useState(selectedDate);
     const range = getMonthRange(month);
     const { data: visitCounts } = useDataQuery(['visitCounts', range], (context) =>
@@ -20,6 +25,7 @@ export function VisitCalendar({ selectedDate, onSelectDate }: VisitCalendarProps
     );
     return (
         <MonthCalendar
+            hasFixedHeight={hasFixedHeight}
             month={month}
             onMonthChange={setMonth}
             selectedDate={selectedDate}
