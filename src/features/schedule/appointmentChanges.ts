@@ -1,10 +1,18 @@
-import type { DataContext } from '../../database/dataContext';
+import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { getTimestamp } from '../../utils/dates';
 import type { AppointmentStatus, NewAppointment } from './appointment';
-import { deleteAppointment, getAppointment, updateAppointment } from './appointmentRepository';
+import {
+    deleteAppointment,
+    getAppointment,
+    unlinkDraftsOnOtherDates,
+    updateAppointment,
+} from './appointmentRepository';
 import { deleteCalendarEvents, syncCalendarEvent, type CalendarSyncResult } from './calendarExport';
 
-/** Moving an appointment to a future time books it again, whatever its status was. */
+/**
+ * Moving an appointment to a future time books it again, whatever its status was. Moving it to
+ * another date unlinks its draft, so that the visit is not documented under the previous date.
+ */
 export async function rescheduleAppointment(
     context: DataContext,
     appointmentId: string,
@@ -15,7 +23,16 @@ export async function rescheduleAppointment(
         start !== previousAppointment.start && start > getTimestamp(context.services.clock);
     const status = isMovedToFuture ? 'booked' : previousAppointment.status;
     const changes = { start, durationMin, reminderMin, status };
-    return syncCalendarEvent(context, await updateAppointment(context, appointmentId, changes));
+    const appointment = await runInTransaction(context, async (transactionContext) => {
+        const movedAppointment = await updateAppointment(
+            transactionContext,
+            appointmentId,
+            changes,
+        );
+        await unlinkDraftsOnOtherDates(transactionContext, movedAppointment);
+        return movedAppointment;
+    });
+    return syncCalendarEvent(context, appointment);
 }
 
 export async function changeAppointmentStatus(

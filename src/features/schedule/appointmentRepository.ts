@@ -2,7 +2,7 @@ import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
 import type { Database } from '../../database/schema';
 import type { AuditEventType } from '../../database/tables/core';
-import { getTimestamp } from '../../utils/dates';
+import { getTimestamp, toCalendarDate } from '../../utils/dates';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import type { Appointment, AppointmentStatus, Booking, NewAppointment } from './appointment';
 import { listWeeklyStarts } from './scheduleDates';
@@ -117,6 +117,20 @@ export function updateAppointment(
             .returningAll()
             .executeTakeFirstOrThrow(),
     );
+}
+
+/** Clears `appointmentId` in each draft whose `visitDate` is not the date of `start`. */
+export async function unlinkDraftsOnOtherDates(
+    { database }: DataContext,
+    { id, start }: Appointment,
+): Promise<void> {
+    await database
+        .updateTable('note')
+        .set({ appointmentId: null })
+        .where('appointmentId', '=', id)
+        .where('status', '=', 'draft')
+        .where('visitDate', '<>', toCalendarDate(start))
+        .execute();
 }
 
 export async function setCalendarEventId(

@@ -3,10 +3,11 @@ import {
     createAppointmentFixture,
     createTestAppointment,
 } from '../../../../test/factories/appointments';
-import { createSignedNote } from '../../../../test/factories/notes';
+import { createDraftNote, createSignedNote } from '../../../../test/factories/notes';
 import { rejectWrites } from '../../../../test/rejectWrites';
 import { FIRST_PAGE } from '../../../database/page';
 import { getClient } from '../../clients/clientRepository';
+import { findDraft } from '../../notes/draftRepository';
 import { deleteAppointmentAndEvent, rescheduleAppointment } from '../appointmentChanges';
 import { appointmentFormSchema } from '../appointmentFormSchema';
 import {
@@ -164,13 +165,40 @@ describe('appointment changes', () => {
         ['2027-01-15T09:00', 'booked'],
         ['2027-01-12T10:30', 'cancelled'],
         ['2027-01-11T09:00', 'cancelled'],
-    ])('makes a cancelled appointment saved for %s %s', async (localTime, status) => {
-        const { context, appointment } = await createAppointmentFixture({ status: 'cancelled' });
-        const start = toTimestamp(localTime);
+    ])(
+        'gives a cancelled appointment that is saved for %s the status %s',
+        async (localTime, status) => {
+            const { context, appointment } = await createAppointmentFixture({
+                status: 'cancelled',
+            });
+            const start = toTimestamp(localTime);
+
+            await rescheduleAppointment(context, appointment.id, { ...appointment, start });
+
+            expect(await getAppointment(context, appointment.id)).toMatchObject({ start, status });
+        },
+    );
+
+    it('unlinks the draft of an appointment that moves to another date', async () => {
+        const { context, clientId, appointment } = await createAppointmentFixture();
+        await createDraftNote(context, clientId);
+        const start = toTimestamp('2027-01-19T10:30');
 
         await rescheduleAppointment(context, appointment.id, { ...appointment, start });
 
-        expect(await getAppointment(context, appointment.id)).toMatchObject({ start, status });
+        expect(await listClientVisits(context, clientId, FIRST_PAGE)).toMatchObject([
+            { date: '2027-01-19', note: null },
+        ]);
+    });
+
+    it('keeps the draft linked to an appointment that moves within its date', async () => {
+        const { context, clientId, appointment } = await createAppointmentFixture();
+        const draft = await createDraftNote(context, clientId);
+        const start = toTimestamp('2027-01-12T16:00');
+
+        await rescheduleAppointment(context, appointment.id, { ...appointment, start });
+
+        expect(await findDraft(context, draft.id)).toMatchObject({ appointmentId: appointment.id });
     });
 
     it('rejects the deletion of an appointment that has a note', async () => {
