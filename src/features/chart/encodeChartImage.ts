@@ -1,5 +1,6 @@
 import type { EncodedImage } from '../../services/media';
 import type { Services } from '../../services/services';
+import { cleanUpFiles } from '../file-storage/cleanUpFiles';
 import { encodePickedImage } from '../file-storage/pickedFiles';
 
 const MAX_IMAGE_DIMENSION = 2000;
@@ -14,6 +15,6 @@ export async function encodeChartImage(services: Services, uri: string): Promise
             mimeType,
         });
     } finally {
-        await services.fileStore.deleteFile(uri);
+        await cleanUpFiles(services, [uri]);
     }
 }

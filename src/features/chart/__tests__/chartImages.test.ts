@@ -1,4 +1,5 @@
 import { createTestContext } from '../../../../test/createTestContext';
+import { writePickedFile } from '../../../../test/factories/attachments';
 import {
     buildImageMark,
     createTestChartImage,
@@ -78,12 +79,22 @@ it('keeps the signed name of an image that is renamed later', async () => {
     expect(content.chart.images).toMatchObject([{ name: 'Left ear', fileId: image.fileId }]);
 });
 
-it('explains an unreadable image and deletes its plaintext copy', async () => {
-    const { services } = await createTestContext();
-    const uri = `${services.fileStore.cacheDirectoryUri}/ImagePicker/chart.jpg`;
-    await services.fileStore.writeFile(uri, new TextEncoder().encode('plain text'));
+it('deletes the plaintext copy of an image that it rejects as unreadable', async () => {
+    const context = await createTestContext();
+    const uri = await writePickedFile(context, new TextEncoder().encode('plain text'));
 
-    await expect(encodeChartImage(services, uri)).rejects.toThrow('couldn’t be read as a picture');
+    const result = encodeChartImage(context.services, uri);
 
-    await expect(services.fileStore.readFile(uri)).rejects.toThrow();
+    await expect(result).rejects.toThrow('couldn’t be read as a picture');
+    expect(context.services.files.has(uri)).toBe(false);
+});
+
+it('returns the encoded image if its plaintext copy cannot be deleted', async () => {
+    const context = await createTestContext();
+    const uri = await writePickedFile(context);
+    jest.spyOn(context.services.fileStore, 'deleteFile').mockRejectedValue(new Error('EACCES'));
+
+    const image = await encodeChartImage(context.services, uri);
+
+    expect(image.bytes.length).toBeGreaterThan(0);
 });
