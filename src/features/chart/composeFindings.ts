@@ -38,7 +38,7 @@ function groupMarks({ marks, legend }: ChartSnapshot): MarkGroup[] {
     const groups = new Map<string, MarkGroup>();
 
     function addMark(text: string, mark: ChartMark): void {
-        const heading = capitalizeText(text.replace(/\b[.:,;]+$/, ''));
+        const heading = capitalizeText(text.replace(/[.:,;]+$/, '') || text);
         const group = groups.get(heading.toLowerCase()) ?? { heading, marks: [] };
         group.marks.push(mark);
         groups.set(heading.toLowerCase(), group);

@@ -86,6 +86,13 @@ it('groups labels that differ only in letter case and final punctuation', () => 
     expect(composeMarks(marks)).toBe('Old scar: bilateral patella.');
 });
 
+it.each([
+    ['Scar (2019).', 'Scar (2019): left patella.'],
+    ['Flexion 90°.', 'Flexion 90°: left patella.'],
+])('removes the final punctuation of the label "%s"', (text, expectedText) => {
+    expect(composeMarks([buildLabelMark('front', 'left-patella', text)])).toBe(expectedText);
+});
+
 it('names the image of marks on a custom image once', () => {
     const marks = [buildImageMark('horse'), buildImageMark('horse')];
 
