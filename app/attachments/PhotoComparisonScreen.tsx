@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../src/components/ui/Flex';
 import { Typography } from '../../src/components/ui/Typography';
 import { getAttachmentTitle } from '../../src/features/attachments/attachment';
-import { getImageAttachments } from '../../src/features/attachments/attachmentRepository';
+import { listImageAttachmentsById } from '../../src/features/attachments/attachmentRepository';
 import { GuideChips } from '../../src/features/attachments/components/GuideChips';
 import { ImageCanvas } from '../../src/features/attachments/components/ImageCanvas';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
@@ -20,7 +20,7 @@ export function PhotoComparisonScreen({ route }: StackScreenProps<'PhotoComparis
     const { clientId, attachmentIds } = route.params;
     const [guides, setGuides] = useState({ grid: true, plumbLine: false });
     const photosQuery = useDataQuery(['comparedPhotos', attachmentIds], (context) =>
-        getImageAttachments(context, attachmentIds),
+        listImageAttachmentsById(context, attachmentIds),
     );
 
     return (

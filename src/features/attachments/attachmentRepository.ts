@@ -71,7 +71,7 @@ export async function findAttachment(
 }
 
 /** Oldest first. */
-export async function getImageAttachments(
+export async function listImageAttachmentsById(
     context: DataContext,
     attachmentIds: readonly string[],
 ): Promise<ImageAttachment[]> {

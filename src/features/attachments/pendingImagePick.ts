@@ -29,7 +29,7 @@ export async function runRecoverablePick(
 
 /**
  * Imports the result of an interrupted pick, then clears the plaintext cache, which the launch has
- * left in place. Resolves to null if no image was picked.
+ * not deleted. Resolves to null if no image was picked.
  */
 export async function recoverPendingImages(
     context: DataContext,
@@ -39,7 +39,7 @@ export async function recoverPendingImages(
     if (target === null) {
         return null;
     }
-    // A stale target must never attach a later picture to the wrong client.
+    // A stale target must never attach a later image to the wrong client.
     await services.secretStore.deleteSecret('pendingImageTarget');
     try {
         const uris = await services.imagePicker.getPendingImageUris();

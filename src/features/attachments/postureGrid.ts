@@ -1,6 +1,6 @@
 import type { Rect } from '../../utils/geometry';
 
-/** Along the longer side of the picture. */
+/** Along the longer side of the image. */
 const CELL_COUNT = 20;
 
 /** Positions of the lines along one axis, symmetric about its centre. */
@@ -14,7 +14,7 @@ function listLinePositions(start: number, length: number, cellSize: number): num
     return positions;
 }
 
-/** SVG path data for a grid of square cells that is centred on the picture and scales with it. */
+/** SVG path data for a grid of square cells that is centred on the image and scales with it. */
 export function buildGridPath({ x, y, width, height }: Rect): string {
     'worklet';
     const cellSize = Math.max(width, height) / CELL_COUNT;

@@ -7,6 +7,10 @@ export function useReminderPermission(onDenied?: () => void): () => void {
     const { t } = useTranslation('schedule');
     return useDataMutation(({ services }) => services.reminderScheduler.requestPermission(), {
         errorMessage: t('reminders.failed'),
-        onSuccess: (isGranted) => isGranted || onDenied?.(),
+        onSuccess(isGranted) {
+            if (!isGranted) {
+                onDenied?.();
+            }
+        },
     }).mutate;
 }

@@ -169,7 +169,7 @@ describe('importPickedPdf', () => {
 });
 
 describe('recoverPendingImages', () => {
-    it('ignores a picture that was not taken for an attachment', async () => {
+    it('ignores an image that was not picked for an attachment', async () => {
         const { context, target } = await createFixture();
         await runRecoverablePick(context.services, target, async () => []);
         context.services.imagePicker.pendingUris = [await writePickedFile(context)];

@@ -99,7 +99,7 @@ function ZoomableImage({
     );
 }
 
-/** A picture with pinch zoom and optional guides. It fills its parent. */
+/** An image with pinch zoom and optional guides. It fills its parent. */
 export function ImageCanvas(canvasProps: ImageCanvasProps): ReactNode {
     const styles = useStyles();
     const uriQuery = useStoredImageUri(canvasProps.attachment.fileId);

@@ -15,19 +15,19 @@ import { RaisedSurface } from '../../../components/ui/RaisedSurface';
 import { createStyleHook } from '../../../components/ui/useTheme';
 import { clampValue, type Rect } from '../../../utils/geometry';
 
-/** Less than the distance at which the picture starts to pan, so that this gesture wins. */
+/** In points. Below the threshold of the image's pan gesture, so that the drag activates first. */
 const DRAG_THRESHOLD = 2;
 const ACCESSIBILITY_STEP = 0.01;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface PlumbLineProps {
-    /** The bounds of the picture in the parent's coordinates. */
+    /** The bounds of the image in the parent's coordinates. */
     imageRect: DerivedValue<Rect>;
-    /** A fraction of the picture's width. */
+    /** A fraction of the image's width. */
     initialPosition: number;
 }
 
-/** A draggable vertical line that keeps its position on the picture at every zoom. */
+/** A draggable vertical line that keeps its position on the image at every zoom. */
 export function PlumbLine({ imageRect, initialPosition }: PlumbLineProps): ReactNode {
     const { t } = useTranslation('attachments');
     const styles = useStyles();

@@ -10,7 +10,7 @@ import { buildGridPath } from '../postureGrid';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface PostureGridProps {
-    /** The bounds of the picture in the parent's coordinates. */
+    /** The bounds of the image in the parent's coordinates. */
     imageRect: DerivedValue<Rect>;
 }
 
@@ -20,8 +20,8 @@ function GridLines({ imageRect, ...pathProps }: PostureGridProps & PathProps): R
 }
 
 /**
- * Fills its parent and redraws as the picture moves, because a scaled Svg blurs on Android.
- * Dark lines over wider light lines are visible on any picture.
+ * Fills its parent and redraws as the image moves, because a scaled Svg blurs on Android.
+ * Dark lines over wider light lines are visible on any image.
  */
 export function PostureGrid({ imageRect }: PostureGridProps): ReactNode {
     const { colors } = useTheme();

@@ -18,7 +18,7 @@ interface SurfacePreviewProps {
     style: StyleProp<ViewStyle>;
 }
 
-/** A static picture of a surface. A figure is zoomed towards its marks. */
+/** A static rendering of a surface. A figure is zoomed towards its marks. */
 export function SurfacePreview({ surface, display, style }: SurfacePreviewProps): ReactNode {
     const { view, marks, imageFileId } = surface;
 
