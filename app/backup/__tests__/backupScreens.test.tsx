@@ -6,6 +6,7 @@ import { createTestAppointment } from '../../../test/factories/appointments';
 import {
     createBackupBytes,
     createBackupContext,
+    setPickedBackup,
     TEST_BACKUP_PASSWORD,
 } from '../../../test/factories/backups';
 import { createTestClient } from '../../../test/factories/clients';
@@ -93,6 +94,21 @@ it('schedules the reminders of a backup that is restored on a new device', async
     await waitFor(async () =>
         expect(await services.reminderScheduler.listPendingReminderIds()).toHaveLength(1),
     );
+});
+
+it('opens a backup that the picker copies to the same URI twice', async () => {
+    const services = await createTestServices();
+    await launchApp(services);
+    await pressButton('Restore from a backup');
+    await setPickedBackup(services, await createBackupBytes(await createBackupContext()));
+    await pressButton('Choose backup file');
+    services.documentPicker.nextDocument = { ...services.documentPicker.nextDocument! };
+
+    await pressButton(/Choose a different file/);
+    await fillField('Backup password', TEST_BACKUP_PASSWORD);
+    await pressButton('Open backup');
+
+    expect(await screen.findByText('In this backup')).toBeOnTheScreen();
 });
 
 it('restores from the recovery screen and then asks for a new passcode', async () => {

@@ -40,12 +40,14 @@ export function useBackupFile(): BackupFileSelection {
     const [errorMessage, setErrorMessage] = useState<string | null>(null);
     const [isPicking, setIsPicking] = useState(false);
 
+    // iOS names its copy after the original, so a second pick can return the same URI.
+    const uri = file?.uri;
     useEffect(() => {
-        if (file === null) {
+        if (uri === undefined) {
             return;
         }
-        return () => void cleanUpFiles(services, [file.uri]);
-    }, [file, services]);
+        return () => void cleanUpFiles(services, [uri]);
+    }, [uri, services]);
 
     async function updateSelection(): Promise<void> {
         setIsPicking(true);
