@@ -89,13 +89,20 @@ export async function shareBackup(
     { confirmSharing, confirmSaved }: SharePrompts,
 ): Promise<WrittenBackup | null> {
     const backup = await writeBackup(context, reportProgress);
-    if (await confirmSharing()) {
-        await context.services.shareSheet.shareFile(backup.uri, MIME_TYPE);
-        if (await confirmSaved()) {
-            await recordBackup(context, backup.createdAt);
-            return backup;
+    let isSaved = false;
+    try {
+        if (await confirmSharing()) {
+            await context.services.shareSheet.shareFile(backup.uri, MIME_TYPE);
+            isSaved = await confirmSaved();
+        }
+    } finally {
+        if (!isSaved) {
+            await context.services.fileStore.deleteFile(backup.uri);
         }
     }
-    await context.services.fileStore.deleteFile(backup.uri);
-    return null;
+    if (!isSaved) {
+        return null;
+    }
+    await recordBackup(context, backup.createdAt);
+    return backup;
 }

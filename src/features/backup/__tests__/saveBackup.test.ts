@@ -113,4 +113,16 @@ describe('shareBackup', () => {
         expect(context.services.shareSheet.sharedFiles).toHaveLength(1);
         expect((await getBackupStatus(context)).lastBackupAt).toBe(expectedTimestamp);
     });
+
+    it('leaves no file if the share sheet fails', async () => {
+        context.services.shareSheet.shareFile = () => Promise.reject(new Error('share failed'));
+
+        const pendingBackup = shareBackup(context, ignoreProgress, {
+            confirmSharing: async () => true,
+            confirmSaved: async () => true,
+        });
+
+        await expect(pendingBackup).rejects.toThrow('share failed');
+        expect(await readOutcome()).toEqual(NO_BACKUP);
+    });
 });
