@@ -51,7 +51,6 @@ async function writeStoredFiles(
 ): Promise<number> {
     let skippedFileCount = 0;
     for (const [fileIndex, [fileId, { path }]] of [...files].entries()) {
-        await reportProgress(fileIndex / files.size);
         const content = await readStoredFile(context, fileId).catch(() => null);
         if (content === null) {
             skippedFileCount += 1;
@@ -59,6 +58,7 @@ async function writeStoredFiles(
             archive.startEntry(path);
             await archive.writeBytes(content.bytes);
         }
+        await reportProgress((fileIndex + 1) / files.size);
     }
     return skippedFileCount;
 }

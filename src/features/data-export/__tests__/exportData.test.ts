@@ -171,6 +171,22 @@ describe('attachments', () => {
         );
     });
 
+    it('leaves no plaintext if it is cancelled during the last file', async () => {
+        const { context, clientId } = await createClientContext();
+        await createTestPhoto(context, { clientId });
+        const expectedUris = [...context.services.files.keys()];
+        const readFile = jest.spyOn(context.services.fileStore, 'readFile');
+
+        const result = exportData(context, { format: 'json', includesFiles: true }, async () => {
+            if (readFile.mock.calls.length > 0) {
+                throw new TaskCancelledError();
+            }
+        });
+
+        await expect(result).rejects.toThrow(TaskCancelledError);
+        expect([...context.services.files.keys()]).toEqual(expectedUris);
+    });
+
     it('counts a missing file instead of failing', async () => {
         const { context, clientId } = await createClientContext();
         const { fileId } = await createTestPhoto(context, { clientId });
