@@ -1,5 +1,6 @@
 import { i18n } from '../../i18n/i18n';
 import type { CalendarDate } from '../../utils/dates';
+import { TEXT_LIMITS } from '../../utils/textLimits';
 import { detectColumnMapping, hasNameColumn, type ColumnMapping } from './columnMapping';
 import { getCellText, type CsvRow, type CsvTable } from './csvTable';
 import { createDuplicateIndex, type ComparableClient } from './duplicateIndex';
@@ -60,9 +61,23 @@ export function listDataRows({ firstRow, remainingRows }: CsvTable, hasHeader: b
         : [firstRow, ...remainingRows];
 }
 
-function fillMissingFields(client: ImportedClient, source: ImportedClient): ImportedClient {
+/** Keeps each distinct line of both alerts: either may name an allergy. */
+function mergeAlerts(first: string | null, second: string | null): string | null {
+    if (first === null || second === null) {
+        return first ?? second;
+    }
+    const lines = new Set([...first.split('\n'), ...second.split('\n')]);
+    return [...lines].join('\n').slice(0, TEXT_LIMITS.paragraph);
+}
+
+/** `duplicate` supplies the fields that are null in `client`, and adds to its alert. */
+function mergeClients(client: ImportedClient, duplicate: ImportedClient): ImportedClient {
     const presentFields = Object.entries(client).filter(([, value]) => value !== null);
-    return { ...source, ...Object.fromEntries(presentFields) };
+    return {
+        ...duplicate,
+        ...Object.fromEntries(presentFields),
+        alert: mergeAlerts(client.alert, duplicate.alert),
+    };
 }
 
 function classifyRows(
@@ -101,7 +116,7 @@ function classifyRows(
         } else {
             const { rowNumber } = earlierRow;
             const reason = i18n.t('clientImport:reasons.repeated', { rowNumber });
-            earlierRow.client = fillMissingFields(earlierRow.client, client);
+            earlierRow.client = mergeClients(earlierRow.client, client);
             acceptedIndex.addEntry(earlierRow);
             result.duplicates.push({ ...report, reasons: [reason] });
         }

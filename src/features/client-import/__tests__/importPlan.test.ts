@@ -59,6 +59,12 @@ describe('duplicates', () => {
 
         expect(parseTestClients(content)).toMatchObject([{ dob: '1985-03-14', phone: '555-0142' }]);
     });
+
+    it('contribute each distinct alert', () => {
+        const content = 'Name,Alert\nMaya,Nut allergy\nMaya,Takes warfarin\nMaya,Nut allergy';
+
+        expect(parseTestClients(content)).toMatchObject([{ alert: 'Nut allergy\nTakes warfarin' }]);
+    });
 });
 
 describe('an ambiguous date', () => {
