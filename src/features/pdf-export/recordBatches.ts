@@ -79,8 +79,9 @@ export function listRecordBatches(
     request: RecordRequest,
     { visits, measures, forms, invoices, photos }: RecordContents,
 ): RecordBatch[] {
-    // A measure that belongs to a note is printed with that note.
-    const unlinkedMeasures = measures.filter((measure) => measure.noteId === null);
+    // Only the clinical layout has measure tables. Those of a note are printed with that note.
+    const unlinkedMeasures =
+        request.layout === 'clinical' ? measures.filter((measure) => measure.noteId === null) : [];
     return [
         ...createBatches(
             i18n.t(`documents:sections.${request.layout}Notes`),

@@ -72,6 +72,12 @@ describe('other sections', () => {
         expect((await printRecord()).text).toContain('Driving 4');
     });
 
+    it('omits a measure that belongs to no note from the clean layout', async () => {
+        await createTestMeasure(context, { clientId, content: buildPsfsContent({ Driving: 4 }) });
+
+        expect((await printRecord({ layout: 'clean' })).text).not.toContain('Driving');
+    });
+
     it('prints a flagged answer with its review and the signer', async () => {
         const { flags } = await createSignedResponse(context, clientId);
         await markFlagReviewed(context, flags[0]!.id, 'Use grapeseed oil.');
