@@ -116,4 +116,16 @@ describe('setDiagnoses', () => {
     it('resets a line whose only diagnosis is removed', () => {
         expect(listPointers(setDiagnoses(buildForm(), ['M54.2', 'I10']))).toEqual(['AB', 'AB']);
     });
+
+    it('adds no pointer to a line whose pointers were cleared', () => {
+        const form = buildForm([{ ...VISIT, lines: [{ ...LINE, diagnosisCodes: [] }] }]);
+
+        expect(listPointers(setDiagnoses(form, ['M54.2', 'R51.9', 'I10']))).toEqual(['']);
+    });
+
+    it('points every line to the first diagnosis that is added', () => {
+        const form = setDiagnoses(buildForm(), []);
+
+        expect(listPointers(setDiagnoses(form, ['I10']))).toEqual(['A', 'A']);
+    });
 });

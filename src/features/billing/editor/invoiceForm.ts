@@ -85,8 +85,8 @@ export function setDiagnoses(form: InvoiceForm, icd10: string[]): InvoiceForm {
 
     function updatePointers(line: VisitLine): VisitLine {
         const remainingCodes = line.diagnosisCodes.filter((code) => icd10.includes(code));
-        const usesDefaults =
-            line.diagnosisCodes.join() === previousDefaults || remainingCodes.length === 0;
+        const isEveryCodeRemoved = line.diagnosisCodes.length > 0 && remainingCodes.length === 0;
+        const usesDefaults = line.diagnosisCodes.join() === previousDefaults || isEveryCodeRemoved;
         const diagnosisCodes = usesDefaults ? getDefaultPointers(icd10) : remainingCodes;
         return { ...line, diagnosisCodes };
     }
