@@ -4,7 +4,9 @@ import { getDateFormatter } from '../../utils/dateFormatter';
 import { formatInvoiceTitle } from '../billing/invoice';
 import { getInvoice } from '../billing/invoiceRepository';
 import { formatMoney } from '../billing/money';
+import type { NoteRecord } from '../notes/note';
 import { getNoteRecord } from '../notes/noteRecordRepository';
+import type { PrintedVisit } from './visitRepository';
 
 /** The note or invoice from which printing was started. */
 export interface PrintSource {
@@ -12,6 +14,13 @@ export interface PrintSource {
     id: string;
     label: string;
     description: string;
+}
+
+function getNoteStatus({ signature, isEnteredInError }: NoteRecord): PrintedVisit['status'] {
+    if (signature === null) {
+        return 'draft';
+    }
+    return isEnteredInError ? 'enteredInError' : 'signed';
 }
 
 export async function findPrintSource(
@@ -26,9 +35,9 @@ export async function findPrintSource(
         return { type: 'invoice', id: invoiceId, label: formatInvoiceTitle(invoice), description };
     }
     if (noteId !== undefined) {
-        const { content, signature } = await getNoteRecord(context, noteId);
-        const status = i18n.t(`documents:summary.statuses.${signature ? 'signed' : 'draft'}`);
-        const description = `${formatDate(content.visitDate)} · ${status}`;
+        const note = await getNoteRecord(context, noteId);
+        const status = i18n.t(`documents:summary.statuses.${getNoteStatus(note)}`);
+        const description = `${formatDate(note.content.visitDate)} · ${status}`;
         return { type: 'note', id: noteId, label: i18n.t('print:scope.note'), description };
     }
     return null;

@@ -10,6 +10,7 @@ import {
 import { updateBillingSettings } from '../../billing/billingSettingsRepository';
 import type { NoteDraft } from '../../notes/note';
 import type { DocumentLayout } from '../documentRequest';
+import { findPrintSource } from '../printSource';
 
 const NOTE_FIELDS: Partial<NoteDraft> = {
     visitDate: '2027-01-05',
@@ -122,6 +123,15 @@ describe.each(['clinical', 'clean'] as const)('a note in the %s layout', (layout
 
         expect((await printNote(note, layout)).text).toContain('Entered in error This note');
     });
+});
+
+it('describes a source note that was entered in error by that status', async () => {
+    const { id: noteId } = await createSignedNote(context, clientId);
+    await createTestAddendum(context, noteId, { kind: 'enteredInError' });
+
+    const source = await findPrintSource(context, { noteId });
+
+    expect(source?.description).toBe('Jan 12, 2027 · Entered in error');
 });
 
 it('uses the paper size of the settings', async () => {
