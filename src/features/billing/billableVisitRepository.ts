@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 
 import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
+import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { InvoiceKind } from '../../database/tables/billing';
 import { toCalendarDate, type CalendarDate } from '../../utils/dates';
 import { formatInvoiceNumber, type Invoice } from './invoice';
@@ -26,13 +27,7 @@ export async function listVisitDates(
         .selectFrom('note')
         .select('visitDate')
         .where('clientId', '=', clientId)
-        .where('id', 'not in', (builder) =>
-            builder
-                .selectFrom('addendum')
-                .select('noteId')
-                .where('addendum.clientId', '=', clientId)
-                .where('kind', '=', 'enteredInError'),
-        )
+        .where((builder) => builder.not(IS_ENTERED_IN_ERROR))
         .orderBy('visitDate', 'desc')
         .limit(MAX_VISIT_COUNT)
         .execute();

@@ -2,7 +2,7 @@ import { createTestContext } from '../../../../test/createTestContext';
 import { createTestAppointment } from '../../../../test/factories/appointments';
 import { createTestClient } from '../../../../test/factories/clients';
 import { buildInvoiceLine, createTestInvoice } from '../../../../test/factories/invoices';
-import { createSignedNote } from '../../../../test/factories/notes';
+import { createSignedNote, createTestAddendum } from '../../../../test/factories/notes';
 import { loadInvoiceEditor } from '../editor/loadInvoiceEditor';
 import { voidInvoice } from '../invoiceRepository';
 
@@ -32,6 +32,15 @@ describe('loadInvoiceEditor', () => {
         const { visitDates } = await loadInvoiceEditor(context, { clientId });
 
         expect(visitDates).toEqual(['2027-01-05', '2026-12-22', '2026-12-08']);
+    });
+
+    it('omits the visit of a note that was entered in error', async () => {
+        const { context, clientId, noteId } = await createClientWithVisits();
+        await createTestAddendum(context, noteId, { kind: 'enteredInError' });
+
+        const { visitDates } = await loadInvoiceEditor(context, { clientId });
+
+        expect(visitDates).toEqual(['2027-01-05', '2026-12-22']);
     });
 
     it.each([
