@@ -9,7 +9,7 @@ import {
     type VisitLine,
 } from './invoice';
 
-interface LineConstraints {
+export interface LineConstraints {
     kind: InvoiceKind;
     icd10: readonly string[];
 }

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import type { InvoiceKind } from '../../database/tables/billing';
 import { i18n } from '../../i18n/i18n';
 import type { BillingServiceDetails } from './billingServiceRepository';
 import { parseModifiers, parseProcedureCode } from './codes/procedureCode';
 import { MAX_MODIFIER_COUNT, MAX_POINTER_COUNT, type VisitLine } from './invoice';
-import { getMinPointerCount } from './invoiceValidation';
+import { getMinPointerCount, type LineConstraints } from './invoiceValidation';
 import { formatAmountInput, parseAmount } from './money';
 
 export function createAmountSchema(currencyCode: string): z.ZodType<number, string> {
@@ -47,10 +46,7 @@ export interface LineFormValues extends ServiceFormValues {
 }
 
 export function createLineFormSchema(
-    invoice: {
-        kind: InvoiceKind;
-        icd10: readonly string[];
-    },
+    invoice: LineConstraints,
     currencyCode: string,
 ): z.ZodType<VisitLine, LineFormValues> {
     const pointerMessage = i18n.t('billing:errors.pointers', { max: MAX_POINTER_COUNT });

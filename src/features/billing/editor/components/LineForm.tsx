@@ -11,13 +11,14 @@ import { useUnsavedInput } from '../../../../hooks/useUnsavedInput';
 import type { BillingService } from '../../billingServiceRepository';
 import { CODE_INPUT, CPT_INPUT, FEE_INPUT } from '../../components/inputPresets';
 import type { VisitLine } from '../../invoice';
+import type { LineConstraints } from '../../invoiceValidation';
 import { createLineFormSchema, toServiceFormValues } from '../../lineFormSchema';
-import { getDefaultPointers, type InvoiceForm } from '../invoiceForm';
+import { getDefaultPointers } from '../invoiceForm';
 import { PointerField } from './PointerField';
 import { SavedServiceChips } from './SavedServiceChips';
 
 interface LineFormProps {
-    invoice: Pick<InvoiceForm, 'kind' | 'icd10'>;
+    invoice: LineConstraints;
     currencyCode: string;
     /** Undefined for a new line. */
     line?: VisitLine;
