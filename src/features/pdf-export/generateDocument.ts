@@ -14,8 +14,8 @@ import type { ClientIdentity } from './templates/factList';
 import { getHeadlineText, getRecordHeadlineKey } from './templates/headline';
 import { renderLetterhead } from './templates/letterhead';
 
-/** The share of the progress that the pages take. The footers take the rest. */
-const PAGE_PROGRESS_SHARE = 0.8;
+/** The progress fraction at which the pages are complete and the footers start. */
+const FOOTER_START_FRACTION = 0.8;
 
 interface GeneratedDocument {
     /** "Treatment note 2027-01-12" or "Superbill 0042". It does not identify the client. */
@@ -96,16 +96,16 @@ export async function generateDocument(
         context,
         assembler,
         request,
-        scaleProgress(reportProgress, 0, PAGE_PROGRESS_SHARE),
+        scaleProgress(reportProgress, 0, FOOTER_START_FRACTION),
     );
-    await reportProgress(PAGE_PROGRESS_SHARE);
+    await reportProgress(FOOTER_START_FRACTION);
 
     const clientName = formatClientName(client);
     const isClean = request.type !== 'invoice' && request.layout === 'clean';
     const birthDate = isClean ? null : client.dob && context.formatter.formatDate(client.dob);
     await assembler.stampFooters(
         { clientName, birthDate },
-        scaleProgress(reportProgress, PAGE_PROGRESS_SHARE, 1),
+        scaleProgress(reportProgress, FOOTER_START_FRACTION, 1),
     );
 
     const author = context.letterhead.name;
