@@ -22,7 +22,7 @@ export interface ResponseListItem extends Pick<
 }
 
 export interface SendableTemplate extends FormTemplate {
-    /** Ignores a consent that was withdrawn. */
+    /** Null if the template was never signed, or if its latest signed response was withdrawn. */
     lastSignedAt: Timestamp | null;
     hasDraft: boolean;
 }
@@ -80,9 +80,8 @@ export async function listSendableTemplates(
     const responses = await context.database
         .selectFrom('formResponse as response')
         .leftJoin('consentWithdrawal as withdrawal', 'withdrawal.responseId', 'response.id')
-        .select(['templateId', 'signedAt'])
+        .select(['templateId', 'signedAt', 'withdrawalDate'])
         .where('response.clientId', '=', clientId)
-        .where('withdrawal.id', 'is', null)
         .orderBy('signedAt', (order) => order.desc().nullsLast())
         .execute();
     return (await listTemplates(context))
@@ -90,9 +89,11 @@ export async function listSendableTemplates(
             const templateResponses = responses.filter(
                 ({ templateId }) => templateId === template.id,
             );
+            const [latestResponse] = templateResponses;
             return {
                 ...template,
-                lastSignedAt: templateResponses[0]?.signedAt ?? null,
+                lastSignedAt:
+                    latestResponse?.withdrawalDate === null ? latestResponse.signedAt : null,
                 hasDraft: templateResponses.some(({ signedAt }) => signedAt === null),
             };
         })

@@ -1,12 +1,18 @@
 import { createClientContext } from '../../../../test/factories/clients';
-import { createSignedResponse, TEST_ANSWERS } from '../../../../test/factories/forms';
+import {
+    createSignedResponse,
+    TEST_ANSWERS,
+    TEST_SIGNATURE,
+} from '../../../../test/factories/forms';
 import { TEST_START_DATE } from '../../../../test/fakes/systemServices';
 import { FIRST_PAGE } from '../../../database/page';
 import type { FormKind } from '../../../database/tables/forms';
 import { getClient, setClientArchived } from '../../clients/clientRepository';
+import { findOrCreateDraftResponse } from '../draftRepository';
 import { listClientResponses, listSendableTemplates } from '../responseListRepository';
 import { getResponse } from '../responseRepository';
 import { appendClientAlert, markFlagReviewed, withdrawConsent } from '../reviewRepository';
+import { signResponses } from '../signResponses';
 import { listResponsesToReview, summarizeUnreviewedFlags } from '../unreviewedFlagRepository';
 
 const WITHDRAWAL = { withdrawalDate: '2027-01-12', comment: ' By phone ' };
@@ -16,6 +22,17 @@ async function arrangeTwoFlags(kind: FormKind = 'history') {
     const answers = { ...TEST_ANSWERS, bloodThinners: { values: ['yes'], text: '' } };
     const response = await createSignedResponse(context, clientId, { kind, answers });
     return { context, clientId, response, firstFlagId: response.flags[0]!.id };
+}
+
+/** Two signed responses to one consent template, a day apart. */
+async function arrangeRenewedConsent() {
+    const { context, clientId, response } = await arrangeTwoFlags('consent');
+    const { id: earlierId, templateId } = response;
+    context.services.clock.advanceTime(86_400_000);
+    const latestId = await findOrCreateDraftResponse(context, clientId, templateId);
+    const answersByResponseId = { [latestId]: TEST_ANSWERS };
+    await signResponses(context, { ...TEST_SIGNATURE, clientId, answersByResponseId });
+    return { context, clientId, templateId, earlierId, latestId };
 }
 
 describe('flag review', () => {
@@ -100,6 +117,27 @@ describe('withdrawConsent', () => {
                 lastSignedAt: null,
                 hasDraft: false,
             }),
+        );
+    });
+
+    it('does not fall back to an earlier signature of the template', async () => {
+        const { context, clientId, templateId, latestId } = await arrangeRenewedConsent();
+
+        await withdrawConsent(context, latestId, WITHDRAWAL);
+
+        expect(await listSendableTemplates(context, clientId)).toContainEqual(
+            expect.objectContaining({ id: templateId, lastSignedAt: null }),
+        );
+    });
+
+    it('keeps a later signature of the template', async () => {
+        const { context, clientId, templateId, earlierId } = await arrangeRenewedConsent();
+        const lastSignedAt = context.services.clock.getCurrentDate().toISOString();
+
+        await withdrawConsent(context, earlierId, WITHDRAWAL);
+
+        expect(await listSendableTemplates(context, clientId)).toContainEqual(
+            expect.objectContaining({ id: templateId, lastSignedAt }),
         );
     });
 
