@@ -47,8 +47,16 @@ export function listEarlierData<Type extends MeasureType>(
     correctedMeasureId?: string,
 ): MeasureDataByType[Type][] {
     const correctedIndex = clientMeasures.findIndex(({ id }) => id === correctedMeasureId);
+
+    function isEarlier(measure: Measure, index: number): boolean {
+        if (measure.takenDate === takenDate) {
+            return correctedIndex === -1 || index < correctedIndex;
+        }
+        return measure.takenDate < takenDate;
+    }
+
     return clientMeasures
-        .slice(0, correctedIndex === -1 ? undefined : correctedIndex)
-        .filter((measure) => measure.type === type && measure.takenDate <= takenDate)
+        .filter(isEarlier)
+        .filter((measure) => measure.type === type && measure.id !== correctedMeasureId)
         .map((measure) => measure.data as MeasureDataByType[Type]);
 }

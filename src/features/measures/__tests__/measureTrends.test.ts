@@ -107,6 +107,12 @@ describe('listEarlierData', () => {
         expect(listEarlierData(measures, 'ROM', '2026-12-10')).toEqual([firstContent.data]);
     });
 
+    it('includes the measures that precede a corrected date', () => {
+        expect(listEarlierData(measures, 'ROM', '2026-12-20', 'measure-0')).toEqual([
+            buildRomContent().data,
+        ]);
+    });
+
     it('omits the measure that is being corrected', () => {
         expect(listEarlierData(measures, 'ROM', '2026-12-15', 'measure-2')).toEqual([
             firstContent.data,
