@@ -4,16 +4,19 @@ import { z } from 'zod';
 import { readJsonSecret } from '../../services/jsonSecrets';
 import type { SecretKey } from '../../services/keyValueStores';
 import type { Services } from '../../services/services';
+import { TaskCancelledError } from '../../utils/task';
 
 const LOCKOUT_FAILURE_COUNT = 5;
 const INITIAL_LOCKOUT_MS = 60_000;
 
 export type AttemptResult = 'accepted' | 'rejected' | 'lockoutStarted' | 'lockedOut';
 
+type VerifySecret = () => boolean | Promise<boolean>;
+
 export interface AttemptLimiter {
     getRemainingLockoutMs(): number;
-    /** Does not call `verifySecret` during a lockout. */
-    runAttempt(verifySecret: () => boolean | Promise<boolean>): Promise<AttemptResult>;
+    /** Does not call `verifySecret` during a lockout. A cancelled call is not a failure. */
+    runAttempt(verifySecret: VerifySecret): Promise<AttemptResult>;
     resetFailures(): Promise<void>;
 }
 
@@ -48,6 +51,20 @@ export async function loadAttemptLimiter(
         lockoutEndMs = 0;
     }
 
+    async function countAndVerifyAttempt(verifySecret: VerifySecret): Promise<boolean> {
+        // Counted before verification, so that terminating the app cannot undo a failure.
+        await storeFailureCount(failureCount + 1);
+        try {
+            return await verifySecret();
+        } catch (error) {
+            // Cancellation precedes the comparison, so it reveals nothing about the secret.
+            if (error instanceof TaskCancelledError) {
+                await storeFailureCount(failureCount - 1);
+            }
+            throw error;
+        }
+    }
+
     return {
         getRemainingLockoutMs,
         resetFailures,
@@ -56,9 +73,7 @@ export async function loadAttemptLimiter(
                 if (getRemainingLockoutMs() > 0) {
                     return 'lockedOut';
                 }
-                // Counted before verification, so that terminating the app cannot undo a failure.
-                await storeFailureCount(failureCount + 1);
-                if (await verifySecret()) {
+                if (await countAndVerifyAttempt(verifySecret)) {
                     await resetFailures();
                     return 'accepted';
                 }

@@ -1,4 +1,5 @@
 import { createTestServices } from '../../../../test/createTestServices';
+import { TaskCancelledError } from '../../../utils/task';
 import { loadAttemptLimiter } from '../attemptLimiter';
 
 async function createLimiterAfterFailures(failureCount: number) {
@@ -62,6 +63,16 @@ it('stores the attempt before it verifies the secret', async () => {
     });
 
     expect(storedCount).toBe('5');
+});
+
+it('does not count a cancelled verification as a failure', async () => {
+    const { limiter } = await createLimiterAfterFailures(3);
+
+    await expect(
+        limiter.runAttempt(() => Promise.reject(new TaskCancelledError())),
+    ).rejects.toThrow(TaskCancelledError);
+
+    expect(await limiter.runAttempt(() => false)).toBe('rejected');
 });
 
 it('counts from zero after an accepted attempt', async () => {
