@@ -9,6 +9,7 @@ import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader';
 import { useBiometricPrompt } from '../../src/features/app-lock/useBiometricPrompt';
+import { useLock } from '../../src/features/app-lock/useLock';
 import { PasswordChallengeCard } from '../../src/features/passcode-reset/components/PasswordChallengeCard';
 import { loadPasswordChallenge } from '../../src/features/passcode-reset/passwordChallenge';
 import { useDataQuery } from '../../src/hooks/useDataQuery';
@@ -27,7 +28,10 @@ export function PasscodeResetFlow({ onBack, onReset }: PasscodeResetFlowProps): 
         onMatch: () => setIsVerified(true),
         isAutomatic: false,
     });
-    const challengeQuery = useDataQuery(['passwordChallenge'], loadPasswordChallenge);
+    const { backupPasswordLimiter } = useLock();
+    const challengeQuery = useDataQuery(['passwordChallenge'], (context) =>
+        loadPasswordChallenge(context, backupPasswordLimiter),
+    );
     useHardwareBack(onBack);
 
     if (isVerified) {

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { setBackupPassword } from '../../../src/features/backup-key/backupKeyStore';
 import { createTestContext } from '../../../test/createTestContext';
+import { TEST_BACKUP_PASSWORD } from '../../../test/factories/backups';
+import { ignoreProgress } from '../../../test/ignoreProgress';
 import {
     launchApp,
     renderUnlockedApp,
@@ -69,6 +72,22 @@ it('resets a forgotten passcode with biometrics', async () => {
     await submitNewPasscode('135790');
 
     expect(await services.secretStore.getSecret('passcode')).toContain('"digitCount":6');
+});
+
+it('does not restart the backup password lockout when the reset screen reopens', async () => {
+    const context = await createTestContext();
+    const { services } = context;
+    await setTestPasscode(services);
+    await setBackupPassword(context, TEST_BACKUP_PASSWORD, ignoreProgress);
+    await services.secretStore.setSecret('backupPasswordAttempts', '5');
+    await launchApp(services);
+    await pressButton('Forgot passcode?');
+    await pressButton('Back');
+    services.clock.advanceTime(45_000);
+
+    await pressButton('Forgot passcode?');
+
+    expect(await screen.findByText(/^Too many tries/)).toHaveTextContent(/Try again in 0:15/);
 });
 
 it('hides the open screen after the idle timeout', async () => {

@@ -15,7 +15,9 @@ export interface LockState {
     isLocked: boolean;
     /** Null until a passcode is set. */
     passcodeRecord: PasscodeRecord | null;
-    attemptLimiter: AttemptLimiter;
+    passcodeLimiter: AttemptLimiter;
+    /** For the passcode reset. Loaded once, because each load restarts its lockout. */
+    backupPasswordLimiter: AttemptLimiter;
     lockApp: () => void;
     unlockApp: () => void;
     /** Ends any lockout. `allowsBiometrics` defaults to the current setting. */
@@ -30,7 +32,8 @@ export type LockStore = StoreApi<LockState>;
 
 export async function loadLockStore(services: Services): Promise<LockStore> {
     const initialRecord = await readPasscodeRecord(services);
-    const attemptLimiter = await loadAttemptLimiter(services, 'passcodeAttempts');
+    const passcodeLimiter = await loadAttemptLimiter(services, 'passcodeAttempts');
+    const backupPasswordLimiter = await loadAttemptLimiter(services, 'backupPasswordAttempts');
 
     return createStore<LockState>((set, get) => {
         function getPasscodeRecord(): PasscodeRecord {
@@ -50,7 +53,8 @@ export async function loadLockStore(services: Services): Promise<LockStore> {
             // Without a passcode the app shows only the screens that set one.
             isLocked: initialRecord !== null,
             passcodeRecord: initialRecord,
-            attemptLimiter,
+            passcodeLimiter,
+            backupPasswordLimiter,
             lockApp: () => set({ isLocked: true }),
             unlockApp: () => set({ isLocked: false }),
 
@@ -58,7 +62,7 @@ export async function loadLockStore(services: Services): Promise<LockStore> {
                 passcode,
                 allowsBiometrics = get().passcodeRecord?.allowsBiometrics ?? false,
             ) {
-                await attemptLimiter.resetFailures();
+                await passcodeLimiter.resetFailures();
                 await storePasscodeRecord(
                     createPasscodeRecord(services, passcode, allowsBiometrics),
                 );
@@ -67,7 +71,7 @@ export async function loadLockStore(services: Services): Promise<LockStore> {
                 storePasscodeRecord({ ...getPasscodeRecord(), allowsBiometrics }),
 
             verifyPasscode: (passcode) =>
-                attemptLimiter.runAttempt(() => isPasscodeCorrect(getPasscodeRecord(), passcode)),
+                passcodeLimiter.runAttempt(() => isPasscodeCorrect(getPasscodeRecord(), passcode)),
 
             async verifyBiometrics() {
                 const isMatch = await services.biometrics.authenticateUser({
@@ -75,7 +79,7 @@ export async function loadLockStore(services: Services): Promise<LockStore> {
                     cancelLabel: i18n.t('cancel'),
                 });
                 if (isMatch) {
-                    await attemptLimiter.resetFailures();
+                    await passcodeLimiter.resetFailures();
                 }
                 return isMatch;
             },

@@ -1,10 +1,6 @@
 import type { DataContext } from '../../database/dataContext';
 import type { ReportProgress } from '../../utils/task';
-import {
-    loadAttemptLimiter,
-    type AttemptLimiter,
-    type AttemptResult,
-} from '../app-lock/attemptLimiter';
+import type { AttemptLimiter, AttemptResult } from '../app-lock/attemptLimiter';
 import { recordAuditEvent } from '../audit-log/auditLogRepository';
 import { isBackupPasswordCorrect, readBackupKey } from '../backup-key/backupKeyStore';
 
@@ -17,12 +13,12 @@ export interface PasswordChallenge {
 /** Resolves to null if no backup password has been set. */
 export async function loadPasswordChallenge(
     context: DataContext,
+    attemptLimiter: AttemptLimiter,
 ): Promise<PasswordChallenge | null> {
     const key = await readBackupKey(context.services);
     if (key === null) {
         return null;
     }
-    const attemptLimiter = await loadAttemptLimiter(context.services, 'backupPasswordAttempts');
     return {
         attemptLimiter,
         async verifyPassword(password, reportProgress) {

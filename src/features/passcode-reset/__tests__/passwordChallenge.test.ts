@@ -1,14 +1,21 @@
 import { createEmptyContext } from '../../../../test/createTestContext';
 import { TEST_BACKUP_PASSWORD } from '../../../../test/factories/backups';
 import { ignoreProgress } from '../../../../test/ignoreProgress';
+import type { DataContext } from '../../../database/dataContext';
+import { loadLockStore } from '../../app-lock/lockStore';
 import { listAuditLog } from '../../audit-log/auditLogRepository';
 import { setBackupPassword } from '../../backup-key/backupKeyStore';
 import { loadPasswordChallenge } from '../passwordChallenge';
 
+async function loadChallengeAtLaunch(context: DataContext) {
+    const lockStore = await loadLockStore(context.services);
+    return loadPasswordChallenge(context, lockStore.getState().backupPasswordLimiter);
+}
+
 async function createChallenge({ failureCount = 0 } = {}) {
     const context = await createEmptyContext();
     await setBackupPassword(context, TEST_BACKUP_PASSWORD, ignoreProgress);
-    const challenge = (await loadPasswordChallenge(context))!;
+    const challenge = (await loadChallengeAtLaunch(context))!;
     for (let index = 0; index < failureCount; index += 1) {
         await challenge.verifyPassword('incorrect', ignoreProgress);
     }
@@ -16,13 +23,13 @@ async function createChallenge({ failureCount = 0 } = {}) {
 }
 
 it('is unavailable without a backup password', async () => {
-    expect(await loadPasswordChallenge(await createEmptyContext())).toBeNull();
+    expect(await loadChallengeAtLaunch(await createEmptyContext())).toBeNull();
 });
 
 it.each([
     [TEST_BACKUP_PASSWORD, 'accepted'],
     [TEST_BACKUP_PASSWORD.toUpperCase(), 'rejected'],
-])('answers "%s" with %s', async (password, expectedResult) => {
+])('for the password "%s" returns %s', async (password, expectedResult) => {
     const { challenge } = await createChallenge();
 
     expect(await challenge.verifyPassword(password, ignoreProgress)).toBe(expectedResult);
@@ -31,7 +38,7 @@ it.each([
 it('stays locked out after five failures and a restart', async () => {
     const { context } = await createChallenge({ failureCount: 5 });
 
-    const challenge = await loadPasswordChallenge(context);
+    const challenge = await loadChallengeAtLaunch(context);
 
     expect(await challenge?.verifyPassword(TEST_BACKUP_PASSWORD, ignoreProgress)).toBe('lockedOut');
 });
