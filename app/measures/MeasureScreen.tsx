@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../src/components/ui/Banner';
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
+import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Screen } from '../../src/components/ui/Screen';
 import { MeasureResults } from '../../src/features/measures/components/MeasureResults';
 import {
@@ -17,6 +18,7 @@ import { DeleteRecordButton } from '../clients/DeleteRecordButton';
 import { QueryScreen } from '../navigation/QueryScreen';
 import type { StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
+import { StackHeader } from '../navigation/StackHeader';
 
 interface MeasureViewProps {
     measure: MeasureDetails;
@@ -78,6 +80,16 @@ function MeasureView({ measure, linksToNote }: MeasureViewProps): ReactNode {
     );
 }
 
+/** A measure can be deleted from its note while this screen is lower in the stack. */
+function DeletedMeasureView(): ReactNode {
+    const { t } = useTranslation('measures');
+    return (
+        <Screen header={<StackHeader />}>
+            <EmptyState icon="analytics-outline" title={t('details.missing')} />
+        </Screen>
+    );
+}
+
 export function MeasureScreen({ route }: StackScreenProps<'Measure'>): ReactNode {
     const { measureId, isOpenedFromNote = false } = route.params;
     const measureQuery = useDataQuery(['measure', measureId], (context) =>
@@ -86,7 +98,11 @@ export function MeasureScreen({ route }: StackScreenProps<'Measure'>): ReactNode
     return (
         <QueryScreen query={measureQuery}>
             {(measure) =>
-                measure && <MeasureView measure={measure} linksToNote={!isOpenedFromNote} />
+                measure ? (
+                    <MeasureView measure={measure} linksToNote={!isOpenedFromNote} />
+                ) : (
+                    <DeletedMeasureView />
+                )
             }
         </QueryScreen>
     );

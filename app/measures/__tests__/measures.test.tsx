@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listClientMeasures } from '../../../src/features/measures/measureRepository';
 import { createClientContext } from '../../../test/factories/clients';
 import { createTestMeasure } from '../../../test/factories/measures';
+import { createDraftNote } from '../../../test/factories/notes';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
@@ -67,6 +68,24 @@ describe('measures', () => {
         await pressButton('Add 1 movement');
 
         expect(await screen.findByText('Name the movement.')).toBeOnTheScreen();
+    });
+
+    it('explains that an open measure was deleted from its note', async () => {
+        const { context, clientId } = await createClientContext();
+        const draft = await createDraftNote(context, clientId);
+        await createTestMeasure(context, { clientId, noteId: draft.id });
+        await renderUnlockedApp(context);
+        await openClientFile('Maya Okafor', 'Measures');
+        await pressButton(/^Range of motion/);
+        await pressButton(/Left 45°$/);
+        await pressButton('Open note');
+        await pressButton(/^Range of motion/);
+        await pressButton('Delete measure');
+        await pressButton('Delete');
+
+        await pressButton('Back');
+
+        expect(await screen.findByText('This measure no longer exists')).toBeOnTheScreen();
     });
 
     it('shows the empty trend after the only measure is deleted', async () => {

@@ -63,6 +63,7 @@ export const measures = {
         locked: 'Locked with a signed note.',
         inDraft: 'Part of a draft note. It locks when you sign.',
         openNote: 'Open note',
+        missing: 'This measure no longer exists',
     },
     deletion: {
         label: 'Delete measure',
