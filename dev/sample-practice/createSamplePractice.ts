@@ -42,7 +42,7 @@ async function addSampleClient(
 }
 
 /** Fills an empty database through the app's own repositories, dated relative to today. */
-export async function createSamplePractice(context: DataContext): Promise<SamplePractice> {
+export async function createSamplePractice(context: DataContext): Promise<void> {
     await setUpPractice(context, SAMPLE_PROFILE);
 
     const visits: SampleVisit[] = [];
@@ -50,11 +50,8 @@ export async function createSamplePractice(context: DataContext): Promise<Sample
         visits.push(...(await addSampleClient(context, clientKey)));
     }
     visits.sort((first, second) => first.start.getTime() - second.start.getTime());
-    const clientIds = Object.fromEntries(
-        visits.map((visit) => [visit.clientKey, visit.clientId]),
-    ) as SamplePractice['clientIds'];
 
-    const practice = { context, clientIds, visits };
+    const practice: SamplePractice = { context, visits };
     await addSampleAppointments(practice);
     await addSampleForms(practice);
     await addSampleDrafts(practice);
@@ -63,5 +60,4 @@ export async function createSamplePractice(context: DataContext): Promise<Sample
     await signSampleNotes(practice);
     await addSampleAttachments(practice);
     await addSampleInvoices(practice);
-    return practice;
 }

@@ -2,8 +2,6 @@ import type { NewClient } from '../../src/features/clients/clientRepository';
 
 interface SampleClient {
     details: NewClient;
-    /** The presenting complaint, which every sample record of the client follows. */
-    complaint: string;
     /** Days from today, ascending. Negative offsets are past visits. */
     visitDayOffsets: number[];
     /** Local time of each visit, as HH:mm. */
@@ -24,7 +22,6 @@ export const SAMPLE_CLIENTS = {
             alert: 'Nut allergy. Use grapeseed oil.',
             rebookDays: 14,
         },
-        complaint: 'Left-sided neck ache with headaches after desk work',
         visitDayOffsets: [-70, -56, -42, -28, -14, 0],
         visitTime: '10:30',
     },
@@ -37,13 +34,11 @@ export const SAMPLE_CLIENTS = {
             email: 'tom.lindqvist@example.com',
             rebookDays: 14,
         },
-        complaint: 'Right low back pain after lifting',
         visitDayOffsets: [-42, -28, -14, 0],
         visitTime: '09:00',
     },
     priya: {
         details: { firstName: 'Priya', lastName: 'Raman', phone: '(971) 555-0163' },
-        complaint: 'Upper back tension',
         visitDayOffsets: [0],
         visitTime: '13:15',
     },
@@ -56,7 +51,6 @@ export const SAMPLE_CLIENTS = {
             email: 'jonas.beck@example.com',
             rebookDays: 21,
         },
-        complaint: 'Right lateral knee pain when running',
         visitDayOffsets: [-90, -69, -48, -27],
         visitTime: '16:00',
     },
@@ -68,7 +62,6 @@ export const SAMPLE_CLIENTS = {
             phone: '(503) 555-0155',
             rebookDays: 14,
         },
-        complaint: 'Stiff right shoulder with overhead reach',
         visitDayOffsets: [-57, -43, -29, -15],
         visitTime: '11:00',
     },
@@ -82,7 +75,6 @@ export const SAMPLE_CLIENTS = {
             alert: 'Pregnant. Side-lying only.',
             rebookDays: 21,
         },
-        complaint: 'Left hip and sacral ache in pregnancy',
         visitDayOffsets: [-40, -19, 2],
         visitTime: '14:30',
     },
@@ -95,7 +87,6 @@ export const SAMPLE_CLIENTS = {
             email: 'wei.zhang@example.com',
             rebookDays: 28,
         },
-        complaint: 'Right forearm pain with mouse use',
         visitDayOffsets: [-83, -55, -27, 1],
         visitTime: '09:30',
     },
@@ -109,7 +100,6 @@ export const SAMPLE_CLIENTS = {
             alert: 'Takes warfarin. Light pressure only.',
             rebookDays: 28,
         },
-        complaint: 'Low back stiffness in the morning',
         visitDayOffsets: [-137, -109, -81, -53, -25, 3],
         visitTime: '10:00',
     },
@@ -121,7 +111,6 @@ export const SAMPLE_CLIENTS = {
             phone: '(971) 555-0137',
             email: 'amara.diallo@example.com',
         },
-        complaint: 'Jaw tension with clenching at night',
         visitDayOffsets: [-23, -2],
         visitTime: '17:00',
     },
@@ -133,7 +122,6 @@ export const SAMPLE_CLIENTS = {
             phone: '(503) 555-0171',
             rebookDays: 7,
         },
-        complaint: 'Left calf and heel pain after hiking',
         visitDayOffsets: [-20, -13, -6, 1],
         visitTime: '12:00',
     },
@@ -145,7 +133,6 @@ export const SAMPLE_CLIENTS = {
             phone: '(503) 555-0186',
             emergencyContact: 'Rachel Feldman (mother), (503) 555-0186',
         },
-        complaint: 'Tight hamstrings during soccer season',
         visitDayOffsets: [-15, -1],
         visitTime: '15:45',
     },
@@ -157,7 +144,6 @@ export const SAMPLE_CLIENTS = {
             phone: '(503) 555-0112',
             email: 'grace.thompson@example.com',
         },
-        complaint: 'Tension between the shoulder blades',
         visitDayOffsets: [-160, -130, -100],
         visitTime: '13:00',
     },

@@ -19,7 +19,6 @@ export interface SampleVisit {
 
 export interface SamplePractice {
     context: DataContext;
-    clientIds: Record<SampleClientKey, string>;
     /** In chronological order. */
     visits: SampleVisit[];
 }
