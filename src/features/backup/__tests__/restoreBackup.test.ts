@@ -14,6 +14,7 @@ import { createTestInvoice } from '../../../../test/factories/invoices';
 import { TEST_START_DATE } from '../../../../test/fakes/systemServices';
 import { ignoreProgress } from '../../../../test/ignoreProgress';
 import { getDataRootUri } from '../../../database/dataDirectory';
+import { TaskCancelledError } from '../../../utils/task';
 import { readBackupKey, setBackupPassword } from '../../backup-key/backupKeyStore';
 import { getStoredFileUri, readStoredFile } from '../../file-storage/storedFiles';
 import {
@@ -62,6 +63,25 @@ describe('from Settings', () => {
 
         await expect(restoreBytes(context, bytes)).rejects.toThrow('needs 16 MB more free storage');
         expect(await listDataDirectories(context)).toEqual([context.dataDirectory.name]);
+    });
+
+    it.each([0, 0.5, 1])('changes nothing if cancelled at progress %d', async (cancelFraction) => {
+        const context = await createBackupContext();
+        const bytes = await createBackupBytes(context);
+        await createTestClient(context);
+        const expectedRecords = await readAllRecords(context);
+
+        const pendingRestore = restoreBytes(context, bytes, {
+            async reportProgress(fraction) {
+                if (fraction >= cancelFraction) {
+                    throw new TaskCancelledError();
+                }
+            },
+        });
+
+        await expect(pendingRestore).rejects.toThrow(TaskCancelledError);
+        expect(await listDataDirectories(context)).toEqual([context.dataDirectory.name]);
+        expect(await readAllRecords(await reopenContext(context))).toEqual(expectedRecords);
     });
 
     it('suggests an invoice number above those of the replaced invoices', async () => {
