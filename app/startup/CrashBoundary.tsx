@@ -25,7 +25,7 @@ function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
     );
 }
 
-/** Catches render errors, and keeps crash reporting in step with its preference. */
+/** Catches render errors, and applies the `sendsCrashReports` preference to the reporter. */
 export function CrashBoundary({ children }: PropsWithChildren): ReactNode {
     const { crashReporter } = useServices();
     const sendsCrashReports = usePreference('sendsCrashReports');

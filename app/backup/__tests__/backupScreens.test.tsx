@@ -56,7 +56,7 @@ it('saves one backup if the app locks while it runs', async () => {
     expect(services.directoryPicker.savedFiles.size).toBe(1);
 });
 
-it('stays locked if a restore finishes behind the lock', async () => {
+it('stays locked if a restore finishes after the idle timeout', async () => {
     const context = await createBackupContext();
     const { services } = context;
     const bytes = await createBackupBytes(context);

@@ -23,7 +23,7 @@ const EMPTY_VALUE_PATTERN = /^([-–—?.]*|#?n\/?a|nan|none|null|\\n|unknown|ne
 /** Narrower than EMPTY_VALUE_PATTERN, because Na, Nan and Null are names. */
 const EMPTY_NAME_PATTERN = /^([-–—?.]+|#?[nN]\/[aA]|NULL|\\N)$/;
 const TOTAL_LABEL_PATTERN = /^(grand |sub)?totals?\b/i;
-/** A comment, a count or label, a rule without letters, a sentence, or a report's last line. */
+/** A comment, a count or label, a separator line, a sentence, or a report's last line. */
 const REPORT_TEXT_PATTERN =
     /^[#*]|[\d:]|^\P{L}+$|^(\S+ ){6}|^(end of|exported|generated|printed)\b/iu;
 

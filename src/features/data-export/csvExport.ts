@@ -1,8 +1,8 @@
 import { buildCsvRecords, type CsvContext } from './csvRecords';
 import { formatCsvHeader, formatCsvRecords, splitCamelCase } from './csvText';
-import type { ZipWriter } from './zipWriter';
 import type { ReadTable } from './exportRepository';
 import { EXPORT_TABLE_NAMES, EXPORT_TABLES } from './exportTables';
+import type { ZipWriter } from './zipWriter';
 
 /** Writes one CSV file for each table that has rows. */
 export async function writeCsvExport(

@@ -56,7 +56,7 @@ describe('importClients', () => {
         expect(await listRows(context, 'auditEvent')).toMatchObject([{ type: 'clientsImported' }]);
     });
 
-    it('adds nobody if the last write fails', async () => {
+    it('adds no client if the last write fails', async () => {
         const context = await createTestContext();
         await rejectWrites(context, 'audit_event');
 
@@ -65,7 +65,7 @@ describe('importClients', () => {
         expect(await listRows(context, 'client')).toEqual([]);
     });
 
-    it('adds nobody if it is cancelled after a batch', async () => {
+    it('adds no client if it is cancelled after a batch', async () => {
         const context = await createTestContext();
         const reportProgress = () => Promise.reject(new TaskCancelledError());
 

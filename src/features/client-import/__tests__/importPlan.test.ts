@@ -12,7 +12,7 @@ describe('rejected rows', () => {
         ['Okafor, Maya,,,maya@example.com', 'more cells than there are headings'],
         ['2 clients,,,', 'a total or a note'],
         [`${'M'.repeat(201)},,,`, 'longer than 200 characters'],
-    ])('row %# has the reason for its fault', (row, expectedReason) => {
+    ])('row %# has the expected reason', (row, expectedReason) => {
         expect(buildTestPlan(`${HEADER}\nTom,,,\n${row}`)).toMatchObject({
             accepted: [{ name: 'Tom' }],
             rejected: [{ rowNumber: 3, reasons: [expect.stringContaining(expectedReason)] }],
@@ -39,8 +39,8 @@ describe('duplicates', () => {
         ['a birth date', 'Zoë O’Neil,1985-03-14,555-0101,', 'ZOE ONEIL,1985-03-14,555-0142,'],
         ['a phone', 'Maya,1985-03-14,+44 7700 900123,', 'Maya,,07700 900123,'],
         ['an email', 'Maya,,,maya@example.com', 'Maya,,,MAYA@example.com'],
-        ['only the name, which is all that one has', 'Maya,,555-0142,', 'Maya,,,'],
-    ])('are namesakes who share %s', (_detail, firstRow, secondRow) => {
+        ['no other field, if one has only a name', 'Maya,,555-0142,', 'Maya,,,'],
+    ])('have the same name and share %s', (_detail, firstRow, secondRow) => {
         expect(buildTestPlan(`${HEADER}\n${firstRow}\n${secondRow}`).duplicates).toMatchObject([
             { rowNumber: 3, reasons: ['Same person as row 2. Imported once.'] },
         ]);
@@ -48,13 +48,13 @@ describe('duplicates', () => {
 
     it.each([
         ['a family with one phone', 'Maya Okafor,,555-0142,', 'Daniel Okafor,,555-0142,'],
-        ['namesakes with two birth dates', 'Tom,1972-09-02,555-0118,', 'Tom,2004-01-20,555-0118,'],
-        ['namesakes with two phones', 'Tom,,555-0118,', 'Tom,,555-0119,'],
+        ['one name with two birth dates', 'Tom,1972-09-02,555-0118,', 'Tom,2004-01-20,555-0118,'],
+        ['one name with two phones', 'Tom,,555-0118,', 'Tom,,555-0119,'],
     ])('do not include %s', (_description, firstRow, secondRow) => {
         expect(parseTestClients(`${HEADER}\n${firstRow}\n${secondRow}`)).toHaveLength(2);
     });
 
-    it('complete the earlier row without overwriting it', () => {
+    it('set only the null fields of the earlier row', () => {
         const content = `${HEADER}\nMaya,,,\nMaya,1985-03-14,555-0142,\nMaya,1985-03-14,555-0199,`;
 
         expect(parseTestClients(content)).toMatchObject([{ dob: '1985-03-14', phone: '555-0142' }]);

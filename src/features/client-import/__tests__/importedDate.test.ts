@@ -59,14 +59,14 @@ describe('detectDateOrder', () => {
         expect(detectDateOrder(['03/04/1985', text], TODAY)).toEqual({ order });
     });
 
-    it('needs no answer if both orders give the same dates', () => {
+    it('returns an order if both orders give the same dates', () => {
         expect(detectDateOrder(['1985-03-04', '5/5/1990', ''], TODAY).order).not.toBeNull();
     });
 
     it.each([
         ['both orders fit', ['03/04/1985', '1/2/1990']],
         ['the dates contradict each other', ['25/04/1990', '04/25/1990', '03/04/1985']],
-    ])('asks if %s', (_condition, texts) => {
+    ])('returns exampleText and no order if %s', (_condition, texts) => {
         expect(detectDateOrder(texts, TODAY)).toEqual({ order: null, exampleText: '03/04/1985' });
     });
 });

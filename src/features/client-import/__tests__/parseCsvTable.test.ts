@@ -26,7 +26,7 @@ describe('parseCsvTable', () => {
         ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,\n\n')],
         ['a repeated header', CLEAN_CSV + CLEAN_CSV],
         ['a footer', `${CLEAN_CSV}Total,2,,\nExported on 12 January 2027,,,`],
-        ['rules around it', `=====\n${CLEAN_CSV}=====`],
+        ['separator lines', `=====\n${CLEAN_CSV}=====`],
         ['padded cells', CLEAN_CSV.replaceAll(',', '\u00a0, ')],
         ['text prefixes', CLEAN_CSV.replace(',+', ",'+").replace(/0412.*/, '="$&"')],
     ])('reads the same clients from a file with %s', (_change, content) => {
