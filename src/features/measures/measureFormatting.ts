@@ -45,8 +45,9 @@ export function formatMeasureChange(
     return `${formatSign(difference)}${formatMeasureValue(type, Math.abs(difference))}`;
 }
 
+/** Empty if `side` is null. */
 export function formatSide(side: Side): string {
-    return i18n.t(`measures:sides.${side ?? 'midline'}`);
+    return side === null ? '' : i18n.t(`measures:sides.${side}`);
 }
 
 /** "Shoulder flexion" */

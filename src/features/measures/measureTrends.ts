@@ -103,7 +103,7 @@ export function describeReading(
     const formatChange = (earlierValue: number | null): string | null =>
         earlierValue === null ? null : formatMeasureChange(type, earlierValue, value);
     return {
-        side: side === null ? '' : formatSide(side),
+        side: formatSide(side),
         value: formatMeasureValue(type, value),
         changeFromPrevious: formatChange(previousValue),
         changeFromFirst: formatChange(firstValue),
@@ -135,7 +135,7 @@ export function buildTrendPlotData(
         .filter((entry) => entry.readings.length > 0)
         .slice(-MAX_PLOTTED_ENTRY_COUNT);
     const series = [...BOTH_SIDES, null].map((side) => ({
-        label: side === null ? '' : formatSide(side),
+        label: formatSide(side),
         values: entries.map(
             (entry) => entry.readings.find((reading) => reading.side === side)?.value ?? null,
         ),

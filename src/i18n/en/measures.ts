@@ -32,7 +32,7 @@ export const measures = {
             axisLabel: 'Boxes ticked',
         },
     },
-    sides: { left: 'Left', right: 'Right', midline: 'Midline' },
+    sides: { left: 'Left', right: 'Right' },
     noScore: 'No score',
     scale: 'out of {{maxScore}}',
     change: { none: 'no change', up: 'up from {{grade}}', down: 'down from {{grade}}' },
