@@ -37,13 +37,9 @@ async function listDefaultSelection(context: TestContext, clientId: string) {
 
 describe('default templates', () => {
     it.each(PROFESSIONS)(
-        'installs four for %s that the editor saves unchanged',
+        'installs an intake, a history and two consents for %s',
         async (profession) => {
             const templates = await listTemplates(await createTestContext({ profession }));
-
-            const savedContents = templates.map((template) =>
-                templateFormSchema.parse(toTemplateFormValues(template)),
-            );
 
             expect(templates.map(({ kind }) => kind)).toEqual([
                 'intake',
@@ -51,9 +47,22 @@ describe('default templates', () => {
                 'consent',
                 'consent',
             ]);
-            expect(templates).toMatchObject(savedContents);
         },
     );
+
+    it('round-trips every default through templateFormSchema', async () => {
+        const context = await createTestContext();
+        for (const profession of PROFESSIONS) {
+            await installDefaultTemplates(context, profession);
+        }
+        const templates = await listTemplates(context);
+
+        const savedContents = templates.map((template) =>
+            templateFormSchema.parse(toTemplateFormValues(template)),
+        );
+
+        expect(templates).toMatchObject(savedContents);
+    });
 
     it('preselects the forms of the current profession after it changes', async () => {
         const context = await createTestContext({ profession: 'massage' });
