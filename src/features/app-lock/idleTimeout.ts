@@ -17,7 +17,7 @@ function hasTimedOut(start: ClockReading, end: ClockReading, timeoutMs: number):
 
 /** Calls `onTimeout` on resume after `timeoutMs` in the background. Returns a cleanup function. */
 export function watchIdleTimeout(
-    { appLifecycle, clock }: Services,
+    { appLifecycle, clock }: Pick<Services, 'appLifecycle' | 'clock'>,
     timeoutMs: number,
     onTimeout: () => void,
 ): () => void {

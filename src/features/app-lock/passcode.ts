@@ -10,7 +10,7 @@ import type { Services } from '../../services/services';
 export const MIN_PASSCODE_LENGTH = 4;
 export const MAX_PASSCODE_LENGTH = 8;
 
-/** No count protects eight digits from offline guessing; the keystore and the lockout do. */
+/** No iteration count protects 8 digits from brute force; the keystore and the lockout do. */
 const ITERATION_COUNT = 2_000;
 const SALT_BYTE_COUNT = 16;
 

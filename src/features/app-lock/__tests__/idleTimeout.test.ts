@@ -4,7 +4,7 @@ import { watchIdleTimeout } from '../idleTimeout';
 function watchBackgroundedApp() {
     const services = { appLifecycle: createFakeAppLifecycle(), clock: createFakeClock() };
     const onTimeout = jest.fn();
-    watchIdleTimeout(services as never, 120_000, onTimeout);
+    watchIdleTimeout(services, 120_000, onTimeout);
     services.appLifecycle.emitState('background');
     return { ...services, onTimeout };
 }
@@ -40,7 +40,7 @@ it.each([
     [100, 1],
     [500, 0],
 ])(
-    'with %d ms of activity between two 70 s absences times out %d times',
+    'with %d ms in the foreground between two 70 s background periods times out %d times',
     (activeMs, expectedCount) => {
         const { appLifecycle, clock, onTimeout } = watchBackgroundedApp();
         clock.advanceTime(70_000);

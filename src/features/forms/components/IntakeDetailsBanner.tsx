@@ -13,7 +13,7 @@ interface IntakeDetailsBannerProps {
     onOpen: () => void;
 }
 
-/** Counts only fields that are blank on file, so a later correction does not bring it back. */
+/** Counts only the empty fields of `client`, so editing a field does not show the banner again. */
 export function IntakeDetailsBanner({
     client,
     responseId,

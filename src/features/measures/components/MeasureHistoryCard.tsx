@@ -27,7 +27,7 @@ export function MeasureHistoryCard({ history, onPress }: MeasureHistoryCardProps
     const title = t(`types.${type}.shortTitle`);
     const date = formatter.formatCompactDate(latestMeasure.takenDate, today);
     const testCount = t('testCount', { count: measureCount });
-    // The first PSFS trend is the mean, which stands for the others.
+    // The first PSFS trend is the mean, which summarises the activity trends.
     const trends = type === 'PSFS' ? currentTrends.slice(0, 1) : currentTrends;
 
     return (

@@ -14,10 +14,10 @@ export function createLefsValues(
     return data && keepsResults ? data : { answers: Array<null>(LEFS_ITEM_COUNT).fill(null) };
 }
 
-const lefsAnswer = z.int().min(0).max(LEFS_MAX_ANSWER).nullable();
+const lefsAnswerSchema = z.int().min(0).max(LEFS_MAX_ANSWER).nullable();
 
 export const lefsFormSchema: z.ZodType<MeasureContent, LefsFormValues> = z
-    .object({ answers: z.array(lefsAnswer).length(LEFS_ITEM_COUNT) })
+    .object({ answers: z.array(lefsAnswerSchema).length(LEFS_ITEM_COUNT) })
     .refine(({ answers }) => countLefsAnswers(answers) > 0, {
         path: [FORM_ERROR_PATH],
         error: i18n.t('measures:lefs.errors.empty'),

@@ -60,14 +60,14 @@ function toMmtRows({ items }: MmtFormValues): MmtRow[] {
     );
 }
 
-const gradeInput = z.object({
+const gradeInputSchema = z.object({
     side: z.enum(['left', 'right']).nullable(),
     grade: z.int().min(0).max(MMT_MAX_GRADE).nullable(),
     modifier: z.enum(['plus', 'minus']).nullable(),
 });
 
 export const mmtFormSchema: z.ZodType<MeasureContent, MmtFormValues> = z
-    .object({ items: z.array(z.object({ muscle: z.string(), inputs: z.array(gradeInput) })) })
+    .object({ items: z.array(z.object({ muscle: z.string(), inputs: z.array(gradeInputSchema) })) })
     .transform(toMmtRows)
     .refine((rows) => rows.length > 0, {
         path: [FORM_ERROR_PATH],

@@ -33,7 +33,7 @@ export function createPartValues(
     return { items, hasNoFindings: savedRows?.length === 0 };
 }
 
-const partItem = z.object({
+const partItemSchema = z.object({
     region: z.enum(PART_REGIONS),
     criteria: z.array(z.enum(PART_CRITERIA)),
     levels: z.array(z.string()),
@@ -41,7 +41,7 @@ const partItem = z.object({
 });
 
 export const partFormSchema: z.ZodType<MeasureContent, PartFormValues> = z
-    .object({ items: z.array(partItem), hasNoFindings: z.boolean() })
+    .object({ items: z.array(partItemSchema), hasNoFindings: z.boolean() })
     .refine(({ items, hasNoFindings }) => hasNoFindings || items.some(hasPartEntry), {
         path: [FORM_ERROR_PATH],
         error: i18n.t('measures:part.errors.empty'),

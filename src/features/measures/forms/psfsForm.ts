@@ -57,12 +57,12 @@ function validateItems({ items }: PsfsFormValues, context: z.RefinementCtx): voi
     }
 }
 
-const psfsItem = z.object({
+const psfsItemSchema = z.object({
     activity: z.string().trim(),
     rating: z.int().min(0).max(PSFS_MAX_RATING).nullable(),
 });
 
 export const psfsFormSchema: z.ZodType<MeasureContent, PsfsFormValues> = z
-    .object({ items: z.array(psfsItem).max(PSFS_MAX_ACTIVITY_COUNT) })
+    .object({ items: z.array(psfsItemSchema).max(PSFS_MAX_ACTIVITY_COUNT) })
     .superRefine(validateItems)
     .transform((values) => ({ type: 'PSFS', data: { rows: toPsfsRows(values) } }));

@@ -77,7 +77,7 @@ function toRomRows({ items }: RomFormValues): RomRow[] {
     );
 }
 
-const degreesText = z
+const degreesTextSchema = z
     .string()
     .refine((text) => !/[.,]\d\d/.test(text), i18n.t('measures:rom.errors.precision'))
     .refine(
@@ -85,16 +85,18 @@ const degreesText = z
         i18n.t('measures:rom.errors.degrees', { minMagnitude: -MIN_DEGREES, max: MAX_DEGREES }),
     );
 
-const romItem = z.object({
+const romItemSchema = z.object({
     joint: z.string(),
     movement: z.string(),
     mode: z.enum(ROM_MODES),
     referenceDegrees: z.number().nullable(),
-    inputs: z.array(z.object({ side: z.enum(['left', 'right']).nullable(), text: degreesText })),
+    inputs: z.array(
+        z.object({ side: z.enum(['left', 'right']).nullable(), text: degreesTextSchema }),
+    ),
 });
 
 export const romFormSchema: z.ZodType<MeasureContent, RomFormValues> = z
-    .object({ items: z.array(romItem) })
+    .object({ items: z.array(romItemSchema) })
     .superRefine(({ items }, context) => {
         for (const index of findDuplicateIndexes(items.map(getMovementKey))) {
             const message = i18n.t('measures:rom.errors.duplicate');
