@@ -77,6 +77,22 @@ describe('note editor', () => {
         expect(screen.getByLabelText('Plan')).toHaveDisplayValue('Rest.');
     });
 
+    it('closes after a new note that failed to save is discarded', async () => {
+        const { context } = await createClientContext();
+        await renderUnlockedApp(context);
+        await pressButton('New note for Maya Okafor');
+        await rejectWrites(context, 'note');
+        await fillField('Plan', 'Rest.');
+        await pressButton('Save draft');
+        await screen.findByText(/^Couldn’t save this note\./);
+
+        await pressButton('More actions');
+        await pressButton('Discard draft');
+        await pressButton('Discard');
+
+        expect(await screen.findByText('Recent clients')).toBeOnTheScreen();
+    });
+
     it('offers a retry when the write on leaving fails', async () => {
         const { context, getStoredPlan } = await openDraft();
         const allowWrites = await rejectWrites(context, 'note');
@@ -92,7 +108,7 @@ describe('note editor', () => {
 });
 
 describe('signed note', () => {
-    it('says that the hash no longer matches', async () => {
+    it('shows a warning on a hash mismatch', async () => {
         const context = await createTestContext();
         await createSignedNote(context, (await createTestClient(context)).id);
         await dropImmutabilityTriggers(context.database);

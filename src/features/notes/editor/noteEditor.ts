@@ -145,6 +145,10 @@ export function createNoteEditor(context: DataContext, loadedDraft: LoadedDraft)
                     await signNote(transactionContext, noteId);
                 }),
             ),
-        discardDraft: () => runFinalWrite(() => discardDraft(context, noteId)),
+        async discardDraft() {
+            await runFinalWrite(() => discardDraft(context, noteId));
+            // A 'failed' status would offer "Keep editing" in an editor that no longer writes.
+            store.setState({ saveStatus: 'new', saveError: null });
+        },
     };
 }
