@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+
 import { toSqlBoolean } from '../../database/columnTypes';
 import { countRows } from '../../database/countRows';
 import type { DataContext } from '../../database/dataContext';
@@ -17,28 +19,32 @@ export interface ClientFilter {
     isArchived: boolean;
 }
 
-/** Alphabetical. `searchText` matches part of a phone number, or of a name or email address. */
+/** Matches part of a phone number, parts of a name, or the start of an email address. */
+function buildSearchCondition(searchText: string): RawBuilder<boolean> {
+    const phoneDigits = parsePhoneQuery(searchText);
+    if (phoneDigits !== null) {
+        return sql`instr(phone_digits, ${phoneDigits})`;
+    }
+    const nameConditions = normalizeSearchText(searchText)
+        .split(' ')
+        .map((token) => sql`instr(normalized_name, ${token})`);
+    const matchesName = sql.join(nameConditions, sql` AND `);
+    // The email column is not normalized, so hyphens and apostrophes must stay in `searchText`.
+    const matchesEmail = sql`instr(lower(email), lower(${searchText.trim()})) = 1`;
+    return sql`((${matchesName}) OR ${matchesEmail})`;
+}
+
+/** One page of clients, in alphabetical order. */
 export function listClients(
     { database }: DataContext,
     { searchText, isArchived }: ClientFilter,
     { offset, limit }: Page,
 ): Promise<ClientListItem[]> {
-    const phoneDigits = parsePhoneQuery(searchText);
-    const conditions =
-        phoneDigits === null
-            ? normalizeSearchText(searchText)
-                  .split(' ')
-                  .map(
-                      (token) =>
-                          sql<boolean>`(instr(normalized_name, ${token}) OR instr(lower(email), ${token}) = 1)`,
-                  )
-            : [sql<boolean>`instr(phone_digits, ${phoneDigits})`];
-
     return database
         .selectFrom('client')
         .select(['id', 'firstName', 'lastName', LAST_DONE_VISIT_DATE.as('lastVisitDate')])
         .where('archived', '=', toSqlBoolean(isArchived))
-        .where((builder) => builder.and(conditions))
+        .where(buildSearchCondition(searchText))
         .orderBy('normalizedName')
         .limit(limit)
         .offset(offset)

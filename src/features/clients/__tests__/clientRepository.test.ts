@@ -42,6 +42,15 @@ describe('listClients', () => {
         expect(await listClientNames(context, searchText)).toEqual(['Siobhán O’Brien']);
     });
 
+    it.each(['m-okafor@example.com', 'maya@north-clinic.com', "m.o'kafor@example.com"])(
+        'finds a client by the punctuated email address %s',
+        async (email) => {
+            const { context } = await createClientContext({ email });
+
+            expect(await listClientNames(context, email)).toEqual(['Maya Okafor']);
+        },
+    );
+
     it('treats SQL wildcards as text', async () => {
         const context = await createTestContext();
         await createTestClient(context);
