@@ -15,10 +15,8 @@ export function countSignedNotes({ database }: DataContext, clientId: string): P
     );
 }
 
-async function removeObsoleteReminders(context: DataContext): Promise<void> {
-    const { preferenceStore, reminderScheduler } = context.services;
-    await reconcileReminders(context, await readPreferences(preferenceStore));
-    await reminderScheduler.dismissDeliveredReminders();
+async function cancelObsoleteReminders(context: DataContext): Promise<void> {
+    await reconcileReminders(context, await readPreferences(context.services.preferenceStore));
 }
 
 /** Deletes the client. Foreign keys cascade the deletion to every linked record. */
@@ -39,6 +37,7 @@ export async function deleteClient(
     const reportError = (error: unknown): void => services.crashReporter.capture(error);
     await purgeWriteAheadLog(context.database).catch(reportError);
     await deletePlaintextCache(services).catch(reportError);
-    await removeObsoleteReminders(context).catch(reportError);
+    await cancelObsoleteReminders(context).catch(reportError);
+    await services.reminderScheduler.dismissDeliveredReminders().catch(reportError);
     return deleteCalendarEvents(services, exportedAppointments);
 }

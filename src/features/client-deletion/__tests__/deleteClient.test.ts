@@ -66,6 +66,17 @@ describe('deleteClient', () => {
         expect(scheduler.deliveredReminders).toEqual([]);
     });
 
+    it('dismisses delivered reminders even if the preferences cannot be read', async () => {
+        const { context, clientId } = await createScheduledClients();
+        const { preferenceStore, reminderScheduler } = context.services;
+        reminderScheduler.deliveredReminders = reminderScheduler.pendingReminders;
+        preferenceStore.getItem = () => Promise.reject(new Error('injected read failure'));
+
+        await deleteClient(context, clientId);
+
+        expect(reminderScheduler.deliveredReminders).toEqual([]);
+    });
+
     it('deletes the client and reports a stale calendar if an event cannot be removed', async () => {
         const { context, clientId } = await createScheduledClients();
         context.services.calendarExporter.deleteEvent = () => Promise.reject(new Error('injected'));
