@@ -11,7 +11,7 @@ import { RowGroup } from '../../src/components/ui/RowGroup';
 import { Screen } from '../../src/components/ui/Screen';
 import { countSignedNotes, deleteClient } from '../../src/features/client-deletion/deleteClient';
 import { formatClientName } from '../../src/features/clients/client';
-import { getClient } from '../../src/features/clients/clientRepository';
+import { findClient } from '../../src/features/clients/clientRepository';
 import { useArchiveToggle } from '../../src/features/clients/useArchiveToggle';
 import { useChangeToast } from '../../src/features/schedule/useChangeToast';
 import { useDataMutation } from '../../src/hooks/useDataMutation';
@@ -96,8 +96,15 @@ function DeletionForm({ client, signedNoteCount }: DeletionFormProps): ReactNode
 export function DeleteClientScreen({ route }: StackScreenProps<'DeleteClient'>): ReactNode {
     const { clientId } = route.params;
     const query = useDataQuery(['clientDeletion', clientId], async (context) => ({
-        client: await getClient(context, clientId),
+        // The deletion refetches this query before the screen unmounts.
+        client: await findClient(context, clientId),
         signedNoteCount: await countSignedNotes(context, clientId),
     }));
-    return <QueryScreen query={query}>{(data) => <DeletionForm {...data} />}</QueryScreen>;
+    return (
+        <QueryScreen query={query}>
+            {({ client, signedNoteCount }) =>
+                client && <DeletionForm client={client} signedNoteCount={signedNoteCount} />
+            }
+        </QueryScreen>
+    );
 }

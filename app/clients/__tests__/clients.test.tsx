@@ -29,7 +29,7 @@ describe('client form', () => {
         expect(await screen.findByRole('heading', { name: 'Cher' })).toBeOnTheScreen();
     });
 
-    it('points out a client with the same name', async () => {
+    it('warns about a client with the same name', async () => {
         await openNewClientForm();
 
         await fillField('First name', 'maya');
@@ -59,7 +59,7 @@ describe('client form', () => {
         expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     });
 
-    it('rejects text past the limit with a message', async () => {
+    it('rejects text that exceeds the character limit', async () => {
         await openNewClientForm();
 
         await fillField('First name', 'x'.repeat(201));
@@ -92,6 +92,17 @@ describe('client deletion', () => {
         await pressButton('Delete permanently');
 
         expect(await screen.findByText(/^No clients yet/)).toBeOnTheScreen();
+    });
+
+    it('sends no crash report', async () => {
+        const { context } = await openDeletionScreen();
+        const captureError = jest.spyOn(context.services.crashReporter, 'capture');
+
+        await fillField('Type “Maya Okafor” to confirm', 'Maya Okafor');
+        await pressButton('Delete permanently');
+        await screen.findByText(/^No clients yet/);
+
+        expect(captureError).not.toHaveBeenCalled();
     });
 
     it('offers to archive the client instead', async () => {
