@@ -2,7 +2,7 @@ import type { DataContext } from '../../database/dataContext';
 import type { CountedPage, Page } from '../../database/page';
 import type { Clock } from '../../services/system';
 import { addDays, getTimestamp, getToday } from '../../utils/dates';
-import type { NoteFields } from '../notes/note';
+import type { PainScores } from '../notes/note';
 import { getPlanText } from '../notes/noteFormats';
 import { findMostRecentNote } from '../notes/noteHistoryRepository';
 import { listDueClients, type DueClient } from '../schedule/dueClientRepository';
@@ -23,7 +23,7 @@ import {
 const SECTION_PAGE: Page = { offset: 0, limit: 5 };
 const MISSING_NOTE_LOOKBACK_DAYS = 90;
 
-export interface LastNoteSummary extends Pick<NoteFields, 'painBefore' | 'painAfter'> {
+export interface LastNoteSummary extends PainScores {
     planText: string | null;
     /** An addendum may correct the plan. */
     hasAddenda: boolean;

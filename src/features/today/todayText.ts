@@ -2,8 +2,8 @@ import dayjs from 'dayjs';
 
 import { i18n } from '../../i18n/i18n';
 import type { Timestamp } from '../../utils/dates';
+import type { PainScores } from '../notes/note';
 import { MINUTES_PER_HOUR } from '../schedule/scheduleDates';
-import type { LastNoteSummary } from './todayOverview';
 
 const AFTERNOON_START_HOUR = 12;
 const EVENING_START_HOUR = 17;
@@ -32,10 +32,7 @@ export function formatCountdown(start: Timestamp, now: Timestamp): string {
 }
 
 /** Returns null if the note has neither score. */
-export function describePain({
-    painBefore,
-    painAfter,
-}: Pick<LastNoteSummary, 'painBefore' | 'painAfter'>): string | null {
+export function describePain({ painBefore, painAfter }: PainScores): string | null {
     if (painBefore === null) {
         return painAfter === null ? null : i18n.t('today:next.painAfter', { painAfter });
     }

@@ -136,7 +136,7 @@ describe('note history', () => {
         ]);
     });
 
-    it('leaves a note entered in error out of the pain trend', async () => {
+    it('excludes a note entered in error from the pain trend', async () => {
         const { context, clientId } = await createHistory();
 
         expect(await listRecentPainScores(context, clientId)).toEqual([

@@ -23,11 +23,14 @@ describe('the next visit', () => {
         { start: '2027-01-12T10:30', status: 'done', isNext: false },
         { start: '2027-01-12T10:30', status: 'cancelled', isNext: false },
         { start: '2027-01-13T00:00', status: 'booked', isNext: false },
-    ] as const)('is a $status hour from $start: $isNext', async ({ isNext, ...appointment }) => {
-        const { context } = await createAppointmentFixture(appointment);
+    ] as const)(
+        'has isNext $isNext for a $status visit at $start',
+        async ({ isNext, ...appointment }) => {
+            const { context } = await createAppointmentFixture(appointment);
 
-        expect((await getTodayOverview(context)).nextVisit !== null).toBe(isNext);
-    });
+            expect((await getTodayOverview(context)).nextVisit !== null).toBe(isNext);
+        },
+    );
 
     it('has the plan and pain scores of the last note, not of its own draft', async () => {
         const { context, clientId } = await createAppointmentFixture();
