@@ -1,4 +1,5 @@
 import { ChartPage } from './support/ChartPage';
+import { createDentalChartFile } from './support/dentalChartFile';
 import { expect, test } from './support/test';
 
 const LANDSCAPE = { width: 1180, height: 820 };
@@ -39,6 +40,19 @@ test('rotation keeps chart marks and an unfinished label', async ({ app }) => {
     }
 
     await expect(chart.getMarks()).toHaveCount(1);
+});
+
+test('rotation keeps a custom chart image that is being named', async ({ app, page }) => {
+    const chart = new ChartPage(app);
+    await chart.openOnNewNote('Maya Okafor');
+    await app.pressControl('radio', 'Custom');
+    await chart.pickImage(await createDentalChartFile(page));
+    await app.fillField('Image name', 'Upper teeth');
+
+    for (const viewport of VIEWPORT_SEQUENCE) {
+        await app.resizeWindow(viewport);
+        await expect(app.getControl('textbox', 'Image name')).toHaveValue('Upper teeth');
+    }
 });
 
 test('rotation keeps an unsaved settings form', async ({ app }) => {

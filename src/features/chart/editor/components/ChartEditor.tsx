@@ -14,16 +14,20 @@ import { Screen } from '../../../../components/ui/Screen';
 import { ScreenHeader } from '../../../../components/ui/ScreenHeader';
 import { useChartResources, type ChartResources } from '../../useChartResources';
 import { useChartEditor, type ControlledMarks } from '../useChartEditor';
+import { useChartImagePicker } from '../useChartImagePicker';
 import type { MarkHistory } from '../useMarkHistory';
-import type { ImagePickerProps } from './AddImageButton';
 import { ChartImageList } from './ChartImageList';
 import { ChartToolbar } from './ChartToolbar';
+import { NewImageSheets } from './NewImageSheets';
 import { PendingLabelSheet } from './PendingLabelSheet';
 import { SurfacePane } from './SurfacePane';
 import { ToolOptions } from './ToolOptions';
 import { ViewSwitcher } from './ViewSwitcher';
 
-interface ChartEditorProps extends ControlledMarks, ImagePickerProps {
+interface ChartEditorProps extends ControlledMarks {
+    clientId: string;
+    /** Stores unsaved work, because Android can destroy the activity behind the camera. */
+    onBeforePickImage?: () => Promise<unknown>;
     /** With it the editor is a whole screen; without it, a pane that fills its parent. */
     header?: { subtitle: string; onBack: () => void };
 }
@@ -54,11 +58,13 @@ function LoadedChartEditor({
     marks,
     previousMarks,
     onChange,
-    ...pickerProps
+    clientId,
+    onBeforePickImage,
 }: ChartEditorProps & { resources: ChartResources }): ReactNode {
     const { t } = useTranslation('chart');
     const insets = useSafeAreaInsets();
     const editor = useChartEditor({ marks, previousMarks, onChange }, resources);
+    const imagePicker = useChartImagePicker(onBeforePickImage);
     const { surface } = editor;
     const historyButtons = <HistoryButtons history={editor.history} />;
 
@@ -74,7 +80,7 @@ function LoadedChartEditor({
                             extraControls={header ? null : historyButtons}
                         />
                     ) : (
-                        <ChartImageList editor={editor} {...pickerProps} />
+                        <ChartImageList editor={editor} picker={imagePicker} />
                     )}
                 </View>
             </Card>
@@ -84,7 +90,7 @@ function LoadedChartEditor({
             )}
         </Column>
     );
-    // The sheet is outside the conditional, so that rotation does not remount its input.
+    // The sheets are outside the conditional, so that rotation does not remount their input.
     return (
         <>
             {header === undefined ? (
@@ -108,6 +114,7 @@ function LoadedChartEditor({
                 </Screen>
             )}
             <PendingLabelSheet editor={editor} />
+            <NewImageSheets clientId={clientId} editor={editor} picker={imagePicker} />
         </>
     );
 }

@@ -3,25 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../../../designs/tokens';
+import { Button } from '../../../../components/ui/Button';
 import { EmptyState } from '../../../../components/ui/EmptyState';
 import { Separator } from '../../../../components/ui/Separator';
 import { VirtualList } from '../../../../components/ui/VirtualList';
-import { getImageSurface } from '../../chartSurface';
 import type { ChartEditorState } from '../useChartEditor';
-import { AddImageButton, type ImagePickerProps } from './AddImageButton';
+import type { ChartImagePicker } from '../useChartImagePicker';
 import { ChartImageRow } from './ChartImageRow';
 
-interface ChartImageListProps extends ImagePickerProps {
+interface ChartImageListProps {
     editor: ChartEditorState;
+    picker: ChartImagePicker;
 }
 
-export function ChartImageList({ editor, ...pickerProps }: ChartImageListProps): ReactNode {
+export function ChartImageList({ editor, picker }: ChartImageListProps): ReactNode {
     const { t } = useTranslation('chart', { keyPrefix: 'images' });
     const addButton = (
-        <AddImageButton
-            {...pickerProps}
-            existingNames={editor.images.map(({ name }) => name)}
-            onAdd={(image) => editor.selectSurface(getImageSurface(image))}
+        <Button
+            variant="raised"
+            icon="add"
+            label={t('add')}
+            isLoading={picker.isPicking}
+            onPress={() => picker.setIsChoosingSource(true)}
         />
     );
     if (editor.images.length === 0) {

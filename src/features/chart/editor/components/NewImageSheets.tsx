@@ -1,85 +1,57 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { radii } from '../../../../../designs/tokens';
 import { ActionSheet } from '../../../../components/ui/ActionSheet';
-import { Button } from '../../../../components/ui/Button';
 import { createStyleHook } from '../../../../components/ui/useTheme';
 import { useDataMutation } from '../../../../hooks/useDataMutation';
-import type { EncodedImage, ImageSource } from '../../../../services/media';
 import { toDataUri } from '../../../file-storage/storedFiles';
-import { useImagePicker } from '../../../file-storage/useImagePicker';
-import { createChartImage, type ChartImage } from '../../chartImageRepository';
+import { createChartImage } from '../../chartImageRepository';
+import { getImageSurface } from '../../chartSurface';
 import { ChartTextSheet } from '../../components/ChartTextSheet';
-import { encodeChartImage } from '../../encodeChartImage';
+import type { ChartEditorState } from '../useChartEditor';
+import type { ChartImagePicker } from '../useChartImagePicker';
 
-export interface ImagePickerProps {
+interface NewImageSheetsProps {
     clientId: string;
-    /** Stores unsaved work, because Android can destroy the activity behind the camera. */
-    onBeforePickImage?: () => Promise<unknown>;
+    editor: ChartEditorState;
+    picker: ChartImagePicker;
 }
 
-interface AddImageButtonProps extends ImagePickerProps {
-    existingNames: string[];
-    onAdd: (image: ChartImage) => void;
-}
-
-export function AddImageButton({
-    clientId,
-    onBeforePickImage,
-    existingNames,
-    onAdd,
-}: AddImageButtonProps): ReactNode {
+/** Asks for the source of a custom chart image, and then for its name. */
+export function NewImageSheets({ clientId, editor, picker }: NewImageSheetsProps): ReactNode {
     const { t } = useTranslation(['chart', 'files', 'common']);
     const styles = useStyles();
-    const pickImages = useImagePicker();
-    const [isChoosingSource, setIsChoosingSource] = useState(false);
-    const [content, setContent] = useState<EncodedImage | null>(null);
+    const content = picker.pickedImage;
     const previewSource = useMemo(() => content && { uri: toDataUri(content) }, [content]);
-    const errorMessage = t('images.addFailed');
 
-    const pickMutation = useDataMutation(
-        async ({ services }, source: ImageSource) => {
-            await onBeforePickImage?.();
-            const [uri] = await pickImages({ source, allowsMultiple: false });
-            return uri === undefined ? null : encodeChartImage(services, uri);
-        },
-        { errorMessage, onSuccess: (image) => setContent(image) },
-    );
     const createMutation = useDataMutation(createChartImage, {
-        errorMessage,
+        errorMessage: t('images.addFailed'),
         onSuccess(image) {
-            setContent(null);
-            onAdd(image);
+            picker.clearPickedImage();
+            editor.selectSurface(getImageSurface(image));
         },
     });
 
     return (
         <>
-            <Button
-                variant="raised"
-                icon="add"
-                label={t('images.add')}
-                isLoading={pickMutation.isPending}
-                onPress={() => setIsChoosingSource(true)}
-            />
-            {isChoosingSource && (
+            {picker.isChoosingSource && (
                 <ActionSheet
                     title={t('images.add')}
                     actions={[
                         {
                             icon: 'camera-outline',
                             label: t('files:takePhoto'),
-                            onPress: () => pickMutation.mutate('camera'),
+                            onPress: () => picker.pickImage('camera'),
                         },
                         {
                             icon: 'images-outline',
                             label: t('files:chooseFromLibrary'),
-                            onPress: () => pickMutation.mutate('library'),
+                            onPress: () => picker.pickImage('library'),
                         },
                     ]}
-                    onClose={() => setIsChoosingSource(false)}
+                    onClose={() => picker.setIsChoosingSource(false)}
                 />
             )}
             {content && (
@@ -88,7 +60,10 @@ export function AddImageButton({
                     fieldLabel={t('images.name')}
                     hint={t('images.nameHint')}
                     requiredMessage={t('images.nameRequired')}
-                    duplicates={{ texts: existingNames, message: t('images.duplicateName') }}
+                    duplicates={{
+                        texts: editor.images.map(({ name }) => name),
+                        message: t('images.duplicateName'),
+                    }}
                     option={{
                         title: t('images.templateOption'),
                         subtitle: t('images.templateDescription'),
@@ -103,7 +78,7 @@ export function AddImageButton({
                             clientId: isTemplate ? null : clientId,
                         })
                     }
-                    onClose={() => setContent(null)}
+                    onClose={picker.clearPickedImage}
                 >
                     <Image
                         accessibilityLabel=""
