@@ -7,6 +7,7 @@ import { cleanUpFiles } from '../file-storage/cleanUpFiles';
 import {
     encodePickedImage,
     MAX_PICKED_FILE_MEGABYTES,
+    selectImageMimeType,
     validateFileSize,
 } from '../file-storage/pickedFiles';
 import type { ImageKind } from './attachment';
@@ -37,8 +38,9 @@ export async function importImage(
     details: ImageTarget & { caption: string },
     uri: string,
 ): Promise<void> {
+    const mimeType = selectImageMimeType(uri);
     const encodeImage = (maxDimension: number): Promise<EncodedImage> =>
-        encodePickedImage(context.services, uri, { maxDimension, mimeType: 'image/jpeg' });
+        encodePickedImage(context.services, uri, { maxDimension, mimeType });
     const image = await encodeImage(MAX_DIMENSIONS[details.kind]);
     const thumbnail = await encodeImage(MAX_DIMENSIONS.thumbnail);
     await createImageAttachment(context, { ...details, image, thumbnail });

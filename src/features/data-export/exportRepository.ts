@@ -4,7 +4,7 @@ import { LAST_DONE_VISIT_DATE } from '../../database/lastVisitDate';
 import type { CalendarDate } from '../../utils/dates';
 import type { ReportProgress } from '../../utils/task';
 import { formatClientName } from '../clients/client';
-import { buildSafeFileName } from '../file-storage/temporaryFiles';
+import { buildSafeFileName, getFileExtension } from '../file-storage/temporaryFiles';
 import { EXPORT_TABLE_NAMES, type TableName, type TableRow } from './exportTables';
 
 const PAGE_ROW_COUNT = 250;
@@ -51,7 +51,7 @@ export async function readExportLookups({ database }: DataContext): Promise<Expo
     const files = new Map(
         fileRows.map(({ id, clientId, mimeType, byteCount }) => {
             const ownerName = clients.get(clientId ?? '')?.name ?? '';
-            const extension = mimeType.split(/[/+]/)[1];
+            const extension = getFileExtension(mimeType);
             const suffix = `${id.slice(0, FILE_ID_PREFIX_LENGTH)}.${extension}`;
             return [id, { path: `files/${buildSafeFileName(ownerName, suffix)}`, byteCount }];
         }),

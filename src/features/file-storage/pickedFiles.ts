@@ -23,6 +23,11 @@ export async function validateFileSize(
     }
 }
 
+/** PNG for a format that can be transparent, because JPEG would turn the background black. */
+export function selectImageMimeType(uri: string): ImageEncodingOptions['mimeType'] {
+    return /\.(png|gif|webp)$/i.test(uri) ? 'image/png' : 'image/jpeg';
+}
+
 /** Validates and re-encodes a picked image. The caller deletes the file at `uri`. */
 export async function encodePickedImage(
     services: Services,

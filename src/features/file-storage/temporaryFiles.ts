@@ -27,6 +27,11 @@ export function buildSafeFileName(title: string, extension: string): string {
     return `${baseName || 'Thenar'}.${extension}`;
 }
 
+/** For the types of stored files: "image/png" gives "png", and "image/svg+xml" gives "svg". */
+export function getFileExtension(mimeType: string): string {
+    return mimeType.replace(/^.*\/|\+.*$/g, '');
+}
+
 /** Returns a unique cache URI that ends in `fileName`. Nothing is written. */
 export function createTemporaryFileUri(
     { cryptography, fileStore }: Services,

@@ -47,6 +47,20 @@ function listMessages({ errors }: ImportResult) {
 }
 
 describe('importPickedImages', () => {
+    it.each([
+        ['drawing.PNG', 'image/png'],
+        ['photo.heic', 'image/jpeg'],
+    ])('stores %s and its thumbnail as %s', async (fileName, mimeType) => {
+        const { context, target } = await createFixture();
+        const uri = `${context.services.fileStore.cacheDirectoryUri}/${fileName}`;
+        await context.services.fileStore.writeFile(uri, buildTestImage().bytes);
+
+        await importPickedImages(context, target, [uri]);
+
+        const files = await context.database.selectFrom('storedFile').select('mimeType').execute();
+        expect(files).toEqual([{ mimeType }, { mimeType }]);
+    });
+
     it('stores a bounded image and a thumbnail, and deletes the picked file', async () => {
         const { context, clientId, target } = await createFixture();
         const uri = await writePickedFile(context, buildTestImage(4096, 8).bytes);

@@ -1,4 +1,5 @@
 import type { DataContext } from '../../../database/dataContext';
+import { cleanUpFiles } from '../../file-storage/cleanUpFiles';
 import { encodePickedImage } from '../../file-storage/pickedFiles';
 import { deleteStoredFiles, storeFiles, type FileContent } from '../../file-storage/storedFiles';
 import { getPractice, updatePractice } from '../../practice/practiceRepository';
@@ -45,7 +46,7 @@ export async function replaceLogo(
 export async function importLogo(context: DataContext, pickedUri: string): Promise<void> {
     const { services } = context;
     const image = await encodePickedImage(services, pickedUri, LOGO_ENCODING).finally(() =>
-        services.fileStore.deleteFile(pickedUri),
+        cleanUpFiles(services, [pickedUri]),
     );
     await replaceLogo(context, image);
 }
