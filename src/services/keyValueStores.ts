@@ -1,6 +1,6 @@
 export const SECRET_KEYS = [
     'dataDirectory',
-    'unreadableDataDirectory',
+    'unreadableDataDirectories',
     'passcode',
     'passcodeAttempts',
     'backupPasswordAttempts',

@@ -86,8 +86,12 @@ async function releaseActiveDirectory(
         return markDirectoryDisposable(fileStore, origin.context.dataDirectory.name);
     }
     const directorySecret = await secretStore.getSecret('dataDirectory');
-    if (directorySecret !== null) {
-        await secretStore.setSecret('unreadableDataDirectory', directorySecret);
+    const retainedLines = (await secretStore.getSecret('unreadableDataDirectories')) ?? '';
+    if (directorySecret !== null && !retainedLines.includes(directorySecret)) {
+        await secretStore.setSecret(
+            'unreadableDataDirectories',
+            `${retainedLines}${directorySecret}\n`,
+        );
     }
 }
 

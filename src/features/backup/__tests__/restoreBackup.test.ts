@@ -164,7 +164,19 @@ describe('from the recovery screen', () => {
 
         const restored = await reopenContext(context);
         expect(await listDataDirectories(restored)).toContain(context.dataDirectory.name);
-        expect(await restored.services.secretStore.getSecret('unreadableDataDirectory')).toContain(
+        expect(
+            await restored.services.secretStore.getSecret('unreadableDataDirectories'),
+        ).toContain(context.dataDirectory.databaseKeyHex);
+    });
+
+    it('keeps the key of the first unreadable directory through a second restore', async () => {
+        const context = await createBackupContext();
+        const bytes = await createBackupBytes(context);
+        await restoreBytes(context, bytes, { origin });
+
+        await restoreBytes(context, bytes, { origin });
+
+        expect(await context.services.secretStore.getSecret('unreadableDataDirectories')).toContain(
             context.dataDirectory.databaseKeyHex,
         );
     });
