@@ -101,7 +101,9 @@ function classifyRows(
         const report = { rowNumber: row.rowNumber, name, reasons: errorMessages };
         result.hasInvalidValues ||= client !== null && errorMessages.length > 0;
         if (client !== null && existingIndex.findDuplicate(client)) {
-            result.duplicates.push({ ...report, reasons: [i18n.t('clientImport:reasons.exists')] });
+            // An invalid value can be the one that distinguishes this row from the existing client.
+            const reasons = [i18n.t('clientImport:reasons.exists'), ...errorMessages];
+            result.duplicates.push({ ...report, reasons });
             continue;
         }
         if (client === null || (errorMessages.length > 0 && !omitsInvalidValues)) {

@@ -60,6 +60,14 @@ describe('duplicates', () => {
         expect(parseTestClients(content)).toMatchObject([{ dob: '1985-03-14', phone: '555-0142' }]);
     });
 
+    it('of an existing client still report an invalid value', () => {
+        const existingClients = parseTestClients(`${HEADER}\nTom,1972-09-02,555-0118,`);
+
+        const plan = buildTestPlan(`${HEADER}\nTom,2004-02-30,555-0118,`, {}, existingClients);
+
+        expect(plan.duplicates[0]?.reasons).toContain('Date of birth “2004-02-30” isn’t valid.');
+    });
+
     it('contribute each distinct alert', () => {
         const content = 'Name,Alert\nMaya,Nut allergy\nMaya,Takes warfarin\nMaya,Nut allergy';
 
