@@ -17,7 +17,7 @@ import {
 } from '../../src/features/forms/signatureFormSchema';
 import { useToday } from '../../src/hooks/useCurrentTime';
 import { useDataContext } from '../../src/hooks/useDataContext';
-import { useUnsavedInput } from '../../src/hooks/useUnsavedInput';
+import { useDiscardConfirmation, useUnsavedInput } from '../../src/hooks/useUnsavedInput';
 import { ExitButton } from './ExitButton';
 import type { KioskOutcome } from './HandBackScreen';
 import { SignatureStep } from './SignatureStep';
@@ -44,6 +44,7 @@ export function KioskSteps({
     const answersByResponseId = useStore(answerStore, (state) => state.answersByResponseId);
     const hasSaveFailed = useStore(answerStore, (state) => state.unsavedResponseIds.length > 0);
     useUnsavedInput(hasSaveFailed);
+    const runAfterConfirmation = useDiscardConfirmation(hasSaveFailed);
     // Owned here, so that going back a step keeps the signer's input.
     const signatureForm = useForm({
         resolver: zodResolver(signatureFormSchema),
@@ -60,7 +61,7 @@ export function KioskSteps({
 
     function showNextStep(nextCompletedDrafts: FormResponse[]): void {
         if (stepIndex === drafts.length - 1 && nextCompletedDrafts.length === 0) {
-            onFinished('unsigned');
+            runAfterConfirmation(() => onFinished('unsigned'));
         } else {
             setCompletedDrafts(nextCompletedDrafts);
             setStepIndex(stepIndex + 1);

@@ -31,9 +31,12 @@ import {
 
 const INCLUDING_HIDDEN = { includeHiddenElements: true };
 
-async function arrangeSession({ allowsBiometrics = false } = {}) {
+async function arrangeSession({ allowsBiometrics = false, templateFields = {} } = {}) {
     const { context, client } = await createClientContext();
-    const template = await createTestTemplate(context, { questions: [ALLERGY_QUESTION] });
+    const template = await createTestTemplate(context, {
+        questions: [ALLERGY_QUESTION],
+        ...templateFields,
+    });
     await setTestPasscode(context.services, { allowsBiometrics });
     return { ...context, session: await startKioskSession(context, client.id, [template.id]) };
 }
@@ -43,8 +46,8 @@ async function launchAndUnlock({ services }: TestContext) {
     await enterPasscode(TEST_PASSCODE);
 }
 
-async function openForm() {
-    const context = await arrangeSession();
+async function openForm(templateFields = {}) {
+    const context = await arrangeSession({ templateFields });
     await launchAndUnlock(context);
     await pressButton('Start');
     return context;
@@ -215,6 +218,25 @@ describe('kiosk form', () => {
 
         expect(await screen.findByText('Your latest answers aren’t saved yet.')).toBeOnTheScreen();
         expect(screen.getByRole('radio', { name: 'Yes' })).toBeChecked();
+    });
+
+    it('asks for confirmation before leaving with an unsaved answer', async () => {
+        await rejectWrites(await openForm({ kind: 'consent' }), 'form_response');
+        await pressControl('radio', 'Yes');
+        await screen.findByText('Your latest answers aren’t saved yet.');
+
+        await pressButton('I’d like to talk before I sign this');
+
+        expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    });
+
+    it('clears an optional yes or no answer on a second tap', async () => {
+        await openForm({ questions: [{ ...ALLERGY_QUESTION, isRequired: false }] });
+        await pressControl('radio', 'Yes');
+
+        await pressControl('radio', 'Yes');
+
+        expect(screen.getByRole('radio', { name: 'Yes' })).not.toBeChecked();
     });
 
     it('rejects a signature that was cleared', async () => {

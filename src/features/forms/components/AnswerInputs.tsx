@@ -33,6 +33,12 @@ interface AnswerInputProps {
 
 function YesNoInput({ question, answer, onChange }: AnswerInputProps): ReactNode {
     const { t } = useTranslation('kiosk', { keyPrefix: 'questions' });
+
+    function selectValue(value: string): void {
+        const isCleared = !question.isRequired && answer.values.includes(value);
+        onChange({ values: isCleared ? [] : [value] });
+    }
+
     return (
         <>
             <Row role="radiogroup" aria-label={question.text} gap="sm">
@@ -43,7 +49,7 @@ function YesNoInput({ question, answer, onChange }: AnswerInputProps): ReactNode
                         role="radio"
                         label={label}
                         isSelected={answer.values.includes(value)}
-                        onPress={() => onChange({ values: [value] })}
+                        onPress={() => selectValue(value)}
                     />
                 ))}
             </Row>
