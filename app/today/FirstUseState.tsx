@@ -6,6 +6,7 @@ import { layout } from '../../designs/tokens';
 import { EmptyState } from '../../src/components/ui/EmptyState';
 import { Column } from '../../src/components/ui/Flex';
 import { ListRow } from '../../src/components/ui/ListRow';
+import { BackupReminder } from '../backup/BackupReminder';
 import { useStackNavigation } from '../navigation/stack';
 import { TodaySection } from './TodaySection';
 
@@ -14,6 +15,7 @@ export function FirstUseState(): ReactNode {
     const navigation = useStackNavigation();
     return (
         <Column style={styles.container}>
+            <BackupReminder />
             <EmptyState icon="create-outline" title={t('title')} message={t('message')} />
             <TodaySection title={t('section')}>
                 <ListRow
