@@ -145,11 +145,16 @@ export async function setCalendarEventId(
         .execute();
 }
 
+/** Part of signing a note, which records its own audit event. */
 export async function markAppointmentDone(
-    context: DataContext,
+    { database }: DataContext,
     appointmentId: string,
 ): Promise<void> {
-    await updateAppointment(context, appointmentId, { status: 'done' });
+    await database
+        .updateTable('appointment')
+        .set({ status: 'done' })
+        .where('id', '=', appointmentId)
+        .execute();
 }
 
 /** A foreign key rejects the call if a note refers to the appointment. */
