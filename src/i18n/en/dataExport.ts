@@ -22,6 +22,6 @@ export const dataExport = {
     skippedFiles_one: '{{count}} damaged file couldn’t be included.',
     skippedFiles_other: '{{count}} damaged files couldn’t be included.',
     tooLarge:
-        'This export would be larger than 4 GB. Turn off “Include attachments” and try again.',
+        'This export would be over 4 GB or 65,000 files. Turn off “Include attachments” and try again.',
     failed: 'Couldn’t export your records. Try again.',
 } as const;
