@@ -36,16 +36,18 @@ function LetterheadForm({ settings }: { settings: BillingSettings }): ReactNode 
     const showToast = useToast();
     const practice = usePractice();
     const form = useForm<LetterheadSettings>({
-        defaultValues: { letterheadText: practice.letterheadText, paperSize: settings.paperSize },
+        // On a tablet the page stays mounted while the invoice editor opens a second instance.
+        values: { letterheadText: practice.letterheadText, paperSize: settings.paperSize },
+        resetOptions: { keepDirtyValues: true },
     });
     const letterheadText = useWatch({ control: form.control, name: 'letterheadText' });
     const paperSize = useController({ control: form.control, name: 'paperSize' }).field;
-    useDiscardGuard(form.formState.isDirty);
+    useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
 
     const saveMutation = useDataMutation(saveLetterhead, {
         errorMessage: t('common:saveFailed'),
         onSuccess(_result, letterhead) {
-            form.reset(letterhead);
+            form.reset(letterhead, { keepDirtyValues: false });
             showToast({ message: t('letterhead.saved') });
         },
     });

@@ -5,7 +5,14 @@ import { createTestContext } from '../../../test/createTestContext';
 import { createTestClient } from '../../../test/factories/clients';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
-import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
+import {
+    fillField,
+    openClientFile,
+    openSettingsPage,
+    pressButton,
+    pressControl,
+} from '../../../test/userActions';
+import { setWindowSize, WINDOW_SIZES } from '../../../test/windowSize';
 
 async function fillFirstReceiptLine() {
     const context = await createTestContext();
@@ -42,5 +49,25 @@ describe('the invoice editor', () => {
         expect(await listBillingServices(context)).toMatchObject([
             { description: 'Massage', cpt: null, feeCents: 8500 },
         ]);
+    });
+
+    it('passes an added address to the mounted letterhead pane of a tablet', async () => {
+        const context = await createTestContext();
+        await createTestClient(context);
+        setWindowSize(WINDOW_SIZES.tablet);
+        await renderUnlockedApp(context);
+        await openSettingsPage('Letterhead');
+        await openClientFile('Maya Okafor', 'Billing');
+        await pressButton('New invoice');
+
+        await pressButton('Add address');
+        await fillField('Address and contact details', '9 Quay Street');
+        await pressButton('Save');
+        await screen.findByText('Letterhead saved');
+        await openSettingsPage('Letterhead');
+
+        expect(screen.getByLabelText('Address and contact details')).toHaveDisplayValue(
+            '9 Quay Street',
+        );
     });
 });
