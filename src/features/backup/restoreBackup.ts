@@ -10,8 +10,8 @@ import type { SecretKey } from '../../services/keyValueStores';
 import type { Services } from '../../services/services';
 import type { ReportProgress } from '../../utils/task';
 import { readBackupKey, writeBackupKey } from '../backup-key/backupKeyStore';
-import { getInvoiceSequence, setNextInvoiceNumber } from '../billing/invoiceSequenceRepository';
 import { writePreferences } from '../preferences/preferences';
+import { copyExternalReferences } from './externalReferences';
 import { readFrames } from './format/frameReader';
 import { requireFreeSpace } from './freeSpace';
 import { loadBackup } from './loadBackup';
@@ -32,22 +32,6 @@ const LOCK_SECRET_KEYS: SecretKey[] = [
 export type RestoreOrigin =
     { screen: 'settings' | 'firstRun'; context: DataContext } | { screen: 'recovery' };
 
-/** Invoices that were issued after the backup are with their clients, so their numbers stay used. */
-async function skipReplacedInvoiceNumbers(
-    context: DataContext,
-    origin: RestoreOrigin,
-): Promise<void> {
-    if (origin.screen !== 'settings') {
-        return;
-    }
-    // A corrupted database must not prevent its own replacement.
-    const replacedSequence = await getInvoiceSequence(origin.context).catch(() => null);
-    const { nextNumber } = await getInvoiceSequence(context);
-    if (replacedSequence !== null && replacedSequence.nextNumber > nextNumber) {
-        await setNextInvoiceNumber(context, replacedSequence.nextNumber);
-    }
-}
-
 /** Builds a complete data directory beside the active one. */
 async function stageBackup(
     services: Services,
@@ -64,7 +48,9 @@ async function stageBackup(
             const missingFileCount = await readFrames(services, backup, (reader) =>
                 loadBackup(context, reader, reportProgress),
             );
-            await skipReplacedInvoiceNumbers(context, origin);
+            if (origin.screen === 'settings') {
+                await copyExternalReferences(origin.context, context);
+            }
             await writeRestoreReview(context, { missingFileCount });
         } finally {
             await database.destroy();

@@ -45,6 +45,20 @@ export function setNextInvoiceNumber(context: DataContext, nextNumber: number): 
     });
 }
 
+/** Raises `lastNumber` and `nextNumber` to those of `minimum`. Neither decreases. */
+export async function advanceInvoiceSequence(
+    transactionContext: DataContext,
+    minimum: InvoiceSequence,
+): Promise<void> {
+    const { lastNumber, nextNumber } = await getInvoiceSequence(transactionContext);
+    if (minimum.lastNumber > lastNumber || minimum.nextNumber > nextNumber) {
+        await writeSequence(transactionContext, {
+            lastNumber: Math.max(lastNumber, minimum.lastNumber),
+            nextNumber: Math.max(nextNumber, minimum.nextNumber),
+        });
+    }
+}
+
 /** Call it in the transaction that inserts the invoice. */
 export async function allocateInvoiceNumber(transactionContext: DataContext): Promise<number> {
     const { nextNumber } = await getInvoiceSequence(transactionContext);

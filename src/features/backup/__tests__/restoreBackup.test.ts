@@ -1,4 +1,5 @@
 import type { TestContext } from '../../../../test/createTestContext';
+import { createTestAppointment } from '../../../../test/factories/appointments';
 import {
     createBackupBytes,
     createBackupContext,
@@ -22,6 +23,7 @@ import {
     readPreferences,
     writePreferences,
 } from '../../preferences/preferences';
+import { exportAppointment } from '../../schedule/calendarExport';
 import { getBackupStatus } from '../backupStatusRepository';
 import { completeRestoreReview, findRestoreReview } from '../restoreReview';
 
@@ -84,7 +86,7 @@ describe('from Settings', () => {
         expect(await readAllRecords(await reopenContext(context))).toEqual(expectedRecords);
     });
 
-    it('suggests an invoice number above those of the replaced invoices', async () => {
+    it('keeps the numbers of the replaced invoices allocated', async () => {
         const context = await createBackupContext();
         await createTestInvoice(context, context.client.id);
         const bytes = await createBackupBytes(context);
@@ -93,7 +95,19 @@ describe('from Settings', () => {
         await restoreBytes(context, bytes);
 
         const review = await findRestoreReview(await reopenContext(context));
-        expect(review?.invoiceSequence).toEqual({ lastNumber: 1, nextNumber: 3 });
+        expect(review?.invoiceSequence).toEqual({ lastNumber: 2, nextNumber: 3 });
+    });
+
+    it('reuses a calendar event that was exported after the backup', async () => {
+        const context = await createBackupContext();
+        const appointment = await createTestAppointment(context, context.client.id);
+        const bytes = await createBackupBytes(context);
+        await exportAppointment(context, appointment.id);
+
+        await restoreBytes(context, bytes);
+        await exportAppointment(await reopenContext(context), appointment.id);
+
+        expect(context.services.calendarExporter.events.size).toBe(1);
     });
 });
 
