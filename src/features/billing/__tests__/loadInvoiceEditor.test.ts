@@ -3,6 +3,7 @@ import { createTestAppointment } from '../../../../test/factories/appointments';
 import { createTestClient } from '../../../../test/factories/clients';
 import { buildInvoiceLine, createTestInvoice } from '../../../../test/factories/invoices';
 import { createSignedNote, createTestAddendum } from '../../../../test/factories/notes';
+import { updateBillingSettings } from '../billingSettingsRepository';
 import { loadInvoiceEditor } from '../editor/loadInvoiceEditor';
 import { voidInvoice } from '../invoiceRepository';
 
@@ -98,5 +99,19 @@ describe('loadInvoiceEditor', () => {
             visits: [{ date: '2026-12-22' }, { date: '2027-01-05' }],
             payment: { status: 'partlyPaid', amountText: '50.00', date: '2027-01-06' },
         });
+    });
+
+    it('does not increase a copied payment by a tax that was enabled later', async () => {
+        const { context, clientId } = await createClientWithVisits();
+        const { id: copiedInvoiceId } = await createTestInvoice(context, clientId, {
+            payment: { amountCents: 12000, date: '2027-01-06', method: 'cash' },
+        });
+        await updateBillingSettings(context, {
+            tax: { label: 'HST', rateThousandths: 13_000, isIncluded: false },
+        });
+
+        const { initialForm } = await loadInvoiceEditor(context, { clientId, copiedInvoiceId });
+
+        expect(initialForm.payment).toMatchObject({ status: 'partlyPaid', amountText: '120.00' });
     });
 });

@@ -12,6 +12,7 @@ import { listBillingServices, type BillingService } from '../billingServiceRepos
 import { getBillingSettings, type BillingSettings } from '../billingSettingsRepository';
 import { groupLinesByVisit, type Invoice } from '../invoice';
 import { findLatestInvoice, getInvoice } from '../invoiceRepository';
+import { calculateTotals, type Tax } from '../invoiceTotals';
 import { formatAmountInput } from '../money';
 import { DEFAULT_PAYMENT_INPUT, type PaymentInput } from '../paymentInput';
 import type { InvoiceForm } from './invoiceForm';
@@ -52,23 +53,24 @@ function buildNextForm(previous: Invoice | null, date: CalendarDate): InvoiceFor
     };
 }
 
-function copyPayment({ payment, totalCents }: Invoice): PaymentInput {
+function copyPayment({ payment, lines }: Invoice, currentTax: Tax | null): PaymentInput {
     if (payment === null) {
         return { ...DEFAULT_PAYMENT_INPUT, status: 'unpaid' };
     }
+    const { totalCents } = calculateTotals(lines, currentTax);
     return {
-        status: payment.amountCents === totalCents ? 'paid' : 'partlyPaid',
+        status: payment.amountCents >= totalCents ? 'paid' : 'partlyPaid',
         amountText: formatAmountInput(payment.amountCents),
         date: payment.date,
         method: payment.method,
     };
 }
 
-function buildCopiedForm(invoice: Invoice): InvoiceForm {
+function buildCopiedForm(invoice: Invoice, currentTax: Tax | null): InvoiceForm {
     return {
         ...buildNextForm(invoice, invoice.serviceDate),
         visits: groupLinesByVisit(invoice.lines),
-        payment: copyPayment(invoice),
+        payment: copyPayment(invoice, currentTax),
     };
 }
 
@@ -87,7 +89,8 @@ export async function loadInvoiceEditor(
     };
     if (copiedInvoiceId !== undefined) {
         const sourceInvoice = await getInvoice(context, copiedInvoiceId);
-        return { ...data, sourceInvoice, initialForm: buildCopiedForm(sourceInvoice) };
+        const initialForm = buildCopiedForm(sourceInvoice, data.settings.tax);
+        return { ...data, sourceInvoice, initialForm };
     }
 
     const today = getToday(context.services.clock);
