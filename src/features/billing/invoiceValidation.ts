@@ -1,6 +1,6 @@
 import type { InvoiceKind } from '../../database/tables/billing';
 import { i18n } from '../../i18n/i18n';
-import { parseDiagnosisCode } from './codes/diagnosisCode';
+import { parseDiagnosisCode } from './diagnosisCode';
 import { parseProcedureCode } from './codes/procedureCode';
 import {
     MAX_DIAGNOSIS_COUNT,

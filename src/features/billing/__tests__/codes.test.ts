@@ -1,4 +1,4 @@
-import { parseDiagnosisCode } from '../codes/diagnosisCode';
+import { parseDiagnosisCode } from '../diagnosisCode';
 import { isValidNpi } from '../codes/npi';
 import { parseModifiers, parseProcedureCode } from '../codes/procedureCode';
 import { STARTER_DIAGNOSES } from '../codes/starterDiagnoses';

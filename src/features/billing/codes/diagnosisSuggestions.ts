@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../../utils/searchText';
-import { parseDiagnosisCode } from './diagnosisCode';
+import { parseDiagnosisCode } from '../diagnosisCode';
 import { STARTER_DIAGNOSES } from './starterDiagnoses';
 
 export interface DiagnosisSuggestion {

@@ -8,7 +8,7 @@ import { QueryView } from '../../../../components/ui/QueryView';
 import { SheetSearchField } from '../../../../components/ui/SheetSearchField';
 import { useDataQuery } from '../../../../hooks/useDataQuery';
 import { joinDetails } from '../../../../utils/text';
-import { parseDiagnosisCode } from '../../codes/diagnosisCode';
+import { parseDiagnosisCode } from '../../diagnosisCode';
 import { suggestDiagnoses, type DiagnosisSuggestion } from '../../codes/diagnosisSuggestions';
 import { STARTER_DIAGNOSES } from '../../codes/starterDiagnoses';
 import { listUsedDiagnosisCodes } from '../../invoiceRepository';
