@@ -1,14 +1,8 @@
-import type { Locator } from '@playwright/test';
-
 import { attachFiles, createProtectedPdfFile, PDF_FILE, PHOTO_FILE } from './support/attachments';
 import { ChartPage } from './support/ChartPage';
 import { startDownload } from './support/fileTransfer';
+import { getCenter } from './support/geometry';
 import { expect, test } from './support/test';
-
-async function getCenter(locator: Locator) {
-    const { x, y, width, height } = (await locator.boundingBox())!;
-    return { x: x + width / 2, y: y + height / 2 };
-}
 
 test('attaches a photo and a PDF and views both', async ({ app }) => {
     await app.openSamplePractice();

@@ -44,7 +44,7 @@ test.beforeEach(async ({ app }) => {
     await setBackupPassword(app);
 });
 
-test('acceptance 10: only the right password restores a deleted client', async ({ app }) => {
+test('acceptance 10: only the correct password restores a deleted client', async ({ app }) => {
     const backupFile = await downloadBackup(app);
     await expect(app.getText('Backup saved and checked.')).toBeVisible();
     await app.returnToMainTabs();

@@ -137,7 +137,10 @@ test('a palm neither interrupts a stylus stroke nor zooms', async ({ app, chart 
     await expect(app.getControl('button', 'Reset zoom')).toBeDisabled();
 });
 
-test('the region list and a typed label add findings without aiming', async ({ app, chart }) => {
+test('the region list and a typed label add findings without a canvas tap', async ({
+    app,
+    chart,
+}) => {
     await chart.addMarkByName('left masseter');
     await chart.addMarkByName('right masseter');
     await app.pressControl('radio', 'Text label');

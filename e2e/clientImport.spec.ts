@@ -6,7 +6,7 @@ test.beforeEach(async ({ app }) => {
     await app.openSettingsPage('Import clients');
 });
 
-test('imported clients appear in the list, and a second import adds nobody', async ({ app }) => {
+test('imported clients appear in the list, and a second import adds none', async ({ app }) => {
     await chooseImportFile(app, CLIENT_CSV);
     await app.pressControl('switch', 'Keep rows with unusable details');
     await app.pressButton('Import 4 clients');

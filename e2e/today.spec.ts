@@ -1,6 +1,7 @@
 import type { AppPage } from './support/AppPage';
 import { ChartPage } from './support/ChartPage';
 import { completeFirstRun } from './support/firstRun';
+import { scorePainAndSign } from './support/notes';
 import { expect, test } from './support/test';
 
 /** Counts the pointer presses that the page receives while `performSteps` runs. */
@@ -14,16 +15,6 @@ async function countTaps({ page }: AppPage, performSteps: () => Promise<void>) {
     return counter.evaluate((state) => state.tapCount);
 }
 
-async function scorePainAndSign(app: AppPage) {
-    await app.tapSlider('Pain before', 5);
-    await app.tapSlider('Pain after', 2);
-    await expect(app.getControl('slider', 'Pain before')).toHaveAttribute('aria-valuenow', '5');
-    await expect(app.getControl('slider', 'Pain after')).toHaveAttribute('aria-valuenow', '2');
-    await app.pressButton('Sign note');
-    await app.pressButton('Sign and lock');
-    await expect(app.getText('Signed and locked')).toBeVisible();
-}
-
 for (const [description, buttonName] of [
     ['the next visit', 'Copy last note'],
     ['a client without an appointment', 'Copy the last note of Amara Diallo'],
@@ -33,7 +24,7 @@ for (const [description, buttonName] of [
 
         const tapCount = await countTaps(app, async () => {
             await app.pressButton(buttonName);
-            await scorePainAndSign(app);
+            await scorePainAndSign(app, 5, 2);
         });
 
         expect(tapCount).toBe(5);
@@ -52,7 +43,7 @@ test('signs a note with a new chart mark and Compose in 10 taps', async ({ app }
         await app.pressButton('Compose');
         await app.pressButton('Replace');
         await expect(app.getControl('textbox', 'Objective')).toHaveValue(/left infraspinatus/);
-        await scorePainAndSign(app);
+        await scorePainAndSign(app, 5, 2);
     });
 
     expect(tapCount).toBe(10);
@@ -61,7 +52,7 @@ test('signs a note with a new chart mark and Compose in 10 taps', async ({ app }
 test('signing marks the appointment done, offers to rebook and advances Today', async ({ app }) => {
     await app.openSamplePractice();
     await app.pressButton('Copy last note');
-    await scorePainAndSign(app);
+    await scorePainAndSign(app, 5, 2);
 
     await app.pressButton('Rebook Jan 26 for Maya Okafor');
     await expect(app.getControl('button', 'Next visit Jan 26')).toBeVisible();

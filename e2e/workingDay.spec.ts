@@ -5,6 +5,7 @@ import { addInvoiceLine } from './support/billing';
 import { ChartPage } from './support/ChartPage';
 import { completeFirstRun } from './support/firstRun';
 import { acceptStatements, drawSignature, exitKiosk, fillHealthHistory } from './support/kiosk';
+import { scorePainAndSign } from './support/notes';
 import { exportPdf } from './support/print';
 import { expect, test } from './support/test';
 import { WORKING_DAY_SCENARIOS, type WorkingDayScenario } from './support/workingDayScenarios';
@@ -14,14 +15,6 @@ async function exportPdfText(app: AppPage) {
     const pageTexts = await readPageTexts(await exportPdf(app));
     await app.pressButton('Done');
     return pageTexts.join(' ');
-}
-
-async function scorePainAndSign(app: AppPage, painBefore: number, painAfter: number) {
-    await app.tapSlider('Pain before', painBefore);
-    await app.tapSlider('Pain after', painAfter);
-    await app.pressButton('Sign note');
-    await app.pressButton('Sign and lock');
-    await expect(app.getText('Signed and locked')).toBeVisible();
 }
 
 async function setUpPractice(app: AppPage, scenario: WorkingDayScenario) {

@@ -6,6 +6,7 @@ import { getArtwork } from '../../src/features/chart/artwork';
 import type { Point } from '../../src/utils/geometry';
 import type { AppPage } from './AppPage';
 import { chooseFiles, type ChosenFiles } from './fileTransfer';
+import { getCenter } from './geometry';
 
 const GESTURE_STEP_COUNT = 10;
 
@@ -68,10 +69,8 @@ export class ChartPage {
         });
     }
 
-    async getCanvasCenter() {
-        const canvas = this.app.page.getByTestId('chart-canvas');
-        const { x, y, width, height } = (await canvas.boundingBox())!;
-        return { x: x + width / 2, y: y + height / 2 };
+    getCanvasCenter() {
+        return getCenter(this.app.page.getByTestId('chart-canvas'));
     }
 
     /** `view` must be displayed. `regionId` is the side and the name: "left-upper-trapezius". */
