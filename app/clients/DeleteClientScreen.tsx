@@ -20,7 +20,7 @@ import { normalizeSearchText } from '../../src/utils/searchText';
 import { TEXT_LIMITS } from '../../src/utils/textLimits';
 import type { ClientProps } from '../navigation/appArea';
 import { QueryScreen } from '../navigation/QueryScreen';
-import type { StackScreenProps } from '../navigation/routes';
+import type { StackRoutes, StackScreenProps } from '../navigation/routes';
 import { useStackNavigation } from '../navigation/stack';
 import { StackHeader } from '../navigation/StackHeader';
 
@@ -37,11 +37,23 @@ function DeletionForm({ client, signedNoteCount }: DeletionFormProps): ReactNode
     const isConfirmed =
         typedName !== '' && normalizeSearchText(typedName) === normalizeSearchText(name);
 
+    /** A client form that opened this client as a likely duplicate stays open, with its input. */
+    function closeClientScreens(): void {
+        const { index, routes } = navigation.getState();
+        const formRoute = routes.find((route) => ['NewClient', 'EditClient'].includes(route.name));
+        const formParams = formRoute?.params as StackRoutes['NewClient' | 'EditClient'];
+        if (formRoute === undefined || formParams?.clientId === client.id) {
+            navigation.popToTop();
+        } else {
+            navigation.pop(index - routes.indexOf(formRoute));
+        }
+    }
+
     const archiveClient = useArchiveToggle(client, () => navigation.goBack());
     const deleteMutation = useDataMutation(deleteClient, {
         errorMessage: t('deletion.failed'),
         onSuccess(result) {
-            navigation.popToTop();
+            closeClientScreens();
             showChangeToast(t('deletion.deleted'), result);
         },
     });

@@ -2,9 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { findClient } from '../../../src/features/clients/clientRepository';
 import { createClientContext } from '../../../test/factories/clients';
+import { createSignedResponse } from '../../../test/factories/forms';
 import { rejectWrites } from '../../../test/rejectWrites';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import { fillField, openClientFile, pressButton, pressControl } from '../../../test/userActions';
+import { setWindowSize, WINDOW_SIZES } from '../../../test/windowSize';
 
 async function renderWithClient() {
     const { context, client } = await createClientContext();
@@ -103,6 +105,38 @@ describe('client deletion', () => {
         await screen.findByText(/^No clients yet/);
 
         expect(captureError).not.toHaveBeenCalled();
+    });
+
+    it('sends no crash report from the Forms tab in a tablet pane', async () => {
+        setWindowSize(WINDOW_SIZES.tablet);
+        const { context, clientId } = await createClientContext();
+        await createSignedResponse(context, clientId, { kind: 'intake' });
+        await renderUnlockedApp(context);
+        await openClientFile('Maya Okafor', 'Forms');
+        await pressButton('More actions');
+        await pressButton('Delete client');
+        const captureError = jest.spyOn(context.services.crashReporter, 'capture');
+
+        await fillField('Type “Maya Okafor” to confirm', 'Maya Okafor');
+        await pressButton('Delete permanently');
+        await screen.findByText(/^No clients yet/);
+
+        expect(captureError).not.toHaveBeenCalled();
+    });
+
+    it('returns to the client form from which a duplicate was opened', async () => {
+        await renderWithClient();
+        await pressControl('tab', 'Clients');
+        await pressButton('Add client');
+        await fillField('First name', 'Maya Okafor');
+        await pressButton('Use that file');
+        await pressButton('More actions');
+        await pressButton('Delete client');
+
+        await fillField('Type “Maya Okafor” to confirm', 'Maya Okafor');
+        await pressButton('Delete permanently');
+
+        expect(await screen.findByLabelText('First name')).toHaveDisplayValue('Maya Okafor');
     });
 
     it('offers to archive the client instead', async () => {

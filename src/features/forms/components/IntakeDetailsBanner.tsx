@@ -5,7 +5,7 @@ import { Banner } from '../../../components/ui/Banner';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 import type { Client } from '../../clients/client';
 import { listContactDifferences } from '../contactDetails';
-import { getResponse } from '../responseRepository';
+import { listResponsesById } from '../responseRepository';
 
 interface IntakeDetailsBannerProps {
     client: Client;
@@ -20,9 +20,11 @@ export function IntakeDetailsBanner({
     onOpen,
 }: IntakeDetailsBannerProps): ReactNode {
     const { t } = useTranslation('forms', { keyPrefix: 'contact' });
-    const { data: response } = useDataQuery(['intakeResponse', responseId], (context) =>
-        getResponse(context, responseId),
+    // The result is empty while a tablet pane still shows a deleted client.
+    const { data: responses = [] } = useDataQuery(['intakeResponse', responseId], (context) =>
+        listResponsesById(context, [responseId]),
     );
+    const [response] = responses;
     const differences = response ? listContactDifferences(response, client) : [];
     const blankFieldCount = differences.filter(({ recordValue }) => recordValue === null).length;
     return (
