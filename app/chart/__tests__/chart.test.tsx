@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { markColors } from '../../../designs/markColors';
@@ -14,7 +14,11 @@ import {
     tracePoints,
 } from '../../../test/chartActions';
 import { createTestContext } from '../../../test/createTestContext';
-import { buildSymbolMark, createChartedDraft } from '../../../test/factories/chart';
+import {
+    buildSymbolMark,
+    createChartedDraft,
+    createChartedSignedNote,
+} from '../../../test/factories/chart';
 import { createClientContext, createTestClient } from '../../../test/factories/clients';
 import { renderUnlockedApp } from '../../../test/renderApp';
 import {
@@ -24,6 +28,7 @@ import {
     pressButton,
     pressControl,
 } from '../../../test/userActions';
+import { setWindowSize, WINDOW_SIZES } from '../../../test/windowSize';
 
 const RENAMED_SYMBOL = { symbolIndex: 0, name: 'Knot', color: markColors.green };
 
@@ -70,6 +75,25 @@ it('adds a second symbol on the selected mark, but not a duplicate of it', async
     await tracePoints(tapPoints);
 
     expect(listDisplayedMarks('current')).toHaveLength(2);
+});
+
+it('clears the undo history of a tablet pane when Copy last note replaces the marks', async () => {
+    const { context, clientId } = await createClientContext();
+    await createChartedSignedNote(context, clientId, {
+        marks: [buildSymbolMark('back', 'sacrum')],
+    });
+    await renderUnlockedApp(context);
+    await openNewNoteChart('Maya Okafor');
+    await tracePoints([getBackRegionPoint('left-soleus')]);
+    setWindowSize(WINDOW_SIZES.tablet);
+
+    await pressButton('Copy last note');
+    await pressButton('Replace');
+    fireEvent(screen.getByTestId('chart-canvas'), 'layout', {
+        nativeEvent: { layout: WINDOW_SIZES.phone },
+    });
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
 describe('symbol settings', () => {

@@ -12,6 +12,12 @@ export interface MarkHistory {
     clearHistory: () => void;
 }
 
+function haveSameIds(first: readonly ChartMark[], second: readonly ChartMark[]): boolean {
+    return (
+        first.length === second.length && first.every(({ id }, index) => id === second[index]?.id)
+    );
+}
+
 export function useMarkHistory(
     marks: ChartMark[],
     onChange: (marks: ChartMark[]) => void,
@@ -21,28 +27,37 @@ export function useMarkHistory(
     // The UI thread can complete a second gesture before the first one's marks have rendered.
     const latestMarksRef = useRef(marks);
     useLayoutEffect(() => {
+        // The host has replaced the marks, as Copy last note does. An undo would erase them all.
+        if (!haveSameIds(marks, latestMarksRef.current)) {
+            setUndoStack([]);
+            setRedoStack([]);
+        }
         latestMarksRef.current = marks;
     }, [marks]);
+
+    function reportMarks(nextMarks: ChartMark[]): void {
+        latestMarksRef.current = nextMarks;
+        onChange(nextMarks);
+    }
 
     return {
         updateMarks(update) {
             const currentMarks = latestMarksRef.current;
-            latestMarksRef.current = update(currentMarks);
             setUndoStack((stack) => [...stack, currentMarks]);
             setRedoStack([]);
-            onChange(latestMarksRef.current);
+            reportMarks(update(currentMarks));
         },
         canUndo: undoStack.length > 0,
         canRedo: redoStack.length > 0,
         undoEdit() {
             setUndoStack(undoStack.slice(0, -1));
             setRedoStack([...redoStack, marks]);
-            onChange(undoStack.at(-1) ?? marks);
+            reportMarks(undoStack.at(-1) ?? marks);
         },
         redoEdit() {
             setUndoStack([...undoStack, marks]);
             setRedoStack(redoStack.slice(0, -1));
-            onChange(redoStack.at(-1) ?? marks);
+            reportMarks(redoStack.at(-1) ?? marks);
         },
         clearHistory() {
             setUndoStack([]);
