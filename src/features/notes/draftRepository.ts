@@ -4,6 +4,7 @@ import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import { getTimestamp, getToday } from '../../utils/dates';
 import { getPractice } from '../practice/practiceRepository';
 import { ACTIVE_STATUSES } from '../schedule/appointment';
+import { markAppointmentDone } from '../schedule/appointmentRepository';
 import { getDayRange } from '../schedule/scheduleDates';
 import type { NoteDraft } from './note';
 import { parseNoteFields, serializeNoteFields } from './noteRow';
@@ -103,7 +104,28 @@ export async function findDraft(context: DataContext, noteId: string): Promise<N
     };
 }
 
-/** The database rejects the call if the note is signed. */
-export async function discardDraft({ database }: DataContext, noteId: string): Promise<void> {
-    await database.deleteFrom('note').where('id', '=', noteId).execute();
+/**
+ * The database rejects the call if the note is signed. A signed note without an appointment then
+ * documents the draft's appointment on the same date, which is therefore marked done.
+ */
+export function discardDraft(context: DataContext, noteId: string): Promise<void> {
+    return runInTransaction(context, async (transactionContext) => {
+        const { database } = transactionContext;
+        const documentedAppointment = await database
+            .selectFrom('note as draft')
+            .innerJoin('appointment', 'appointment.id', 'draft.appointmentId')
+            .innerJoin('note', 'note.clientId', 'draft.clientId')
+            .select('appointment.id')
+            .where('draft.id', '=', noteId)
+            .where('appointment.status', '=', 'booked')
+            .whereRef('note.visitDate', '=', 'draft.visitDate')
+            .where('note.status', '=', 'signed')
+            .where('note.appointmentId', 'is', null)
+            .where(({ not }) => not(IS_ENTERED_IN_ERROR))
+            .executeTakeFirst();
+        await database.deleteFrom('note').where('id', '=', noteId).execute();
+        if (documentedAppointment !== undefined) {
+            await markAppointmentDone(transactionContext, documentedAppointment.id);
+        }
+    });
 }

@@ -1,4 +1,7 @@
-import { createTestAppointment } from '../../../../test/factories/appointments';
+import {
+    createAppointmentFixture,
+    createTestAppointment,
+} from '../../../../test/factories/appointments';
 import { buildSymbolMark } from '../../../../test/factories/chart';
 import { createClientContext } from '../../../../test/factories/clients';
 import {
@@ -9,7 +12,8 @@ import {
 import type { DataContext } from '../../../database/dataContext';
 import { FIRST_PAGE } from '../../../database/page';
 import { replaceChartMarks } from '../../chart/chartMarkRepository';
-import { findDraft, saveDraft } from '../draftRepository';
+import { getAppointment } from '../../schedule/appointmentRepository';
+import { discardDraft, findDraft, saveDraft } from '../draftRepository';
 import { loadNewNote } from '../loadNote';
 import {
     findMostRecentNote,
@@ -73,6 +77,29 @@ describe('the appointment link', () => {
         await saveDraft(context, { ...draft, visitDate: '2027-01-11' });
 
         expect((await findDraft(context, draft.id))?.appointmentId).toBeNull();
+    });
+});
+
+describe('discardDraft', () => {
+    it('marks the appointment done if a second note of that visit was signed', async () => {
+        const { context, clientId, appointment } = await createAppointmentFixture();
+        const draft = await createDraftNote(context, clientId);
+        await createSignedNote(context, clientId);
+
+        await discardDraft(context, draft.id);
+
+        expect((await getAppointment(context, appointment.id)).status).toBe('done');
+    });
+
+    it('keeps the appointment booked if the signed note documents another one', async () => {
+        const { context, clientId, appointment } = await createAppointmentFixture();
+        await createTestAppointment(context, clientId, { start: '2027-01-12T08:00' });
+        const draft = await createDraftNote(context, clientId, { appointmentId: appointment.id });
+        await createSignedNote(context, clientId);
+
+        await discardDraft(context, draft.id);
+
+        expect((await getAppointment(context, appointment.id)).status).toBe('booked');
     });
 });
 
