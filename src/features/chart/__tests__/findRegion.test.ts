@@ -5,7 +5,7 @@ import { getContentRect, normalizePoint } from '../../../utils/viewport';
 import { getArtwork } from '../artwork';
 import { formatViewBox } from '../chartViewport';
 import { locatePoint } from '../editor/markEditing';
-import { findRegion } from '../regions/findRegion';
+import { findRegion } from '../findRegion';
 
 it.each(BODY_VIEWS)('resolves the anchor of every %s region to that region', (view) => {
     const { width, height, regions } = getArtwork(view);

@@ -2,7 +2,7 @@ import { buildStrokeMark, buildSymbolMark, getRegion } from '../../../../test/fa
 import type { ChartMark } from '../chartMark';
 import { changeMarkRegion, locateRegion, locateStroke } from '../editor/markEditing';
 import { listErasedMarkIds } from '../editor/markHitTest';
-import { findRegion } from '../regions/findRegion';
+import { findRegion } from '../findRegion';
 import { filterRegionOptions, listRegionOptions } from '../regions/regionSearch';
 
 const BACK_VIEW = { view: 'back', customImageId: null } as const;

@@ -3,7 +3,7 @@ import { clampValue, getDistance, type Point } from '../../../utils/geometry';
 import { getArtwork, type Region } from '../artwork';
 import type { ChartMark, RegionName, SurfaceKey } from '../chartMark';
 import { toSurfacePoint } from '../chartSurface';
-import { findRegion, listRegionsByDistance, NEAR_MISS_DISTANCE } from '../regions/findRegion';
+import { findRegion, listRegionsByDistance, NEAR_MISS_DISTANCE } from '../findRegion';
 
 const COORDINATE_DECIMAL_COUNT = 4;
 

@@ -3,7 +3,7 @@ import type { Point } from '../../../utils/geometry';
 import { normalizeSearchText } from '../../../utils/searchText';
 import { capitalizeText } from '../../../utils/text';
 import { getArtwork, type Region } from '../artwork';
-import { listRegionsByDistance } from './findRegion';
+import { listRegionsByDistance } from '../findRegion';
 import { compareRegions, formatRegionName } from './regionNames';
 
 /** Clinical shorthand that is not a prefix of the names that match the pattern. */

@@ -12,7 +12,7 @@ import {
     zoomViewport,
 } from '../../../../utils/viewport';
 import type { ChartSurface } from '../../chartSurface';
-import { loadRegionPolygons } from '../../regions/findRegion';
+import { loadRegionPolygons } from '../../findRegion';
 import { useCanvasGestures } from '../useCanvasGestures';
 import type { ChartEditorState } from '../useChartEditor';
 import { CanvasControls, IMAGE_HEADER_HEIGHT } from './CanvasControls';

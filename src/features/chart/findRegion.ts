@@ -1,16 +1,16 @@
 import { polygonContains } from 'd3-polygon';
 import { pointsOnPath } from 'points-on-path';
 
-import type { BodyView } from '../../../database/tables/chart';
+import type { BodyView } from '../../database/tables/chart';
 import {
     containsPoint,
     getBounds,
     getPolylineDistance,
     type Point,
     type Rect,
-} from '../../../utils/geometry';
-import { getArtwork, type Region } from '../artwork';
-import { toSurfacePoint } from '../chartSurface';
+} from '../../utils/geometry';
+import { getArtwork, type Region } from './artwork';
+import { toSurfacePoint } from './chartSurface';
 
 /** In artwork units: about 8 pt on an unzoomed phone. */
 export const NEAR_MISS_DISTANCE = 18;
