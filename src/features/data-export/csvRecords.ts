@@ -8,8 +8,10 @@ import { formatAnswer } from '../forms/answers';
 import type { Answers } from '../forms/formResponse';
 import type { Question } from '../forms/formTemplate';
 import { describeMeasure } from '../measures/measureDescription';
+import type { SignedContent } from '../notes/note';
 import { getFormatLabel, SECTION_KEYS } from '../notes/noteFormats';
 import { parseNoteFields } from '../notes/noteRow';
+import { formatSignerName } from '../practice/practice';
 import type { ExportLookups } from './exportRepository';
 import { toExportRecord, type ExportRecord, type TableName, type TableRow } from './exportTables';
 
@@ -44,6 +46,9 @@ const buildNoteRecords: BuildRecords<'note'> = (row, { enteredInErrorNoteIds }) 
         enteredInError: enteredInErrorNoteIds.has(row.id),
         ...Object.fromEntries(ALL_SECTION_KEYS.map((key) => [key, sections[key]])),
         ...fields,
+        signedBy:
+            row.signedContent &&
+            formatSignerName((JSON.parse(row.signedContent) as SignedContent).signature),
         signedAt: row.signedAt,
         contentHash: row.contentHash,
         id: row.id,
@@ -66,7 +71,7 @@ const buildAnswerRecords: BuildRecords<'formResponse'> = (row, { formatter }) =>
     }));
 };
 
-const buildMeasureRecords: BuildRecords<'measure'> = (row) => {
+const buildMeasureRecords: BuildRecords<'measure'> = (row, { enteredInErrorNoteIds }) => {
     const { title, score, rows } = describeMeasure({ ...row, data: JSON.parse(row.data) });
     return rows.map(({ label, value, detail }) => ({
         clientId: row.clientId,
@@ -77,6 +82,7 @@ const buildMeasureRecords: BuildRecords<'measure'> = (row) => {
         detail,
         score: row.score,
         scoreDetail: score?.detail,
+        enteredInError: row.noteId !== null && enteredInErrorNoteIds.has(row.noteId),
         id: row.id,
         noteId: row.noteId,
     }));

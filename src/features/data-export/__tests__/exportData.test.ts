@@ -9,9 +9,14 @@ import { createClientContext, createTestClient } from '../../../../test/factorie
 import { createSignedResponse } from '../../../../test/factories/forms';
 import { createTestInvoice } from '../../../../test/factories/invoices';
 import { buildPsfsContent, createTestMeasure } from '../../../../test/factories/measures';
-import { createSignedNote } from '../../../../test/factories/notes';
+import {
+    createDraftNote,
+    createSignedNote,
+    createTestAddendum,
+} from '../../../../test/factories/notes';
 import { TaskCancelledError } from '../../../utils/task';
 import { getStoredFileUri, readStoredFile } from '../../file-storage/storedFiles';
+import { signNote } from '../../notes/signNote';
 import { splitCamelCase } from '../csvText';
 import { exportData, type ExportOptions } from '../exportData';
 import { EXPORT_TABLE_NAMES } from '../exportTables';
@@ -121,6 +126,7 @@ describe('CSV', () => {
                 Plan: sections.plan,
                 'Pain before': '',
                 'Pain after': '0',
+                'Signed by': 'Dana Whitfield, LMT',
                 'Signed at': '2027-01-12 10:18:00',
             },
         ]);
@@ -134,6 +140,18 @@ describe('CSV', () => {
             { Question: 'Do you take blood thinners?', Answer: 'No' },
             { Answer: 'Yes — Almonds and walnuts' },
         ]);
+    });
+
+    it('marks a measure whose note was entered in error', async () => {
+        const { context, clientId } = await createClientContext();
+        const { id: noteId } = await createDraftNote(context, clientId);
+        await createTestMeasure(context, { clientId, noteId });
+        await signNote(context, noteId);
+        await createTestAddendum(context, noteId, { kind: 'enteredInError' });
+
+        const { rows } = await exportCsv(context, 'measures.csv');
+
+        expect(rows).toMatchObject([{ 'Entered in error': 'Yes' }]);
     });
 
     it('has one row for each item of a measure', async () => {
