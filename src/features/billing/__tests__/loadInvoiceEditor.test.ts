@@ -101,6 +101,16 @@ describe('loadInvoiceEditor', () => {
         });
     });
 
+    it('repeats no fees after a change of currency', async () => {
+        const { context, clientId } = await createClientWithVisits();
+        await createTestInvoice(context, clientId);
+        await updateBillingSettings(context, { currencyCode: 'CAD' });
+
+        const { initialForm } = await loadInvoiceEditor(context, { clientId });
+
+        expect(initialForm.visits).toMatchObject([{ lines: [] }]);
+    });
+
     it('does not increase a copied payment by a tax that was enabled later', async () => {
         const { context, clientId } = await createClientWithVisits();
         const { id: copiedInvoiceId } = await createTestInvoice(context, clientId, {

@@ -97,6 +97,9 @@ export async function loadInvoiceEditor(
     const [latestDate = today] = data.visitDates;
     const isLatestBilled = data.billedDates.some(({ date }) => date === latestDate);
     const date = (await findVisitDate(context, options)) ?? (isLatestBilled ? today : latestDate);
-    const sourceInvoice = await findLatestInvoice(context, clientId);
+    const latestInvoice = await findLatestInvoice(context, clientId);
+    // Fees in another currency would be repeated without conversion.
+    const sourceInvoice =
+        latestInvoice?.currencyCode === data.settings.currencyCode ? latestInvoice : null;
     return { ...data, sourceInvoice, initialForm: buildNextForm(sourceInvoice, date) };
 }
