@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { countRows } from '../../database/countRows';
-import type { DataContext } from '../../database/dataContext';
+import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
@@ -138,16 +138,24 @@ export async function createPdfAttachment(
     return attachment;
 }
 
-export async function updateAttachmentCaption(
-    { database }: DataContext,
+export function updateAttachmentCaption(
+    context: DataContext,
     attachmentId: string,
     caption: string,
 ): Promise<void> {
-    await database
-        .updateTable('attachment')
-        .set({ caption: caption.trim() })
-        .where('id', '=', attachmentId)
-        .execute();
+    return runInTransaction(context, async (transactionContext) => {
+        const { clientId } = await transactionContext.database
+            .updateTable('attachment')
+            .set({ caption: caption.trim() })
+            .where('id', '=', attachmentId)
+            .returning('clientId')
+            .executeTakeFirstOrThrow();
+        await recordAuditEvent(transactionContext, {
+            type: 'captionChanged',
+            clientId,
+            recordId: attachmentId,
+        });
+    });
 }
 
 export function deleteAttachment(

@@ -17,7 +17,9 @@ const RECORD_CHANGE_EVENT_TYPES: AuditEventType[] = [
     'appointmentBooked',
     'appointmentChanged',
     'appointmentDeleted',
+    'captionChanged',
     'attachmentDeleted',
+    'measureCorrected',
     'measureDeleted',
     'clientDeleted',
 ];

@@ -136,18 +136,25 @@ export async function createMeasure(
 }
 
 /** The database rejects the update if the measure belongs to a signed note. */
-export async function updateMeasure(
-    { database }: DataContext,
+export function updateMeasure(
+    context: DataContext,
     measureId: string,
     input: MeasureInput,
 ): Promise<Measure> {
-    const row = await database
-        .updateTable('measure')
-        .set(toInputColumns(input))
-        .where('id', '=', measureId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-    return toMeasure(row);
+    return runInTransaction(context, async (transactionContext) => {
+        const row = await transactionContext.database
+            .updateTable('measure')
+            .set(toInputColumns(input))
+            .where('id', '=', measureId)
+            .returningAll()
+            .executeTakeFirstOrThrow();
+        await recordAuditEvent(transactionContext, {
+            type: 'measureCorrected',
+            clientId: row.clientId,
+            recordId: measureId,
+        });
+        return toMeasure(row);
+    });
 }
 
 /** The database rejects the deletion if the measure belongs to a signed note. */
