@@ -8,7 +8,7 @@ export const print = {
         dateRange: 'Date range',
         dateRangeDescription: 'The visits between two dates',
         fullRecord: 'Full record',
-        fullRecordDescription: 'Everything in this client’s file',
+        fullRecordDescription: 'All notes, forms, invoices and files',
     },
     range: {
         startDate: 'From',
