@@ -69,6 +69,12 @@ function addAppointment(
     const id = context.random.generateUuid();
     const slot = { start, durationMin: 60, reminderMin: 30 };
     context.rows.appointment.push({ id, clientId: client.id, status, ...slot });
+    context.rows.auditEvent.push({
+        type: 'appointmentBooked',
+        clientId: client.id,
+        recordId: id,
+        occurredAt: startTime.subtract(1, 'month').toISOString(),
+    });
     const date = startTime.format('YYYY-MM-DD');
     return { client, appointmentId: id, start, date, utcOffsetMinutes: startTime.utcOffset() };
 }
