@@ -45,7 +45,7 @@ test('rotation keeps chart marks and an unfinished label', async ({ app }) => {
 test('rotation keeps a custom chart image that is being named', async ({ app, page }) => {
     const chart = new ChartPage(app);
     await chart.openOnNewNote('Maya Okafor');
-    await app.pressControl('radio', 'Custom');
+    await app.getControl('radio', 'Custom').tap();
     await chart.pickImage(await createDentalChartFile(page));
     await app.fillField('Image name', 'Upper teeth');
 

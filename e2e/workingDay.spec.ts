@@ -60,7 +60,7 @@ async function collectIntake(app: AppPage, scenario: WorkingDayScenario) {
     await app.pressButton('Update client file');
     await expect(app.getText('Client file updated')).toBeVisible();
     await app.pressButton('Back');
-    await expect(app.getText(/^41 years/)).toBeVisible();
+    await expect(app.getText(/^41\syears/)).toBeVisible();
     await expect(app.getControl('button', 'Open intake')).toBeHidden();
     await app.returnToMainTabs();
     await app.pressControl('tab', 'Today');

@@ -27,9 +27,15 @@ export function buildSafeFileName(title: string, extension: string): string {
     return `${baseName || 'Thenar'}.${extension}`;
 }
 
-/** For the types of stored files: "image/png" gives "png", and "image/svg+xml" gives "svg". */
+const FILE_EXTENSIONS: Record<string, string> = {
+    'application/pdf': 'pdf',
+    'image/jpeg': 'jpg',
+    'image/png': 'png',
+    'image/svg+xml': 'svg',
+};
+
 export function getFileExtension(mimeType: string): string {
-    return mimeType.replace(/^.*\/|\+.*$/g, '');
+    return FILE_EXTENSIONS[mimeType] ?? 'bin';
 }
 
 /** Returns a unique cache URI that ends in `fileName`. Nothing is written. */
