@@ -2,12 +2,14 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from '../app/App';
+import { emulateNativeOverflow } from './emulateNativeOverflow';
 import { emulateNativeTextInput } from './emulateNativeTextInput';
 import { emulateNativeTouch } from './emulateNativeTouch';
 import { Launcher } from './launcher/Launcher';
 import { parsePreviewOptions } from './previewOptions';
 import { createPreviewServices } from './services/createPreviewServices';
 
+emulateNativeOverflow();
 emulateNativeTextInput();
 emulateNativeTouch();
 

@@ -122,8 +122,6 @@ export function Sheet({
 const useStyles = createStyleHook(({ colors }) => ({
     background: {
         ...StyleSheet.absoluteFill,
-        // While the content grows, the sheet rises before its height changes.
-        bottom: '-100%',
         overflow: 'hidden',
         borderTopLeftRadius: radii.lg,
         borderTopRightRadius: radii.lg,
