@@ -1,13 +1,13 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { countRows } from '../../database/countRows';
-import { runInTransaction, type DataContext } from '../../database/dataContext';
+import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
 import type { EncodedImage } from '../../services/media';
 import { getTimestamp } from '../../utils/dates';
-import { recordAuditEvent } from '../audit-log/auditLogRepository';
+import { recordAuditEvent, writeWithAuditEvent } from '../audit-log/auditLogRepository';
 import { deleteStoredFiles, storeFiles, type NewStoredFile } from '../file-storage/storedFiles';
 import {
     PDF_MIME_TYPE,
@@ -138,24 +138,19 @@ export async function createPdfAttachment(
     return attachment;
 }
 
-export function updateAttachmentCaption(
+export async function updateAttachmentCaption(
     context: DataContext,
     attachmentId: string,
     caption: string,
 ): Promise<void> {
-    return runInTransaction(context, async (transactionContext) => {
-        const { clientId } = await transactionContext.database
+    await writeWithAuditEvent(context, 'captionChanged', (database) =>
+        database
             .updateTable('attachment')
             .set({ caption: caption.trim() })
             .where('id', '=', attachmentId)
-            .returning('clientId')
-            .executeTakeFirstOrThrow();
-        await recordAuditEvent(transactionContext, {
-            type: 'captionChanged',
-            clientId,
-            recordId: attachmentId,
-        });
-    });
+            .returning(['id', 'clientId'])
+            .executeTakeFirstOrThrow(),
+    );
 }
 
 export function deleteAttachment(

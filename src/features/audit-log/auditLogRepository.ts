@@ -1,6 +1,7 @@
-import type { DataContext } from '../../database/dataContext';
+import { runInTransaction, type DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
+import type { Database } from '../../database/schema';
 import type { AuditEventType } from '../../database/tables/core';
 import { getTimestamp, type Timestamp } from '../../utils/dates';
 
@@ -30,6 +31,20 @@ export async function recordAuditEvent(
         .insertInto('auditEvent')
         .values({ ...event, occurredAt })
         .execute();
+}
+
+/** Writes one record and its audit event in one transaction. */
+export function writeWithAuditEvent<Row extends { id: string; clientId: string }>(
+    context: DataContext,
+    type: AuditEventType,
+    writeRecord: (database: Database) => Promise<Row>,
+): Promise<Row> {
+    return runInTransaction(context, async (transactionContext) => {
+        const row = await writeRecord(transactionContext.database);
+        const { id: recordId, clientId } = row;
+        await recordAuditEvent(transactionContext, { type, clientId, recordId });
+        return row;
+    });
 }
 
 export function listAuditLog({ database }: DataContext, page: Page): Promise<AuditLogEntry[]> {

@@ -1,14 +1,14 @@
 import type { SelectQueryBuilder, Updateable } from 'kysely';
 
 import { countRows } from '../../database/countRows';
-import { runInTransaction, type DataContext } from '../../database/dataContext';
+import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import type { Page } from '../../database/page';
 import type { Schema } from '../../database/schema';
 import type { InvoiceTable } from '../../database/tables/billing';
 import type { AuditEventType } from '../../database/tables/core';
 import { getTimestamp, type CalendarDate } from '../../utils/dates';
-import { recordAuditEvent } from '../audit-log/auditLogRepository';
+import { writeWithAuditEvent } from '../audit-log/auditLogRepository';
 import type { Invoice, Payment } from './invoice';
 import { toInvoice, toPaymentColumns } from './invoiceRow';
 
@@ -120,25 +120,20 @@ export function listUnpaidBalances(
         .execute();
 }
 
-function updateInvoice(
+async function updateInvoice(
     context: DataContext,
     invoiceId: string,
     columns: Updateable<InvoiceTable>,
     eventType: AuditEventType,
 ): Promise<void> {
-    return runInTransaction(context, async (transactionContext) => {
-        const { clientId } = await transactionContext.database
+    await writeWithAuditEvent(context, eventType, (database) =>
+        database
             .updateTable('invoice')
             .set(columns)
             .where('id', '=', invoiceId)
-            .returning('clientId')
-            .executeTakeFirstOrThrow();
-        await recordAuditEvent(transactionContext, {
-            type: eventType,
-            clientId,
-            recordId: invoiceId,
-        });
-    });
+            .returning(['id', 'clientId'])
+            .executeTakeFirstOrThrow(),
+    );
 }
 
 /** A null `payment` marks the invoice as unpaid. */

@@ -1,13 +1,13 @@
 import type { SelectQueryBuilder } from 'kysely';
 
 import { countRows } from '../../database/countRows';
-import { runInTransaction, type DataContext } from '../../database/dataContext';
+import type { DataContext } from '../../database/dataContext';
 import { sql } from '../../database/kysely';
 import { IS_ENTERED_IN_ERROR } from '../../database/noteConditions';
 import type { Schema } from '../../database/schema';
 import type { MeasureTable } from '../../database/tables/measures';
 import { getTimestamp, type CalendarDate } from '../../utils/dates';
-import { recordAuditEvent } from '../audit-log/auditLogRepository';
+import { writeWithAuditEvent } from '../audit-log/auditLogRepository';
 import type { Measure, MeasureContent, MeasureSnapshot } from './measure';
 import { calculateMeasureScore } from './scoring';
 
@@ -136,39 +136,29 @@ export async function createMeasure(
 }
 
 /** The database rejects the update if the measure belongs to a signed note. */
-export function updateMeasure(
+export async function updateMeasure(
     context: DataContext,
     measureId: string,
     input: MeasureInput,
 ): Promise<Measure> {
-    return runInTransaction(context, async (transactionContext) => {
-        const row = await transactionContext.database
+    const row = await writeWithAuditEvent(context, 'measureCorrected', (database) =>
+        database
             .updateTable('measure')
             .set(toInputColumns(input))
             .where('id', '=', measureId)
             .returningAll()
-            .executeTakeFirstOrThrow();
-        await recordAuditEvent(transactionContext, {
-            type: 'measureCorrected',
-            clientId: row.clientId,
-            recordId: measureId,
-        });
-        return toMeasure(row);
-    });
+            .executeTakeFirstOrThrow(),
+    );
+    return toMeasure(row);
 }
 
 /** The database rejects the deletion if the measure belongs to a signed note. */
-export function deleteMeasure(context: DataContext, measureId: string): Promise<void> {
-    return runInTransaction(context, async (transactionContext) => {
-        const { clientId } = await transactionContext.database
+export async function deleteMeasure(context: DataContext, measureId: string): Promise<void> {
+    await writeWithAuditEvent(context, 'measureDeleted', (database) =>
+        database
             .deleteFrom('measure')
             .where('id', '=', measureId)
-            .returning('clientId')
-            .executeTakeFirstOrThrow();
-        await recordAuditEvent(transactionContext, {
-            type: 'measureDeleted',
-            clientId,
-            recordId: measureId,
-        });
-    });
+            .returning(['id', 'clientId'])
+            .executeTakeFirstOrThrow(),
+    );
 }

@@ -1,25 +1,9 @@
 import { countRows } from '../../database/countRows';
 import { runInTransaction, type DataContext } from '../../database/dataContext';
-import type { Database } from '../../database/schema';
-import type { AuditEventType } from '../../database/tables/core';
 import { getTimestamp, toCalendarDate } from '../../utils/dates';
-import { recordAuditEvent } from '../audit-log/auditLogRepository';
+import { writeWithAuditEvent } from '../audit-log/auditLogRepository';
 import type { Appointment, AppointmentStatus, Booking, NewAppointment } from './appointment';
 import { listWeeklyStarts } from './scheduleDates';
-
-/** Appointments have no change timestamp, so the backup status relies on their audit events. */
-function writeWithAuditEvent(
-    context: DataContext,
-    type: AuditEventType,
-    writeAppointment: (database: Database) => Promise<Appointment>,
-): Promise<Appointment> {
-    return runInTransaction(context, async (transactionContext) => {
-        const appointment = await writeAppointment(transactionContext.database);
-        const { id: recordId, clientId } = appointment;
-        await recordAuditEvent(transactionContext, { type, clientId, recordId });
-        return appointment;
-    });
-}
 
 export function createAppointment(
     context: DataContext,
