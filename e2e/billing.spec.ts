@@ -94,6 +94,7 @@ test('drawing a signature keeps the unsaved billing details', async ({ app, page
     await app.pressButton('Remove');
 
     await app.pressButton('Draw signature');
+    await expect(app.getControl('button', 'Save signature')).toBeInViewport({ ratio: 1 });
     const pad = app.getControl('img', 'Signature pad');
     await pad.hover({ position: { x: 60, y: 30 } });
     const { x, y } = (await pad.boundingBox())!;
