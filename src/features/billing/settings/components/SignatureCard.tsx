@@ -63,7 +63,11 @@ export function SignatureCard({ fileId }: { fileId: string | null }): ReactNode 
                 onReplace={() => setIsSheetOpen(true)}
             />
             {isSheetOpen && (
-                <Sheet title={t('title')} onClose={() => setIsSheetOpen(false)}>
+                <Sheet
+                    title={t('title')}
+                    isContentDraggable={false}
+                    onClose={() => setIsSheetOpen(false)}
+                >
                     <SignatureForm onSaved={() => setIsSheetOpen(false)} />
                 </Sheet>
             )}
